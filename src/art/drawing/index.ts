@@ -1,0 +1,5 @@
+export * from './paint';
+export * from './paths';
+export * from './random';
+export * from './shapes';
+export * from './types';
