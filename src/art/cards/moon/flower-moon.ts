@@ -1,0 +1,124 @@
+import {
+  createGradient,
+  fillPath,
+  getPolarPoint,
+  traceCircles,
+  traceRepeated,
+  type Circle,
+  type Color,
+  type Layer,
+  type Point,
+} from '@/art/drawing';
+import { drawGlowingMoon } from '@/art/layers/moonlitSky';
+import {
+  traceBlossoms,
+  traceGrassBlades,
+  tracePointedLeaf,
+  traceTaperedCurve,
+} from '@/art/layers/organicPaths';
+import { drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
+
+import type { CardArt } from '../cardArt';
+
+const WREATH_CENTER: Point = [250, 310];
+const WREATH_RADIUS = 168;
+
+function getWreathBlossoms(anglesDeg: number[], radius: number, radialOffset = 0): Circle[] {
+  return anglesDeg.map((angleDeg) => {
+    const [x, y] = getPolarPoint(WREATH_CENTER, WREATH_RADIUS + radialOffset, angleDeg);
+    return [Math.round(x), Math.round(y), radius];
+  });
+}
+
+function traceWreathLeaves(tiltDeg: number, length: number): string {
+  return traceRepeated(22, (index) => {
+    const angleDeg = (index * 360) / 22;
+    return tracePointedLeaf(
+      getPolarPoint(WREATH_CENTER, WREATH_RADIUS, angleDeg),
+      length + (index % 3) * 8,
+      angleDeg + tiltDeg,
+    );
+  });
+}
+
+function drawFlowers(
+  blossoms: Circle[],
+  petalCount: number,
+  [outerColor, innerColor, centerColor]: Color[],
+): Layer {
+  return [
+    fillPath(traceBlossoms(blossoms, petalCount), outerColor, {
+      stroke: innerColor,
+      strokeWidth: 1.2,
+    }),
+    fillPath(traceBlossoms(blossoms, petalCount, 0.58), innerColor),
+    fillPath(traceCircles(blossoms.map(([x, y, radius]) => [x, y, radius * 0.22])), centerColor),
+  ];
+}
+
+function drawWreath(): Layer {
+  return [
+    fillPath(traceWreathLeaves(42, 64), createGradient(['#1F8A66', '#146049'])),
+    fillPath(traceWreathLeaves(122, 44), '#A4DE83'),
+    fillPath(traceWreathLeaves(80, 56), '#48B273'),
+    drawFlowers(getWreathBlossoms([8, 172, 232, 308], 29), 5, ['#FFD84D', '#F5A623', '#8A4A12']),
+    drawFlowers(getWreathBlossoms([32, 148, 270], 39), 12, ['#FFFFFF', '#D5E4F0', '#FFC233']),
+    drawFlowers(getWreathBlossoms([192, 214, 250, 290, 326, 348], 16, 6), 5, [
+      '#7DB8FF',
+      '#D2E7FF',
+      '#FFE066',
+    ]),
+    drawFlowers(getWreathBlossoms([58, 122], 46, 4), 7, ['#F9A8D4', '#E0569F', '#FFF0B3']),
+    drawFlowers(getWreathBlossoms([90], 62, 8), 6, ['#FF6B57', '#D12F3F', '#33122B']),
+  ];
+}
+
+export default function drawFlowerMoon(): CardArt {
+  const ribbons =
+    traceTaperedCurve(
+      [
+        [240, 510],
+        [200, 600],
+        [150, 520],
+        [90, 596],
+      ],
+      22,
+      6,
+    ) +
+    traceTaperedCurve(
+      [
+        [260, 510],
+        [300, 610],
+        [360, 520],
+        [420, 580],
+      ],
+      22,
+      6,
+    );
+  return {
+    background: [
+      drawSky('#04201F', '#0B4A44', '#15705A'),
+      drawStars({ seed: 41, count: 50 }),
+      drawGlowingMoon({
+        x: WREATH_CENTER[0],
+        y: WREATH_CENTER[1] - 6,
+        radius: 104,
+        glowColor: '#F4F9B8',
+        limbColor: '#F1E7B5',
+        mariaColor: '#9BA078',
+      }),
+      fillPath(traceGrassBlades({ seed: 2, count: 40, bounds: [0, 700, 500, 4] }, 200), '#06332E'),
+      fillPath(ribbons, createGradient(['#C23B7A', '#FFA8CB'])),
+    ],
+    subject: drawWreath(),
+    foreground: drawSparkles(
+      [
+        [52, 120, 9],
+        [452, 132, 7],
+        [456, 500, 10],
+        [40, 486, 6],
+      ],
+      '#FFF3A8',
+    ),
+  };
+}

@@ -1,0 +1,93 @@
+import {
+  formatPoint,
+  getPolarPoint,
+  interpolatePoint,
+  traceCurve,
+  traceRepeated,
+  traceScattered,
+  type Circle,
+  type Point,
+  type ScatterOptions,
+} from '../drawing';
+
+/** Path builders for plants and animals. Closed paths are clockwise, so they merge without holes. */
+
+const TAPER_SEGMENT_COUNT = 14;
+
+/** Evaluates the Bézier curve with `controlPoints` at `fraction`, from 0 to 1. */
+export function getBezierPoint(controlPoints: readonly Point[], fraction: number): Point {
+  if (controlPoints.length === 1) return controlPoints[0];
+  const reducedPoints = controlPoints
+    .slice(1)
+    .map((point, index) => interpolatePoint(controlPoints[index], point, fraction));
+  return getBezierPoint(reducedPoints, fraction);
+}
+
+/** Returns the point `distance` to the right of the curve's direction at `fraction`. */
+export function getBezierOffsetPoint(
+  controlPoints: readonly Point[],
+  fraction: number,
+  distance: number,
+): Point {
+  const [x, y] = getBezierPoint(controlPoints, fraction);
+  const [nextX, nextY] = getBezierPoint(controlPoints, fraction + 0.001);
+  const scale = distance / Math.hypot(nextX - x, nextY - y);
+  return [x - (nextY - y) * scale, y + (nextX - x) * scale];
+}
+
+/** A branch, horn or tail along the Bézier curve with `controlPoints`. */
+export function traceTaperedCurve(
+  controlPoints: readonly Point[],
+  startWidth: number,
+  endWidth = 1,
+): string {
+  const sampleEdge = (side: number): Point[] =>
+    Array.from({ length: TAPER_SEGMENT_COUNT + 1 }, (_, index) => {
+      const fraction = index / TAPER_SEGMENT_COUNT;
+      const width = startWidth + (endWidth - startWidth) * fraction;
+      return getBezierOffsetPoint(controlPoints, fraction, (side * width) / 2);
+    });
+  const returnEdge = traceCurve(...sampleEdge(1).reverse()).replace('M', 'L');
+  return `${traceCurve(...sampleEdge(-1))}${returnEdge}Z`;
+}
+
+/** A leaf or feather, pointed at both ends; `widthRatio` is its width divided by `length`. */
+export function tracePointedLeaf(
+  base: Point,
+  length: number,
+  angleDeg: number,
+  widthRatio = 0.4,
+): string {
+  const center = getPolarPoint(base, length * 0.45, angleDeg);
+  const formatControl = (offsetDeg: number): string =>
+    formatPoint(getPolarPoint(center, length * widthRatio, angleDeg + offsetDeg));
+  const tip = formatPoint(getPolarPoint(base, length, angleDeg));
+  return `M${formatPoint(base)}Q${formatControl(-90)} ${tip}Q${formatControl(90)} ${formatPoint(base)}Z`;
+}
+
+/** Flowers with `petalCount` rounded petals; each flower's `x` also sets its rotation. */
+export function traceBlossoms(blossoms: readonly Circle[], petalCount = 5, scale = 1): string {
+  const spreadDeg = 190 / petalCount;
+  const controlRatio = (scale * 4) / 3 / Math.cos((spreadDeg * Math.PI) / 180);
+  const outlines = blossoms.map(([x, y, radius]) =>
+    traceRepeated(petalCount, (index) => {
+      const angleDeg = x + (index * 360) / petalCount;
+      const controls = [-spreadDeg, spreadDeg].map((offsetDeg) =>
+        formatPoint(getPolarPoint([x, y], radius * controlRatio, angleDeg + offsetDeg)),
+      );
+      return `M${x} ${y}C${controls.join(' ')} ${x} ${y}Z`;
+    }),
+  );
+  return outlines.join('');
+}
+
+/** Curved blades, up to `height` tall, rooted inside `scatter.bounds`. */
+export function traceGrassBlades(scatter: ScatterOptions, height: number): string {
+  return traceScattered(scatter, (x, y, getRandom) => {
+    const bladeHeight = height * getRandom(0.45, 1);
+    const width = 2 + bladeHeight * 0.05;
+    const tip = formatPoint([x + bladeHeight * getRandom(-0.4, 0.4), y - bladeHeight]);
+    const controlY = y - bladeHeight * 0.6;
+    return `M${x} ${y}Q${formatPoint([x, controlY])} ${tip}Q${formatPoint([x + width, controlY])} ${formatPoint([x + width, y])}Z`;
+  });
+}
