@@ -1,0 +1,26 @@
+import type { SafetyTopic } from '../cards/cardTemplate';
+import type { Measurements } from '../cards/condition';
+import type { LocalizedFields } from '../locale/locale';
+
+export interface Fact extends LocalizedFields<'text' | 'kidsText'> {
+  /** Permanent, because the album stores it. */
+  id: string;
+  cardId: string;
+  tags: string[];
+  /** The name of the formula that computes the values of the texts' placeholders. */
+  liveFormula: string | null;
+  /** `url` is absent for a fact that is computed. */
+  source: { name: string; url?: string };
+  safetyTopic?: SafetyTopic;
+}
+
+export const FACT_REASONS = ['sky', 'weather', 'newCard', 'place', 'leastRecent'] as const;
+
+export interface DailyFact {
+  factId: string;
+  reason: (typeof FACT_REASONS)[number];
+  /** The matching tag when `reason` is `sky`, `weather` or `place`. */
+  matchedTag?: string;
+  /** The result of the fact's `liveFormula`; empty for a static fact. */
+  liveValues: Measurements;
+}

@@ -1,0 +1,64 @@
+import type { Locale } from '@/domain/locale/locale';
+import { getLocalHour, HOUR_MS, type EpochMs, type IsoDate } from '@/domain/time';
+
+const DATE_STYLES = {
+  /** Fri */
+  weekdayShort: { weekday: 'short' },
+  /** Friday */
+  weekday: { weekday: 'long' },
+  /** 8 Jan */
+  dayMonthShort: { day: 'numeric', month: 'short' },
+  /** 8 January */
+  dayMonth: { day: 'numeric', month: 'long' },
+  /** Fri 8 Jan */
+  weekdayDayMonthShort: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** Friday 8 January */
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** 8 Jan 2027 */
+  dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+export interface DateFormatter {
+  formatDate(date: IsoDate, style: DateStyle): string;
+  /** Formats an instant in `timezone` as "16:11" or "4:11 PM". */
+  formatTime(time: EpochMs, timezone: string): string;
+  /** Formats the hour of an instant in `timezone` as "16" or "4 PM". */
+  formatHour(time: EpochMs, timezone: string): string;
+  /** Formats a wall-clock time in hours like `formatTime`: 16.5 is "16:30". */
+  formatHourOfDay(hourOfDay: number): string;
+}
+
+export function createDateFormatter({ formatTag, uses24HourClock }: Locale): DateFormatter {
+  // Constructing an `Intl.DateTimeFormat` is slow on Hermes, so each is created once, on first use.
+  const formats = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
+
+  function formatUtc(time: EpochMs, options: Intl.DateTimeFormatOptions): string {
+    const format =
+      formats.get(options) ?? new Intl.DateTimeFormat(formatTag, { ...options, timeZone: 'UTC' });
+    formats.set(options, format);
+    return format.format(time);
+  }
+
+  const twelveHourOptions: Intl.DateTimeFormatOptions = { hour: 'numeric', hourCycle: 'h12' };
+  const timeOptions: Intl.DateTimeFormatOptions = uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { ...twelveHourOptions, minute: '2-digit' };
+
+  function formatHourOfDay(hourOfDay: number): string {
+    return formatUtc(Math.round(hourOfDay * HOUR_MS), timeOptions);
+  }
+
+  return {
+    formatDate: (date, style) => formatUtc(Date.parse(date), DATE_STYLES[style]),
+    formatTime: (time, timezone) => formatHourOfDay(getLocalHour(time, timezone)),
+    formatHour(time, timezone) {
+      const hour = Math.floor(getLocalHour(time, timezone));
+      return uses24HourClock
+        ? String(hour).padStart(2, '0')
+        : formatUtc(hour * HOUR_MS, twelveHourOptions);
+    },
+    formatHourOfDay,
+  };
+}
