@@ -4,13 +4,9 @@ import {
   interpolatePoint,
   traceCurve,
   traceRepeated,
-  traceScattered,
   type Circle,
   type Point,
-  type ScatterOptions,
 } from '../drawing';
-
-/** Path builders for plants and animals. Closed paths are clockwise, so they merge without holes. */
 
 const TAPER_SEGMENT_COUNT = 14;
 
@@ -35,7 +31,7 @@ export function getBezierOffsetPoint(
   return [x - (nextY - y) * scale, y + (nextX - x) * scale];
 }
 
-/** A branch, horn or tail along the Bézier curve with `controlPoints`. */
+/** A clockwise outline of a branch, horn or tail along the Bézier curve with `controlPoints`. */
 export function traceTaperedCurve(
   controlPoints: readonly Point[],
   startWidth: number,
@@ -49,20 +45,6 @@ export function traceTaperedCurve(
     });
   const returnEdge = traceCurve(...sampleEdge(1).reverse()).replace('M', 'L');
   return `${traceCurve(...sampleEdge(-1))}${returnEdge}Z`;
-}
-
-/** A leaf or feather, pointed at both ends; `widthRatio` is its width divided by `length`. */
-export function tracePointedLeaf(
-  base: Point,
-  length: number,
-  angleDeg: number,
-  widthRatio = 0.4,
-): string {
-  const center = getPolarPoint(base, length * 0.45, angleDeg);
-  const formatControl = (offsetDeg: number): string =>
-    formatPoint(getPolarPoint(center, length * widthRatio, angleDeg + offsetDeg));
-  const tip = formatPoint(getPolarPoint(base, length, angleDeg));
-  return `M${formatPoint(base)}Q${formatControl(-90)} ${tip}Q${formatControl(90)} ${formatPoint(base)}Z`;
 }
 
 /** Flowers with `petalCount` rounded petals; each flower's `x` also sets its rotation. */
@@ -79,15 +61,4 @@ export function traceBlossoms(blossoms: readonly Circle[], petalCount = 5, scale
     }),
   );
   return outlines.join('');
-}
-
-/** Curved blades, up to `height` tall, rooted inside `scatter.bounds`. */
-export function traceGrassBlades(scatter: ScatterOptions, height: number): string {
-  return traceScattered(scatter, (x, y, getRandom) => {
-    const bladeHeight = height * getRandom(0.45, 1);
-    const width = 2 + bladeHeight * 0.05;
-    const tip = formatPoint([x + bladeHeight * getRandom(-0.4, 0.4), y - bladeHeight]);
-    const controlY = y - bladeHeight * 0.6;
-    return `M${x} ${y}Q${formatPoint([x, controlY])} ${tip}Q${formatPoint([x + width, controlY])} ${formatPoint([x + width, y])}Z`;
-  });
 }

@@ -15,8 +15,8 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawGlowingMoon } from '@/art/layers/moonlitSky';
-import { tracePointedLeaf } from '@/art/layers/organicPaths';
 import { drawSky, drawStars } from '@/art/layers/sky';
 import { drawPines, drawReflection } from '@/art/layers/terrain';
 
@@ -85,7 +85,7 @@ function drawPond(): Layer {
 export default function drawBeaverMoon(): CardArt {
   const woodChips = traceScattered(
     { seed: 8, count: 20, bounds: [30, 522, 190, 40] },
-    (x, y, getRandom) => tracePointedLeaf([x, y], 16, getRandom(-40, 40)),
+    (x, y, getRandom) => traceLeaf([x, y], 16, getRandom(-40, 40)),
   );
   const barkMarks = traceRepeated(8, (index) => `M${58 + (index % 2) * 26} ${30 + index * 40}h20`);
   return {

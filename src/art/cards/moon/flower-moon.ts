@@ -9,13 +9,9 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawGlowingMoon } from '@/art/layers/moonlitSky';
-import {
-  traceBlossoms,
-  traceGrassBlades,
-  tracePointedLeaf,
-  traceTaperedCurve,
-} from '@/art/layers/organicPaths';
+import { traceBlossoms, traceTaperedCurve } from '@/art/layers/organicPaths';
 import { drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -33,7 +29,7 @@ function getWreathBlossoms(anglesDeg: number[], radius: number, radialOffset = 0
 function traceWreathLeaves(tiltDeg: number, length: number): string {
   return traceRepeated(22, (index) => {
     const angleDeg = (index * 360) / 22;
-    return tracePointedLeaf(
+    return traceLeaf(
       getPolarPoint(WREATH_CENTER, WREATH_RADIUS, angleDeg),
       length + (index % 3) * 8,
       angleDeg + tiltDeg,
@@ -107,7 +103,7 @@ export default function drawFlowerMoon(): CardArt {
         limbColor: '#F1E7B5',
         mariaColor: '#9BA078',
       }),
-      fillPath(traceGrassBlades({ seed: 2, count: 40, bounds: [0, 700, 500, 4] }, 200), '#06332E'),
+      drawGrassBlades({ seed: 2, count: 40, bounds: [0, 700, 500, 4], height: 200 }, '#06332E'),
       fillPath(ribbons, createGradient(['#C23B7A', '#FFA8CB'])),
     ],
     subject: drawWreath(),

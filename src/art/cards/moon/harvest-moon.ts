@@ -14,8 +14,8 @@ import {
   type Transform,
 } from '@/art/drawing';
 import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawCloudBands, drawGlowingMoon } from '@/art/layers/moonlitSky';
-import { traceGrassBlades, tracePointedLeaf } from '@/art/layers/organicPaths';
 import { drawSky, drawStars } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
@@ -56,7 +56,7 @@ function drawTractor(): Layer {
 
 function drawWheatEar(transform: Transform): Layer {
   const grains = traceRepeated(7, (index) =>
-    [-122, -58].map((angleDeg) => tracePointedLeaf([0, -index * 13], 25, angleDeg, 0.5)).join(''),
+    [-122, -58].map((angleDeg) => traceLeaf([0, -index * 13], 25, angleDeg, 10)).join(''),
   );
   const stalkAndAwns =
     'M0 220V-84' +
@@ -96,10 +96,7 @@ export default function drawHarvestMoon(): CardArt {
     ],
     subject: drawTractor(),
     foreground: [
-      fillPath(
-        traceGrassBlades({ seed: 4, count: 80, bounds: [0, 570, 500, 90] }, 60),
-        '#E8A84699',
-      ),
+      drawGrassBlades({ seed: 4, count: 80, bounds: [0, 570, 500, 90], height: 60 }, '#E8A84699'),
       drawWheatEar({ x: 40, y: 530, scale: 1.2, rotationDeg: -6 }),
       drawWheatEar({ x: 456, y: 560, scale: 1.25, rotationDeg: 8 }),
       drawWheatEar({ x: 410, y: 610, rotationDeg: -8 }),

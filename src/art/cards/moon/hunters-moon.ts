@@ -6,13 +6,11 @@ import {
   traceRect,
   traceRepeated,
   traceScattered,
-  type Color,
   type Layer,
-  type ScatterOptions,
 } from '@/art/drawing';
 import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { drawScatteredLeaves } from '@/art/layers/leavesAndGrass';
 import { drawGlowingMoon } from '@/art/layers/moonlitSky';
-import { tracePointedLeaf } from '@/art/layers/organicPaths';
 import { drawSky } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -48,15 +46,6 @@ function drawFox(): Layer {
     }),
     fillCircle(398, 410, 6, '#1F1018'),
   ];
-}
-
-function drawAutumnLeaves(scatter: ScatterOptions, color: Color): Layer {
-  return fillPath(
-    traceScattered(scatter, (x, y, getRandom) =>
-      tracePointedLeaf([x, y], getRandom(20, 38), getRandom(0, 360), 0.55),
-    ),
-    color,
-  );
 }
 
 function drawBirches(): Layer {
@@ -99,12 +88,16 @@ export default function drawHuntersMoon(): CardArt {
       }),
       drawBirches(),
       fillPath(GROUND, createGradient(['#5C2620', '#1C0F18'])),
-      drawAutumnLeaves({ seed: 1, count: 70, bounds: [0, -10, 500, 70] }, '#9E3320'),
-      drawAutumnLeaves({ seed: 2, count: 36, bounds: [0, -10, 500, 84] }, '#E88A2A'),
-      drawAutumnLeaves({ seed: 3, count: 60, bounds: [0, 520, 500, 110] }, '#A83C1E'),
-      drawAutumnLeaves({ seed: 4, count: 30, bounds: [0, 510, 500, 90] }, '#EFA032'),
+      drawScatteredLeaves({ seed: 1, count: 70, bounds: [0, -10, 500, 70] }, 40, '#9E3320'),
+      drawScatteredLeaves({ seed: 2, count: 36, bounds: [0, -10, 500, 84] }, 40, '#E88A2A'),
+      drawScatteredLeaves({ seed: 3, count: 60, bounds: [0, 520, 500, 110] }, 40, '#A83C1E'),
+      drawScatteredLeaves({ seed: 4, count: 30, bounds: [0, 510, 500, 90] }, 40, '#EFA032'),
     ],
     subject: drawFox(),
-    foreground: drawAutumnLeaves({ seed: 7, count: 5, bounds: [50, 380, 220, 110] }, '#F7C04A'),
+    foreground: drawScatteredLeaves(
+      { seed: 7, count: 5, bounds: [50, 380, 220, 110] },
+      40,
+      '#F7C04A',
+    ),
   };
 }

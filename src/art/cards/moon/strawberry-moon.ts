@@ -16,8 +16,9 @@ import {
   type Transform,
 } from '@/art/drawing';
 import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawGlowingMoon } from '@/art/layers/moonlitSky';
-import { traceBlossoms, tracePointedLeaf } from '@/art/layers/organicPaths';
+import { traceBlossoms } from '@/art/layers/organicPaths';
 import { drawSky, drawStars } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
@@ -38,9 +39,7 @@ function drawStrawberry(transform: Transform): Layer {
       return traceEllipse(x, rowIndex * 21 - 30 - (x * x) / 500, 2.4, 4);
     }),
   );
-  const sepals = [-8, 24, 62, 112, 154, 188].map((angleDeg) =>
-    tracePointedLeaf([0, -70], 56, angleDeg),
-  );
+  const sepals = [-8, 24, 62, 112, 154, 188].map((angleDeg) => traceLeaf([0, -70], 56, angleDeg));
   return transformLayer(transform, [
     drawBacklitShape({
       pathData: BERRY,
@@ -56,7 +55,7 @@ function drawStrawberry(transform: Transform): Layer {
 function drawTrifoliateLeaf(base: Point, length: number, angleDeg: number): Layer {
   const anglesDeg = [angleDeg - 62, angleDeg, angleDeg + 62];
   const leaflets = anglesDeg
-    .map((leafletDeg) => tracePointedLeaf(base, length, leafletDeg, 0.62))
+    .map((leafletDeg) => traceLeaf(base, length, leafletDeg, length * 0.5))
     .join('');
   const midribs = anglesDeg.map((leafletDeg) =>
     traceLine(base, getPolarPoint(base, length * 0.85, leafletDeg)),

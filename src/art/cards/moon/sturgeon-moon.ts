@@ -12,8 +12,9 @@ import {
   type Point,
 } from '@/art/drawing';
 import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
 import { drawGlowingMoon } from '@/art/layers/moonlitSky';
-import { getBezierPoint, traceGrassBlades } from '@/art/layers/organicPaths';
+import { getBezierPoint } from '@/art/layers/organicPaths';
 import { drawSky, drawStars } from '@/art/layers/sky';
 import { drawPines } from '@/art/layers/terrain';
 
@@ -84,7 +85,7 @@ export default function drawSturgeonMoon(): CardArt {
         { x: 400, y: 500, scale: 0.32, isMirrored: true },
         fillPath(BODY + PECTORAL_FIN, '#06344F'),
       ),
-      fillPath(traceGrassBlades({ seed: 6, count: 26, bounds: [0, 600, 500, 10] }, 150), '#0C6B66'),
+      drawGrassBlades({ seed: 6, count: 26, bounds: [0, 600, 500, 10], height: 150 }, '#0C6B66'),
       fillPath(LAKE_BED, '#05223A'),
     ],
     subject: transformLayer({ x: 254, y: 396, rotationDeg: -20, scale: 1.02 }, drawSturgeon()),

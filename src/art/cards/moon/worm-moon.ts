@@ -12,8 +12,8 @@ import {
   type Transform,
 } from '@/art/drawing';
 import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawGlowingMoon } from '@/art/layers/moonlitSky';
-import { tracePointedLeaf } from '@/art/layers/organicPaths';
 import { drawSky, drawStars } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 import { drawDots } from '@/art/layers/weather';
@@ -41,13 +41,13 @@ function drawWorm(): Layer {
 }
 
 function drawCrocus(transform: Transform): Layer {
-  const leaves = [-112, -98, -72].map((angleDeg) => tracePointedLeaf([0, 0], 92, angleDeg, 0.09));
-  const frontPetals = [-112, -68].map((angleDeg) => tracePointedLeaf([0, -62], 76, angleDeg, 0.46));
+  const leaves = [-112, -98, -72].map((angleDeg) => traceLeaf([0, 0], 92, angleDeg, 8));
+  const frontPetals = [-112, -68].map((angleDeg) => traceLeaf([0, -62], 76, angleDeg, 35));
   const stemAndCorm = traceRect(-3, -66, 6, 96) + traceEllipse(0, 32, 14, 12);
   return transformLayer(transform, [
     fillPath(leaves.join(''), '#4FB286'),
     fillPath(stemAndCorm, createGradient(['#E9E2FF', '#C99A63'])),
-    fillPath(tracePointedLeaf([0, -62], 86, -90, 0.5), '#6B3FC4'),
+    fillPath(traceLeaf([0, -62], 86, -90, 43), '#6B3FC4'),
     strokePath(traceLine([-5, -124], [0, -96], [5, -126]), '#FFB627', 4),
     fillPath(frontPetals.join(''), createGradient(['#DCC0FF', '#8250DF'])),
   ]);
