@@ -1,5 +1,4 @@
-import coastlines from '@/data/generated/coastlines.json';
-
+import coastlines from '../../data/generated/coastlines.json';
 import {
   clipLayer,
   createAbsoluteGradient,
