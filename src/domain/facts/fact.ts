@@ -6,10 +6,11 @@ export interface Fact extends LocalizedFields<'text' | 'kidsText'> {
   /** Permanent, because the album stores it. */
   id: string;
   cardId: string;
+  /** Ids of `FactTag` entries. A sky or weather tag reserves the fact for a matching day. */
   tags: string[];
   /** The name of the formula that computes the values of the texts' placeholders. */
   liveFormula: string | null;
-  /** `url` is absent for a fact that is computed. */
+  /** `name` is a proper name, displayed in both languages. `url` is absent for a computed fact. */
   source: { name: string; url?: string };
   safetyTopic?: SafetyTopic;
 }
