@@ -40,8 +40,12 @@ export function getDayHours(hourly: HourlyWeather[], date: IsoDate, place: Place
     }));
 }
 
-export function selectPeriod(hours: DayHour[], [startHour, endHour]: Period): DayHour[] {
-  return hours.filter(({ localHour }) => startHour <= localHour && localHour < endHour);
+export function isInPeriod({ localHour }: DayHour, [startHour, endHour]: Period): boolean {
+  return startHour <= localHour && localHour < endHour;
+}
+
+export function selectPeriod(hours: DayHour[], period: Period): DayHour[] {
+  return hours.filter((hour) => isInPeriod(hour, period));
 }
 
 export function selectDaylight(hours: DayHour[]): DayHour[] {

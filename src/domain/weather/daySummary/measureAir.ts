@@ -38,10 +38,8 @@ export function measureTemperatureChange(hours: DayHour[]): Measurements {
 }
 
 export function measureHumidity(hours: DayHour[]): Measurements {
-  const humidities = hours.map(({ humidity }) => humidity);
   return {
-    minHumidityPercent: getMin(humidities),
-    maxHumidityPercent: getMax(humidities),
+    minHumidityPercent: getMin(hours.map(({ humidity }) => humidity)),
     daytimeDewPointC: getMean(selectPeriod(hours, DAYTIME).map(({ dewPoint }) => dewPoint)),
   };
 }

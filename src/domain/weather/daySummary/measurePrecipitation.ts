@@ -1,7 +1,15 @@
 import type { Measurements } from '../../cards/condition';
 import { isPrecipitationCode, isRainCode, isSnowCode, isThunderCode } from '../codeGroups';
 import { getMax, getMin, getSum } from '../statistics';
-import { countHours, DAYTIME, isAtLeast, OVERNIGHT, selectPeriod, type DayHour } from './dayHours';
+import {
+  countHours,
+  DAYTIME,
+  isAtLeast,
+  isInPeriod,
+  OVERNIGHT,
+  selectPeriod,
+  type DayHour,
+} from './dayHours';
 
 const CIVIL_TWILIGHT_ALTITUDE_DEG = -6;
 
@@ -14,13 +22,17 @@ function isBlizzardHour({ code, windKmh, gustKmh }: DayHour): boolean {
   return isSnowCode(code) && isWindy;
 }
 
+/** A dark winter afternoon is not night. */
+function isNight(hour: DayHour): boolean {
+  return hour.sunAltitudeDeg < CIVIL_TWILIGHT_ALTITUDE_DEG && !isInPeriod(hour, DAYTIME);
+}
+
 export function measurePrecipitation(hours: DayHour[]): Measurements {
   const daytime = selectPeriod(hours, DAYTIME);
-  const amounts = hours.map(({ precipMm }) => precipMm);
   return {
     precipHours: countHours(hours, ({ code }) => isPrecipitationCode(code)),
     daytimePrecipHours: countHours(daytime, ({ code }) => isPrecipitationCode(code)),
-    precipMm: getSum(amounts),
+    precipMm: getSum(hours.map(({ precipMm }) => precipMm)),
   };
 }
 
@@ -52,10 +64,7 @@ export function measureThunder(hours: DayHour[]): Measurements {
   const stormHours = hours.filter(({ code }) => isThunderCode(code));
   return {
     thunderHours: countHours(hours, ({ code }) => isThunderCode(code)),
-    daylightThunderHours: countHours(
-      hours,
-      (hour) => isThunderCode(hour.code) && hour.sunAltitudeDeg > CIVIL_TWILIGHT_ALTITUDE_DEG,
-    ),
+    daytimeThunderHours: countHours(hours, (hour) => isThunderCode(hour.code) && !isNight(hour)),
     hailHours: countHours(hours, ({ condition }) => condition === 'hailstorm'),
     minThunderTempC: getMin(stormHours.map(({ temp }) => temp)),
   };

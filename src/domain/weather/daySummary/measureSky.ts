@@ -70,11 +70,9 @@ export function measureClouds(hours: DayHour[]): Measurements {
   const darkEvening = selectPeriod(hours, AFTER_MIDDAY).filter(
     ({ sunAltitudeDeg }) => sunAltitudeDeg < NAUTICAL_TWILIGHT_ALTITUDE_DEG,
   );
-  const daylightPercents = selectDaylight(hours).map(getObscuredPercent);
   return {
     meanCloudPercent: getMean(hours.map(({ cloudCover }) => cloudCover)),
-    daylightCloudPercent: getMean(daylightPercents),
-    maxDaylightCloudPercent: getMax(daylightPercents),
+    maxDaylightCloudPercent: getMax(selectDaylight(hours).map(getObscuredPercent)),
     morningCloudPercent: getMean(selectPeriod(hours, MORNING).map(getObscuredPercent)),
     afternoonCloudPercent: getMean(selectPeriod(hours, AFTERNOON).map(getObscuredPercent)),
     sunsetCloudPercent: getMax(selectSunsetHours(hours).map(getObscuredPercent)),
