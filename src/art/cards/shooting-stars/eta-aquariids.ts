@@ -1,0 +1,96 @@
+import {
+  createGradient,
+  fillPath,
+  fillRect,
+  strokePath,
+  traceEllipse,
+  transformLayer,
+  type Layer,
+  type Point,
+} from '@/art/drawing';
+import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceFrondPalm } from '@/art/layers/frondPalm';
+import { drawFaintMeteors, drawMeteors } from '@/art/layers/meteorShower';
+import { drawCloudBands } from '@/art/layers/moonlitSky';
+import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
+import { drawStarPattern } from '@/art/layers/starFigure';
+import { drawReflection } from '@/art/layers/terrain';
+
+import type { CardArt } from '../cardArt';
+
+const RADIANT: Point = [262, 250];
+/** The jar's paths have their origin at the center of its mouth. */
+const WATER_JAR =
+  'M-40 0H40Q22 16 26 44Q84 62 78 116Q68 176 22 204L34 222H-34L-22 204Q-68 176-78 116Q-84 62-26 44Q-22 16-40 0Z';
+const HANDLES = 'M28 22Q92 4 66 76M-28 22Q-92 4-66 76';
+const WATER_JAR_ASTERISM = {
+  zeta: [0, 150, 4],
+  eta: [0, 62, 4],
+  pi: [-30, 176, 3],
+  sadachbia: [30, 176, 3],
+} as const;
+const BEACH = 'M0 600Q200 540 500 548V700H0Z';
+
+function drawWaterJar(): Layer {
+  const waveFrieze = `M-90 122${'q14 0 18-14t14-4q-10 4-4 18'.repeat(7)}`;
+  return transformLayer({ x: 250, y: 262, rotationDeg: -128 }, [
+    drawGlow({ x: 0, y: 110, radius: 190, color: '#5EEAD4', opacity: 0.45 }),
+    strokePath(HANDLES, '#6FD9DB', 10),
+    drawBacklitShape({
+      pathData: WATER_JAR,
+      fill: createGradient(['#3FC7CF', '#1A4F9E'], [0, 0], [1, 0]),
+      rimColor: '#FFF0D1',
+      shadowOffset: [4, 1],
+      markings: [fillRect(-90, 92, 180, 40, '#0F2F6BB3'), strokePath(waveFrieze, '#FFD98A', 3)],
+    }),
+    drawStarPattern(WATER_JAR_ASTERISM, [
+      ['pi', 'zeta', 'sadachbia'],
+      ['zeta', 'eta'],
+    ]),
+    fillPath(traceEllipse(0, 0, 40, 12), '#F0FFFC', { stroke: '#6FD9DB', strokeWidth: 5 }),
+    drawGlow({ x: 0, y: -6, radius: 80, color: '#E0FFF8', opacity: 0.9 }),
+  ]);
+}
+
+export default function drawEtaAquariids(): CardArt {
+  return {
+    background: [
+      drawSky('#0B1A4F', [0.4, '#1C4A94'], [0.64, '#4A86B8'], [0.76, '#FFC79B']),
+      drawStars({ seed: 204, count: 70, bounds: [0, 0, 500, 360] }),
+      drawCloudBands(
+        [
+          [300, 490, 260],
+          [70, 510, 180],
+        ],
+        '#FFD9C299',
+      ),
+      fillRect(0, 526, 500, 174, createGradient(['#7FC2CF', [0.4, '#1C5C8F']])),
+      drawReflection({ seed: 2, x: 170, y: 534, width: 260, height: 50, color: '#FFE3C2AA' }),
+      fillPath(BEACH, '#1A2447', { stroke: '#D6F5F5', strokeWidth: 3 }),
+      fillPath(
+        traceFrondPalm([450, 570], [416, 410], 74) + traceFrondPalm([380, 570], [346, 484], 46),
+        '#121A3A',
+      ),
+      drawFaintMeteors({
+        radiant: RADIANT,
+        seed: 3,
+        count: 36,
+        bounds: [20, 290, 230, 200],
+        color: '#C7FFF4CC',
+      }),
+      drawMeteors({
+        radiant: RADIANT,
+        heads: [
+          [70, 456, 7],
+          [44, 336, 4],
+          [168, 486, 5],
+          [250, 440, 3.5],
+          [60, 190, 3],
+        ],
+        colors: ['#7DF5E0'],
+        trailFraction: 0.88,
+      }),
+    ],
+    subject: drawWaterJar(),
+  };
+}

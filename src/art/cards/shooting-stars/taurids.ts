@@ -1,0 +1,138 @@
+import {
+  createGradient,
+  fillEllipse,
+  fillPath,
+  getPolarPoint,
+  strokePath,
+  traceCircles,
+  traceLine,
+  transformLayer,
+  type Circle,
+  type Layer,
+  type Point,
+} from '@/art/drawing';
+import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { drawFogBand } from '@/art/layers/fogBand';
+import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawMeteors } from '@/art/layers/meteorShower';
+import { traceTaperedCurve } from '@/art/layers/organicPaths';
+import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
+import { drawStarPattern } from '@/art/layers/starFigure';
+import { drawHills } from '@/art/layers/terrain';
+
+import type { CardArt } from '../cardArt';
+
+const RADIANT: Point = [300, 230];
+const BODY =
+  'M190 216Q250 128 320 160Q380 184 424 180Q462 200 448 256L468 296L470 346H450L444 308L404 276Q368 300 322 296L314 332L336 372' +
+  'L318 384L286 340L282 306L252 332L262 376H240L222 326L232 290Q190 270 190 216Z';
+const MUSCLE_CONTOURS = 'M310 214Q336 254 318 292M404 274Q380 240 396 212M262 190Q284 230 262 290';
+const TAIL = 'M432 188Q474 170 452 128';
+/** The head's paths have their origin between its eyes. */
+const HEAD =
+  'M0-46Q34-48 44-30Q70-40 84-20Q66-4 46-10Q44 26 28 48Q38 82 0 84Q-38 82-28 48Q-44 26-46-10Q-66-4-84-20Q-70-40-44-30Q-34-48 0-46Z';
+const HYADES_AND_HORNS = {
+  tianguan: [-62, -150, 4],
+  aldebaran: [-24, 0, 6],
+  primaHyadum: [0, 48, 3],
+  ain: [24, 0, 4],
+  elnath: [62, -150, 5],
+} as const;
+const PLEIADES: Circle[] = [
+  [300, 190, 8],
+  [284, 192, 6],
+  [310, 200, 5],
+  [322, 192, 6],
+  [314, 178, 6],
+  [324, 174, 4],
+];
+
+function drawBull(): Layer {
+  const hide = {
+    fill: createGradient(['#D1492E', '#6B1836']),
+    rimColor: '#FFC27A',
+    shadowOffset: [2, -3],
+  } as const;
+  const horns = [-1, 1].map((side) =>
+    traceTaperedCurve(
+      [
+        [side * 26, -34],
+        [side * 104, -60],
+        [side * 62, -150],
+      ],
+      24,
+      2,
+    ),
+  );
+  return [
+    strokePath(TAIL, '#D1492E', 6),
+    fillPath(traceLeaf([454, 134], 38, -124), '#FFC27A'),
+    drawBacklitShape({
+      ...hide,
+      pathData: BODY,
+      markings: [
+        strokePath(MUSCLE_CONTOURS, '#4A0F2A80', 3),
+        drawGlow({ x: 206, y: 260, radius: 100, color: '#2B0A1F', opacity: 0.9 }),
+      ],
+    }),
+    drawSparkles(PLEIADES, '#E0F2FE'),
+    transformLayer({ x: 182, y: 244, rotationDeg: -26, scale: 0.92 }, [
+      fillPath(horns.join(''), createGradient(['#FFF6DC', '#E8A85C'])),
+      drawBacklitShape({
+        ...hide,
+        pathData: HEAD,
+        markings: [
+          fillEllipse(0, 70, 32, 20, '#F09A6B'),
+          fillPath(
+            traceCircles([
+              [-13, 68, 5],
+              [13, 68, 5],
+            ]),
+            '#4A0F2A',
+          ),
+        ],
+      }),
+      drawGlow({ x: -24, y: 0, radius: 44, color: '#FFC233', opacity: 1 }),
+      drawStarPattern(HYADES_AND_HORNS, [
+        ['tianguan', 'aldebaran', 'primaHyadum', 'ain', 'elnath'],
+      ]),
+    ]),
+  ];
+}
+
+function traceBareTree(base: Point, length: number, angleDeg: number, depth: number): string {
+  if (depth === 0) return '';
+  const tip = getPolarPoint(base, length, angleDeg);
+  return (
+    traceLine(base, tip) +
+    [-28, 24]
+      .map((turnDeg) => traceBareTree(tip, length * 0.72, angleDeg + turnDeg, depth - 1))
+      .join('')
+  );
+}
+
+export default function drawTaurids(): CardArt {
+  return {
+    background: [
+      drawSky('#14081F', [0.5, '#3A1230'], [0.8, '#A3452E']),
+      drawStars({ seed: 210 }),
+      drawGlow({ x: 290, y: 250, radius: 280, color: '#F0602E', opacity: 0.4 }),
+      drawMeteors({
+        radiant: RADIANT,
+        heads: [
+          [104, 462, 14],
+          [296, 474, 6],
+        ],
+        colors: ['#FF9A33'],
+        trailFraction: 0.62,
+      }),
+      drawHills({ seed: 3, y: 560, height: 50, fill: '#5C1F2B' }),
+      drawFogBand(566, 60, '#F0905C80'),
+      drawHills({ seed: 6, y: 590, height: 36, peakCount: 2, fill: '#1F0A1A' }),
+      [2, 4, 6].map((depth) =>
+        strokePath(traceBareTree([410, 590], 52, -90, depth), '#1F0A1A', 13 - depth * 1.9),
+      ),
+    ],
+    subject: drawBull(),
+  };
+}
