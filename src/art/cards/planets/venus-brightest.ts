@@ -1,0 +1,79 @@
+import {
+  clipLayer,
+  createGradient,
+  createRadialGradient,
+  fillCircle,
+  fillPath,
+  fillRect,
+  strokePath,
+  traceRect,
+  type Layer,
+} from '@/art/drawing';
+import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawPlanet } from '@/art/layers/planets';
+import { drawGlow, drawSky, drawSparkles, drawStars, traceRays } from '@/art/layers/sky';
+import { drawReflection } from '@/art/layers/terrain';
+
+import type { CardArt } from '../cardArt';
+
+function drawLighthouse(): Layer {
+  const tower = 'M366 340H414L430 540H350Z';
+  return [
+    fillPath(tower, '#FFF4E0'),
+    clipLayer(tower, [
+      fillPath(
+        'M340 384l100-22v36l-100 22ZM340 456l100-22v36l-100 22ZM340 528l100-22v40H340Z',
+        '#E0364A',
+      ),
+      fillRect(350, 340, 80, 200, createGradient(['#10164400', '#101644B3'], [0.2, 0], [1, 0])),
+    ]),
+    fillRect(372, 300, 36, 34, '#FFE88A'),
+    fillPath(
+      'M364 302Q370 282 388 278V264H392V278Q410 282 416 302ZM354 334H426L416 348H364ZM382 540V516a8 8 0 0 1 16 0V540Z' +
+        traceRect(386, 416, 8, 14, 4),
+      '#1A1A48',
+    ),
+    strokePath('M356 334V320H424V334M372 302v32M408 302v32M390 320v14', '#1A1A48', 2.5),
+  ];
+}
+
+export default function drawVenusBrightest(): CardArt {
+  const rocks = drawWithOffsetEdge(
+    'M250 620L292 566 322 560 338 536H446L470 556 500 552V700H230Z',
+    '#0E1238',
+    '#B9A6B4',
+    [-3, -2],
+  );
+  const beam = fillPath(
+    'M390 316L520 270V350Z',
+    createGradient(['#FFF0A8CC', '#FFF0A81A'], [0, 0], [1, 0]),
+  );
+  return {
+    background: [
+      drawSky([0, '#060A30'], [0.5, '#1A2C80'], [0.66, '#4A5AB0'], [0.73, '#E8A08E']),
+      drawStars({ seed: 74, count: 70 }),
+      fillPath(traceRays([176, 260], 380, 20), createRadialGradient(['#FFF6D066', '#FFF6D000'])),
+      drawGlow({ x: 140, y: 290, radius: 240, color: '#FFF0BE', opacity: 0.95 }),
+      fillCircle(192, 236, 137, createGradient(['#3A3F84', '#141C5C'], [0, 1], [0.8, 0.2])),
+      fillRect(0, 506, 500, 194, createGradient(['#5A5CA8', [0.4, '#141E60']])),
+      drawReflection({ seed: 9, x: 144, y: 512, width: 190, height: 130, color: '#FFF3CC' }),
+      beam,
+    ],
+    subject: [
+      drawPlanet({
+        planet: 'venus',
+        x: 192,
+        y: 236,
+        radius: 138,
+        sunAngleDeg: 140,
+        litFraction: 0.27,
+      }),
+      drawLighthouse(),
+    ],
+    foreground: [
+      drawGlow({ x: 390, y: 316, radius: 60, color: '#FFF0A8', opacity: 0.9 }),
+      drawSparkles([[84, 326, 46]]),
+      rocks,
+    ],
+  };
+}
