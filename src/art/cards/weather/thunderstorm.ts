@@ -1,49 +1,75 @@
-import {
-  createGradient,
-  fillPath,
-  strokePath,
-  traceCircle,
-  traceRect,
-  type Layer,
-} from '@/art/drawing';
+import { createGradient, fillPath, traceCircle, traceRect, type Layer } from '@/art/drawing';
+import { drawBillows } from '@/art/layers/billows';
+import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawLightningBolt } from '@/art/layers/lightningBolt';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawRain, traceCloud } from '@/art/layers/weather';
+import { drawRain } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
 function drawStormCloud(): Layer {
-  const anvil = fillPath(
-    'M14 132Q130 76 280 86T496 124Q400 138 356 188L340 262H170L158 192Q120 146 14 132Z',
-    createGradient(['#FFE3D0', [0.4, '#C99BD6'], '#6D5BB5'], [0.8, 0], [0.3, 1]),
+  const anvil =
+    'M22 128Q60 100 150 94Q280 74 400 94Q460 100 486 118Q396 132 350 180L340 290H170L160 186Q120 142 22 128Z';
+  const anvilStreaks = traceLeaf([50, 124], 250, -3, 9) + traceLeaf([220, 128], 230, -3, 8);
+  const overshootingTop = drawBillows(
+    { seed: 2, from: [226, 92], to: [296, 90], radius: 24 },
+    '#FFEBDC',
+    '#E3B5D6',
   );
-  const anvilStreaks = strokePath(
-    'M70 124Q190 100 300 106M250 124Q350 114 440 122',
-    '#FFF1E640',
-    4,
+  const towers = [
+    drawBillows(
+      { seed: 4, from: [206, 200], to: [320, 186], radius: 48 },
+      '#FFE3DC',
+      '#B58FD6',
+      '#7C68C4',
+    ),
+    drawBillows(
+      { seed: 9, from: [270, 246], to: [372, 250], radius: 50 },
+      '#FBD0D6',
+      '#9A7FD0',
+      '#5D50A8',
+    ),
+    drawBillows(
+      { seed: 6, from: [128, 272], to: [240, 256], radius: 50 },
+      '#DDB5E3',
+      '#7C68C4',
+      '#4A3F96',
+    ),
+    drawBillows(
+      { seed: 3, from: [100, 316], to: [410, 308], radius: 48 },
+      '#B79BE0',
+      '#5D50A8',
+      '#3A3280',
+    ),
+  ];
+  const base = drawBillows(
+    { seed: 7, from: [62, 350], to: [444, 348], radius: 32 },
+    '#5D50A8',
+    '#221E55',
   );
-  const upperTower = fillPath(
-    traceCloud(262, 268, 270) + traceCircle(160, 262, 46),
-    createGradient(['#F6CFE0', '#7C68C4'], [0.8, 0], [0.35, 0.9]),
-  );
-  const lowerTower = fillPath(
-    traceCloud(180, 345, 230) + traceCloud(326, 345, 256),
-    createGradient(['#B79BE0', '#4A3F96'], [0.7, 0], [0.45, 0.9]),
-  );
-  const base = fillPath(
-    traceCloud(130, 372, 170) + traceCloud(258, 372, 150) + traceCloud(378, 372, 166),
-    createGradient(['#5D50A8', '#221E55']),
-  );
-  return [anvil, anvilStreaks, upperTower, lowerTower, base];
+  return [
+    overshootingTop,
+    fillPath(anvil, createGradient(['#FFE3D0', [0.4, '#C99BD6'], '#6D5BB5'], [0.8, 0], [0.3, 1])),
+    fillPath(anvilStreaks, '#FFF1E655'),
+    towers,
+    base,
+  ];
 }
 
 function drawLightning(): Layer {
-  const mainChannel = 'M262 352l-24 52 20 8-34 58 16 6-26 86';
-  const branches = 'M238 404l-42 22 6 16-30 30M240 476l38 22-4 16 24 22';
   return [
-    drawGlow({ x: 256, y: 366, radius: 160, radiusY: 76, color: '#E9D5FF', opacity: 0.75 }),
-    strokePath(mainChannel + branches, '#FDE68A3A', 14),
-    strokePath(branches, '#FFFBEB', 3.5),
-    strokePath(mainChannel, '#FFFFFF', 7),
+    drawGlow({ x: 256, y: 360, radius: 160, radiusY: 76, color: '#E9D5FF', opacity: 0.85 }),
+    drawLightningBolt({
+      seed: 5,
+      from: [260, 356],
+      to: [214, 562],
+      branchTips: [
+        [140, 470],
+        [330, 490],
+        [160, 530],
+      ],
+      glowColor: '#FDE68A',
+    }),
   ];
 }
 

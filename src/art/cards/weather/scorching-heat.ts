@@ -1,0 +1,104 @@
+import {
+  createGradient,
+  createRadialGradient,
+  createRandomGenerator,
+  fillCircle,
+  fillEllipse,
+  fillPath,
+  fillRect,
+  getPolarPoint,
+  strokePath,
+  traceCircle,
+  tracePolygon,
+  traceRect,
+  traceRepeated,
+  transformLayer,
+  type Layer,
+  type Point,
+} from '@/art/drawing';
+import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawGlow, drawSky } from '@/art/layers/sky';
+import { drawRidge } from '@/art/layers/terrain';
+
+import type { CardArt } from '../cardArt';
+
+function drawThermometer(): Layer {
+  const glass = traceRect(-36, -400, 72, 380, 36) + traceCircle(0, -20, 64);
+  const liquid = traceRect(-15, -376, 30, 350, 15) + traceCircle(0, -20, 47);
+  const scaleMarks = traceRepeated(
+    14,
+    (index) => `M${index % 3 === 0 ? 12 : 22} ${-360 + index * 20}H33`,
+  );
+  const gloss = 'M-6-360V-100M-32-30Q-28-52-12-56';
+  return transformLayer({ x: 226, y: 506, rotationDeg: 9 }, [
+    strokePath(glass, '#7A1420', 9),
+    fillPath(glass, createGradient(['#FFFFFF', '#FFD3B0'], [0.2, 0], [1, 0])),
+    fillPath(liquid, createGradient(['#FF5A3D', '#B80F2F'], [0.2, 0], [0.9, 0])),
+    strokePath(scaleMarks, '#7A1420', 3),
+    strokePath(gloss, '#FFFFFFAA', 6),
+  ]);
+}
+
+/** Plates of dried mud on a jittered grid whose rows grow towards the viewer. */
+function traceMudPlates(): string {
+  const getRandom = createRandomGenerator(5);
+  const rows = [452, 464, 482, 508, 546, 600, 690].map((y) => {
+    const spacing = (y - 400) * 0.62;
+    return Array.from({ length: 19 }, (_, index): Point => [
+      250 + (index - 9 + getRandom(-0.36, 0.36)) * spacing,
+      y + getRandom(-0.13, 0.13) * (y - 452),
+    ]);
+  });
+  return traceRepeated(rows.length - 1, (rowIndex) => {
+    const [farRow, nearRow] = rows.slice(rowIndex);
+    return traceRepeated(farRow.length - 1, (index) =>
+      tracePolygon(farRow[index], farRow[index + 1], nearRow[index + 1], nearRow[index]),
+    );
+  });
+}
+
+function drawWiltedFlower(): Layer {
+  const stem = 'M396 548C388 480 392 410 424 410Q448 412 446 446';
+  const leaves = traceLeaf([392, 484], 46, 118) + traceLeaf([394, 500], 42, 56);
+  const petals = traceRepeated(5, (index) => traceLeaf([446, 446], 38, 54 + index * 18, 11));
+  return [
+    strokePath(stem, '#4F3A14', 5),
+    fillPath(petals, '#FFF0B8'),
+    fillPath(leaves + traceCircle(446, 446, 9), '#4F3A14'),
+  ];
+}
+
+export default function drawScorchingHeat(): CardArt {
+  const sunCenter: Point = [250, 250];
+  const traceFlames = (length: number, offsetDeg: number): string =>
+    traceRepeated(18, (index) =>
+      traceLeaf(
+        getPolarPoint(sunCenter, 90, index * 20 + offsetDeg),
+        length,
+        index * 20 + offsetDeg + 8,
+        48,
+      ),
+    );
+  const heatShimmer = [40, 78, 116, 350, 474]
+    .map((x) => `M${x} 446q-10-12 0-24t0-24t0-24`)
+    .join('');
+  return {
+    background: [
+      drawSky('#7A0F2B', '#D9361F', '#FF9A2E', '#FF9A2E'),
+      fillPath(traceFlames(190, 10), '#FF7A1F88'),
+      fillPath(traceFlames(140, 0), '#FFAE2E'),
+      drawGlow({ x: 250, y: 250, radius: 340, color: '#FFD95A' }),
+      fillCircle(...sunCenter, 146, createRadialGradient(['#FFFFF0', '#FFF3A8', '#FFD23D'])),
+      drawRidge({ seed: 4, y: 456, height: 34, peakCount: 4, fill: '#D1521F' }),
+      fillRect(0, 452, 500, 248, '#6B2014'),
+      fillPath(traceMudPlates(), createGradient(['#FBB45A', '#C25A24', '#7A2A18']), {
+        stroke: createGradient(['#C25A24', [0.3, '#5A1812'], '#3A0F0F']),
+        strokeWidth: 4,
+      }),
+      strokePath(heatShimmer, createGradient(['#FFF6C400', '#FFF6C4CC']), 4),
+      fillEllipse(226, 556, 84, 15, '#3A0F0F88'),
+      drawWiltedFlower(),
+    ],
+    subject: drawThermometer(),
+  };
+}
