@@ -9,8 +9,9 @@ import {
   setAlpha,
   strokePath,
   traceCircle,
+  traceCircles,
   traceEllipse,
-  traceLine,
+  tracePolygon,
   traceRepeated,
   traceScattered,
   transformLayer,
@@ -39,62 +40,71 @@ function traceBands(...bands: (readonly [y: number, height: number])[]): string 
 }
 
 function drawMercurySurface(): Layer {
-  const craters =
-    traceCircle(34, -36, 24) +
-    traceCircle(-52, -22, 14) +
-    traceCircle(40, 46, 15) +
-    traceScattered({ seed: 12, count: 30, bounds: [-95, -95, 190, 190] }, (x, y, getRandom) =>
-      traceCircle(x, y, getRandom(2.5, 8)),
-    );
-  const rayedCrater: Point = [-22, 34];
-  const ejectaRays = traceRepeated(9, (index) =>
-    traceLine(
-      getPolarPoint(rayedCrater, 8, index * 41),
-      getPolarPoint(rayedCrater, 22 + (index % 3) * 11, index * 41),
+  const darkPlains =
+    'M-100-10Q-70-44-44-24Q-20-30-14-4Q20 0 30 24Q70 20 84 52Q50 60 34 84Q6 62-20 70Q-34 34-64 38Q-76 8-100-10Z';
+  const calorisBasin = traceCircle(36, -38, 27);
+  const craters = traceRepeated(34, (index) =>
+    traceCircle(
+      ...getPolarPoint([0, 0], 16.5 * Math.sqrt(index + 1), index * 137.5),
+      2 + ((index * 7) % 11) ** 2 / 15,
+    ),
+  );
+  const rayedCrater: Point = [-30, 30];
+  const ejectaRays = traceRepeated(11, (index) =>
+    tracePolygon(
+      getPolarPoint(rayedCrater, 3, index * 33 - 90),
+      getPolarPoint(rayedCrater, 40 + (index % 3) * 26, index * 33),
+      getPolarPoint(rayedCrater, 3, index * 33 + 90),
     ),
   );
   return [
-    drawDisc('#E4D8CA', '#BFB0A4', '#A3958F'),
-    transformLayer({ x: 1, y: 2 }, fillPath(craters, '#F5EDE2B3')),
-    fillPath(craters, '#94857F'),
-    strokePath(ejectaRays + traceCircle(...rayedCrater, 4), '#FFF8EC99', 2.2),
+    drawDisc('#FBE9CC', '#EBCFAA', '#E0C0A0'),
+    fillPath(darkPlains, '#66709459', { stroke: '#66709426', strokeWidth: 14 }),
+    fillPath(calorisBasin, '#EDB468', { stroke: '#A87A4E66', strokeWidth: 5 }),
+    fillPath(craters, '#6E564E73', { stroke: '#FFF0D68C', strokeWidth: 1.3 }),
+    fillPath(ejectaRays + traceCircle(...rayedCrater, 7), '#FFF8EC80'),
   ];
 }
 
 function drawVenusSurface(): Layer {
   const darkClouds =
-    'M96-62Q10-58-58 0Q6 56 96 60Q20 36-16 2Q22-38 96-62Z' +
-    'M104-24Q56-20 22 2Q58 22 104 26Q70 12 58 2Q72-12 104-24Z' +
-    'M40-84Q-50-74-102-20Q-40-60 40-84ZM-102 24Q-46 78 44 84Q-40 60-102 24Z';
-  const brightClouds = 'M60-70Q-24-58-84 0Q-28 56 56 70M88-42Q36-30 4 2Q36 28 90 42';
+    'M100-66C50-78 30-46-6-44S-56-14-84 0C-50 4-40 40 4 44S60 74 100 60C60 54 50 24 14 20Q-16 14-24-2Q0-24 32-26T100-66Z' +
+    'M104-26C80-26 66-4 30-2C62 4 74 30 104 26Q80 2 104-26Z' +
+    'M50-86C0-92-14-70-46-64T-102-22C-70-46-44-46-16-62T50-86Z' +
+    'M-102 24C-80 66-50 60-22 76T50 86C10 78-6 58-40 50T-102 24Z';
+  const brightClouds =
+    'M70-76C30-78 16-54-16-52S-66-24-92-12M92-42C70-22 40-18 4-4Q36 8 56 24T94 42M-88 12C-56 20-44 44-4 52S40 74 66 76';
   return [
-    drawDisc('#FFFBEA', '#FDE9B4', '#FFF3CF'),
-    fillPath(darkClouds, '#E0A4525E'),
-    strokePath(brightClouds, '#FFFFFF99', 5),
+    drawDisc('#FFFBEA', '#FFEDB8', '#FFF6D9'),
+    fillPath(darkClouds, '#EDAE4E59', { stroke: '#EDAE4E24', strokeWidth: 10 }),
+    strokePath(brightClouds, '#FFFFFF8C', 5),
   ];
 }
 
 function drawMarsSurface(): Layer {
-  const syrtisMajorAndSouthernMaria =
-    'M-102 8Q-80 0-66 14Q-48 4-34 16Q-12 22 4 8Q8-18 26-34Q40-20 40 2Q58 16 76 6Q92 2 102 14V44' +
-    'Q78 52 58 38Q36 30 18 44Q2 62-24 48Q-44 38-60 52Q-84 56-102 34Z';
-  const northernMaria =
-    'M-78-54Q-56-70-34-58Q-28-42-44-32Q-50-20-62-30Q-80-34-78-54ZM14-66Q46-74 72-56Q44-50 14-66Z';
-  const hellasBasin = traceEllipse(36, 60, 19, 12);
+  const maria =
+    'M-98 40q16-8 28 2t26 2q10-14 28-6t26-6q14-2 20-14t22-4q10-8 8-24t14-26q12 8 10 26t18 20V44' +
+    'q-16 12-30 4t-22 8q-6 14-24 8t-28 6q-18 6-30-4t-30 0q-22-4-36-26Z' +
+    'M-8-66q20-10 42-2t34 4q-2 14-18 14t-12 16q-12 6-16-8t-16-10Z';
+  const vallesMarineris = 'M-34-4l14 1 5-5 1 6 16 4 8-4-1 7 18 5 18-2-6 14-16-5-18-7-6 4-2-6Z';
+  const tharsisVolcanoes = traceCircles([
+    [-62, -32, 12],
+    [-62, -32, 3],
+    [-36, -26, 4.5],
+    [-47, -10, 4.5],
+    [-58, 6, 4.5],
+  ]);
   const craters = traceScattered(
-    { seed: 5, count: 16, bounds: [-85, -55, 170, 135] },
-    (x, y, getRandom) => traceCircle(x, y, getRandom(1.5, 5)),
+    { seed: 5, count: 26, bounds: [-60, -30, 150, 115] },
+    (x, y, getRandom) => traceCircle(x, y, getRandom(1, 3.6)),
   );
   const polarCap = 'M-48-100H48V-88Q34-76 20-81Q8-72-6-78Q-20-73-28-82Q-42-80-48-88Z';
   return [
-    drawDisc('#F79A5E', '#EC6C3A', '#D2502E'),
-    fillPath(syrtisMajorAndSouthernMaria + northernMaria, '#7A2E2694', {
-      stroke: '#9B3B264D',
-      strokeWidth: 8,
-    }),
-    fillPath(hellasBasin, '#FBB98299'),
-    fillPath(craters, '#8F33224D', { stroke: '#FFC39659', strokeWidth: 0.9 }),
-    fillPath(polarCap, '#FFF7F0'),
+    drawDisc('#F9A468', '#F0763E', '#D9582E'),
+    fillPath(maria, '#7A2E2673', { stroke: '#9B3B2630', strokeWidth: 10 }),
+    fillPath(vallesMarineris, '#8A302099'),
+    fillPath(craters + tharsisVolcanoes, '#8F33223D', { stroke: '#FFC39680', strokeWidth: 1 }),
+    fillPath(polarCap, '#FFFFFF', { stroke: '#FFFFFF4D', strokeWidth: 6 }),
   ];
 }
 
@@ -219,7 +229,7 @@ export function drawPlanet({
     isFull ? [] : fillPath(DISC, setAlpha(shadowColor, 0.5)),
     clipLayer(isFull ? DISC : traceMoonPhase(MODEL_RADIUS, phaseDeg), [
       transformLayer({ rotationDeg: tiltDeg - sunAngleDeg }, SURFACE_RENDERERS[planet]()),
-      drawLimbShading(shadowColor, isFull ? 0.72 : 0.3),
+      drawLimbShading(shadowColor, isFull ? 0.62 : 0.3),
     ]),
   ]);
   return transformLayer({ x, y, rotationDeg: tiltDeg, scale: radius / MODEL_RADIUS }, [
@@ -230,7 +240,7 @@ export function drawPlanet({
 }
 
 const GLOW_COLORS: Record<PlanetName, Color> = {
-  mercury: '#FFEBD6',
+  mercury: '#5A5486',
   venus: '#FFF6D0',
   mars: '#FF8A5C',
   jupiter: '#FFE2B8',
@@ -238,11 +248,29 @@ const GLOW_COLORS: Record<PlanetName, Color> = {
   uranus: '#7DE8F0',
 };
 
-/** `drawPlanet` over a glow in the planet's color. */
+function drawGlare({ x, y, radius }: PlanetOptions): Layer {
+  const spikes = traceRepeated(4, (index) =>
+    tracePolygon(
+      getPolarPoint([x, y], radius * 0.13, index * 90 - 90),
+      getPolarPoint([x, y], radius * 2.3, index * 90),
+      getPolarPoint([x, y], radius * 0.13, index * 90 + 90),
+    ),
+  );
+  return fillPath(
+    spikes,
+    createRadialGradient([
+      [0.4, '#FFFFFFE6'],
+      [1, '#FFFFFF00'],
+    ]),
+  );
+}
+
+/** `drawPlanet` over a glow that separates it from the sky. Venus also has glare spikes. */
 export function drawGlowingPlanet(options: PlanetOptions): Layer {
   const { planet, x, y, radius } = options;
   return [
     drawGlow({ x, y, radius: radius * 2.4, color: GLOW_COLORS[planet], opacity: 0.7 }),
+    planet === 'venus' ? drawGlare(options) : [],
     drawPlanet(options),
   ];
 }

@@ -11,7 +11,7 @@ import {
 import { drawGrassBlades, drawScatteredLeaves } from '@/art/layers/leavesAndGrass';
 import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawGlowingPlanet } from '@/art/layers/planets';
-import { drawSky, drawSparkles } from '@/art/layers/sky';
+import { drawSky } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
@@ -55,7 +55,6 @@ export default function drawEveningVenus(): CardArt {
   return {
     background: [
       drawSky([0, '#3A2488'], [0.36, '#8A3CA4'], [0.62, '#EE6C9A'], [0.8, '#FFC29A']),
-      drawSparkles([[372, 218, 150]], '#FFF3D07A'),
       drawGlowingPlanet({
         planet: 'venus',
         x: 372,

@@ -1,17 +1,23 @@
 import {
+  clipLayer,
+  createGradient,
   createRadialGradient,
   fillCircle,
   fillEllipse,
   fillPath,
   mixColors,
   strokePath,
+  traceCircle,
   traceCircles,
   traceEllipse,
+  traceRect,
+  traceRepeated,
   transformLayer,
   type Circle,
   type Color,
   type Layer,
 } from '@/art/drawing';
+import { drawCloudStreaks } from '@/art/layers/cloudStreaks';
 import { drawPlanet } from '@/art/layers/planets';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
 
@@ -20,7 +26,7 @@ import type { CardArt } from '../cardArt';
 const GALILEAN_MOONS: Record<string, { disc: Circle; color: Color }> = {
   callisto: { disc: [50, 452, 21], color: '#A8988E' },
   europa: { disc: [134, 390, 15], color: '#F4F1EA' },
-  io: { disc: [344, 258, 17], color: '#FFE04A' },
+  io: { disc: [318, 222, 17], color: '#FFE04A' },
   ganymede: { disc: [454, 168, 24], color: '#CDBFAE' },
 };
 
@@ -53,6 +59,35 @@ function drawGalileanMoons(): Layer {
   );
 }
 
+/** The Earth's limb in the foreground: at opposition the Sun is behind the observer. */
+function drawEarthLimb(): Layer {
+  const limb = traceCircle(200, 1240, 700);
+  return [
+    drawGlow({ x: 200, y: 570, radius: 480, radiusY: 90, color: '#7DD3FC', opacity: 0.9 }),
+    fillPath(limb, createGradient(['#7FD8FF', [0.03, '#1C84DC'], [0.12, '#0B3F94']])),
+    clipLayer(
+      limb,
+      drawCloudStreaks(
+        [
+          [110, 566, 110],
+          [330, 580, 130],
+          [190, 606, 150],
+          [470, 616, 90],
+        ],
+        '#FFFFFF80',
+      ),
+    ),
+  ];
+}
+
+function drawBandedSilhouette(): Layer {
+  const bands = traceRepeated(6, (index) => traceRect(-182, index * 63 - 182, 364, 50));
+  return transformLayer(
+    { x: 250, y: 310, rotationDeg: -30 },
+    clipLayer(traceCircle(0, 0, 182), fillPath(bands + traceEllipse(66, 64, 44, 28), '#FFFFFF')),
+  );
+}
+
 export default function drawJupiterOpposition(): CardArt {
   const orbits = transformLayer(
     { x: 250, y: 310, rotationDeg: -35 },
@@ -62,7 +97,7 @@ export default function drawJupiterOpposition(): CardArt {
       1.6,
     ),
   );
-  const shadowOfIo = fillEllipse(370, 276, 10, 12, '#24142ACC');
+  const shadowOfIo = fillEllipse(342, 238, 10, 12, '#24142ACC');
   return {
     background: [
       drawSky('#03141E', '#06303A', '#041420'),
@@ -73,7 +108,9 @@ export default function drawJupiterOpposition(): CardArt {
         [430, 506, 10],
       ]),
       orbits,
+      drawEarthLimb(),
     ],
+    silhouette: [drawBandedSilhouette(), drawGalileanMoons()],
     subject: [
       drawPlanet({ planet: 'jupiter', x: 250, y: 310, radius: 182, tiltDeg: -30 }),
       shadowOfIo,

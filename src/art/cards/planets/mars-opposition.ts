@@ -4,11 +4,13 @@ import {
   strokePath,
   traceCircle,
   traceCircles,
+  traceRepeated,
   transformLayer,
   type Layer,
   type Transform,
 } from '@/art/drawing';
 import { drawGlobe } from '@/art/layers/globe';
+import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawPlanet } from '@/art/layers/planets';
 import { drawGlow, drawSky, drawStars, drawSun } from '@/art/layers/sky';
@@ -33,26 +35,25 @@ function drawMartianMoon(transform: Transform): Layer {
   ]);
 }
 
-function drawMarsRelief(): Layer {
-  const dustClouds = 'M150 196q40-18 84-6M330 214q40 2 74 26M176 216q22-8 44-4';
-  return strokePath(dustClouds, '#FFD9B44D', 6);
-}
-
 export default function drawMarsOpposition(): CardArt {
-  const orbits = traceCircle(48, 556, 96) + traceCircle(48, 556, 372);
+  const orbits = traceCircle(60, 540, 112) + traceCircle(60, 540, 352);
   return {
     background: [
       drawSky('#0A0A1E', '#1C0E26', '#2A1020'),
       drawGlow({ x: 280, y: 266, radius: 340, color: '#F0452A', opacity: 0.85 }),
       drawStars({ seed: 77, count: 130, bounds: [0, 0, 500, 680] }),
       strokePath(orbits, '#FFC9A659', 2),
-      strokePath('M48 556L280 266', '#FFE9C9', 3.5, { dashPattern: [1, 10] }),
-      drawSun({ x: 48, y: 556, radius: 30 }),
     ],
     subject: [
+      strokePath('M52 550L280 266', '#FFE9C9', 4, { dashPattern: [1, 9] }),
+      fillPath(
+        traceRepeated(14, (index) => traceLeaf([60, 540], 50, (index * 360) / 14)),
+        '#FFC53D',
+      ),
+      drawSun({ x: 60, y: 540, radius: 30 }),
       drawPlanet({ planet: 'mars', x: 280, y: 266, radius: 168, tiltDeg: 16, sunAngleDeg: 129 }),
-      drawMarsRelief(),
-      drawGlobe({ x: 108, y: 481, radius: 32, center: [10, 20], lightAngleDeg: 129 }),
+
+      drawGlobe({ x: 130, y: 452, radius: 32, center: [10, 20], lightAngleDeg: 129 }),
       drawMartianMoon({ x: 410, y: 480, rotationDeg: -20 }),
       drawMartianMoon({ x: 70, y: 140, scale: 0.56, rotationDeg: 20 }),
     ],

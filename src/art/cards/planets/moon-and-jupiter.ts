@@ -23,7 +23,7 @@ function drawWhaleTail(): Layer {
   const flukes =
     'M204 570C222 510 226 470 214 444C150 440 76 410 52 324C100 356 170 332 226 366Q242 376 250 392Q258 374 276 364C330 332 400 352 448 318C428 406 352 438 288 444C278 474 286 520 310 570Z';
   const paleMarkings =
-    'M84 358C130 368 190 352 230 398Q216 420 190 416Q116 406 84 358ZM416 354C370 366 310 352 270 398Q286 420 312 414Q386 402 416 354Z';
+    'M52 324C100 356 170 332 226 366Q236 410 214 436C150 432 80 404 52 324ZM448 318C400 352 330 332 276 364Q266 410 288 436C352 430 424 400 448 318Z';
   const runoff = traceRepeated(18, (index) => {
     const offset = (index % 2 === 0 ? -1 : 1) * (52 + index * 7.4);
     return `M${formatPoint([250 + offset, 446 - (offset / 22) ** 2])}v${44 + ((index * 29) % 60)}`;
@@ -33,7 +33,14 @@ function drawWhaleTail(): Layer {
       dashPattern: [22, 7, 3, 7],
     }),
     drawWithOffsetEdge(flukes, createGradient(['#24407A', '#0A1438']), '#D9F0FF', [0, -4]),
-    fillPath(paleMarkings, createGradient(['#B4D2F0', '#4E74B4'])),
+    fillPath(
+      paleMarkings,
+      createGradient(
+        ['#E3F2FF', [0.4, '#4E74B400'], [0.6, '#4E74B400'], '#E3F2FF'],
+        [0, 0],
+        [1, 0],
+      ),
+    ),
     fillPath(
       traceCircles([
         [150, 384, 4],
@@ -43,7 +50,7 @@ function drawWhaleTail(): Layer {
         [346, 380, 5],
         [366, 378, 2.5],
       ]),
-      '#24407A',
+      '#B4D2F099',
     ),
   ];
 }

@@ -49,7 +49,7 @@ function drawOwl(): Layer {
 
 export default function drawMoonAndMars(): CardArt {
   const branch =
-    'M0 500Q150 512 290 500L400 446 406 456 340 496 470 500V512L290 528Q140 540 0 546Z';
+    'M0 500Q150 512 290 500L400 446 406 456 340 496 500 498V510L290 528Q140 540 0 546Z';
   const leaves =
     traceLeaf([400, 452], 54, -60) +
     traceLeaf([400, 452], 52, -4) +

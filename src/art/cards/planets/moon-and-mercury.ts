@@ -27,7 +27,7 @@ import type { CardArt } from '../cardArt';
 function drawGiraffe(): Layer {
   const neckAndHead =
     'M340 700C356 540 366 380 344 256Q318 262 292 266Q262 280 246 264Q234 246 254 232L306 186Q326 166 358 172Q388 184 394 222C420 360 456 500 520 590V700Z';
-  const mane = 'M380 190Q402 200 408 226C434 360 468 480 520 560V600L400 400Z';
+  const mane = 'M380 190Q402 200 408 226C434 360 468 480 520 560V640L400 500Z';
   const getRandom = createRandomGenerator(5);
   const patches = traceRepeated(30, (index) => {
     const row = Math.floor(index / 3);

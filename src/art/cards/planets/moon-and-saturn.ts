@@ -26,7 +26,7 @@ function drawCableCar(): Layer {
     'M-18 156q0-20 16-20t16 20Z' +
     traceCircle(52, 136, 8) +
     'M40 156q0-13 12-13l14-20 4 3-8 20 2 10Z';
-  return transformLayer({ x: 196, y: 322 }, [
+  return transformLayer({ x: 206, y: 320, scale: 1.1 }, [
     strokePath('M-28 4L28-14M0-4Q26 30 0 58V76M-44 84L0 60 44 84', '#C4CEE8', 8),
     fillPath(traceCircle(-28, 0, 10) + traceCircle(28, -18, 10), '#2A3058', {
       stroke: '#E2E8FA',

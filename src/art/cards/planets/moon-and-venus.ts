@@ -3,7 +3,7 @@ import { drawMoon } from '@/art/layers/moon';
 import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawPerson } from '@/art/layers/person';
 import { drawGlowingPlanet } from '@/art/layers/planets';
-import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
+import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
 import { drawReflection } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
@@ -43,7 +43,6 @@ export default function drawMoonAndVenus(): CardArt {
         rotationDeg: 42,
         shadowColor: '#5A2868',
       }),
-      drawSparkles([[392, 276, 104]], '#FFF3D08C'),
       drawGlowingPlanet({
         planet: 'venus',
         x: 392,

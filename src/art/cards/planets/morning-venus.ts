@@ -12,7 +12,7 @@ import { drawFogBand } from '@/art/layers/fogBand';
 import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawGlowingPlanet } from '@/art/layers/planets';
-import { drawSky, drawSparkles } from '@/art/layers/sky';
+import { drawSky } from '@/art/layers/sky';
 import { drawPines, drawReflection } from '@/art/layers/terrain';
 import { drawRippleRings } from '@/art/layers/waterDrops';
 
@@ -57,7 +57,6 @@ export default function drawMorningVenus(): CardArt {
   return {
     background: [
       drawSky([0, '#27478F'], [0.36, '#6C9AD4'], [0.56, '#CFD3EA'], [0.66, '#FFDDC0']),
-      drawSparkles([[122, 172, 124]], '#FFFFFF73'),
       drawGlowingPlanet({
         planet: 'venus',
         x: 122,

@@ -9,7 +9,7 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawGlowingPlanet } from '@/art/layers/planets';
-import { drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
+import { drawSky, drawStars } from '@/art/layers/sky';
 import { drawHills, drawReflection } from '@/art/layers/terrain';
 import { drawRippleRings } from '@/art/layers/waterDrops';
 
@@ -36,7 +36,6 @@ export default function drawPlanetConjunction(): CardArt {
     background: [
       drawSky([0, '#101C4A'], [0.38, '#1C5A84'], [0.6, '#48A8AC'], [0.71, '#FBE0B4']),
       drawStars({ seed: 88, count: 60, bounds: [0, 0, 500, 300] }),
-      drawSparkles([[188, 172, 96]], '#FFF6D080'),
       drawHills({ seed: 5, y: 498, height: 30, fill: '#4A8A9A' }),
       fillRect(0, 496, 500, 204, createGradient(['#9AD8C8', [0.4, '#1C6484'], '#101C4A'])),
       drawReflection({ seed: 7, x: 250, y: 504, width: 130, height: 90, color: '#FFF6DC' }),
@@ -47,7 +46,7 @@ export default function drawPlanetConjunction(): CardArt {
         ],
         '#FFD0DCB3',
       ),
-      drawGlowingPlanet({ planet: 'jupiter', x: 306, y: 150, radius: 60, sunAngleDeg: 90 }),
+      drawGlowingPlanet({ planet: 'jupiter', x: 318, y: 150, radius: 60, sunAngleDeg: 90 }),
       drawGlowingPlanet({
         planet: 'venus',
         x: 188,

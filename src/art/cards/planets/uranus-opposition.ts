@@ -8,33 +8,58 @@ import {
   traceCircle,
   traceCircles,
   traceEllipse,
-  traceRect,
   transformLayer,
   type Layer,
 } from '@/art/drawing';
+import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawGlowingPlanet } from '@/art/layers/planets';
 import { drawSky, drawStars } from '@/art/layers/sky';
 import { drawPines } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
-function drawBinocularBarrel(isMirrored: boolean): Layer {
-  return transformLayer({ isMirrored }, [
-    fillPath(traceRect(22, 50, 42, 36, 7), '#22283E'),
+/** A child in profile, facing right; the origin is the center of the head. */
+function drawObserver(): Layer {
+  const coat = 'M-84 240C-90 130-66 62-22 48H30C62 80 70 160 66 240Z';
+  const barrel = 'M32-16H48V-22L112-26V14L48 10V4H32Z';
+  const headAndBinoculars = transformLayer({ rotationDeg: -38 }, [
     fillPath(
-      'M30-64H94L92-10Q94 30 70 56H18V0Z',
-      createGradient(['#B8481E', '#FFA24A', '#C2501E'], [0, 0], [1, 0]),
+      traceCircle(0, 0, 44) + traceCircle(42, 12, 7),
+      createGradient(['#B87A68', '#FAD0AE'], [0, 0], [0.8, 0]),
     ),
-    strokePath('M36 6H80M34 18H76M32 30H70', '#7A2C1880', 3),
-    fillPath(traceRect(23, -80, 78, 30, 8) + traceEllipse(62, -78, 39, 16), '#2E3652'),
-    fillEllipse(62, -79, 31, 11, createGradient(['#D9FFFC', '#2AA4C4'], [0, 0], [1, 1])),
+    fillPath('M-44-16H6Q-2 0-14 0Q-28 6-20 22L-30 36Q-54 20-44-16Z', '#4A2628'),
+    strokePath('M20 26q8 5 14 1', '#8A3A3A', 3),
+    drawWithOffsetEdge(
+      'M-46-20C-52-76 40-80 42-28Z' + traceCircle(-8, -72, 14),
+      '#E0445A',
+      '#BDF3F5',
+      [3, 0],
+    ),
+    strokePath('M-44-16L38-28', '#FFE9DC', 15),
+    drawWithOffsetEdge(barrel, createGradient(['#6A7AAE', '#20264A']), '#39446E', [-4, -15]),
+    fillPath(traceEllipse(108, -21, 6, 19) + traceEllipse(113, -6, 6, 19), '#BFFAF8', {
+      stroke: '#20264A',
+      strokeWidth: 3,
+    }),
+  ]);
+  return transformLayer({ x: 104, y: 486 }, [
+    drawWithOffsetEdge(
+      coat,
+      createGradient(['#F5A82E', '#96441E'], [1, 0], [0, 0.7]),
+      '#BDF3F5',
+      [3, -1],
+    ),
+    headAndBinoculars,
+    strokePath('M-20 48Q6 58 32 42', '#E0445A', 18),
+    strokePath('M-8 86L62 54 54-16', '#FFBE45', 30),
+    fillEllipse(54, -42, 15, 20, '#E0445A'),
   ]);
 }
 
 export default function drawUranusOpposition(): CardArt {
   const fieldOfView = traceCircle(280, 238, 164);
   const sightCone = fillPath(
-    'M104 440L118 214 400 350 250 500Z',
+    'M172 398L120 274 310 399 200 428Z',
     createGradient(['#7DE8F000', '#7DE8F059'], [0.7, 0.1], [0.3, 1]),
   );
   const moons = fillPath(
@@ -47,14 +72,6 @@ export default function drawUranusOpposition(): CardArt {
     ]),
     '#E2ECF5',
   );
-  const binoculars = transformLayer({ x: 156, y: 516, rotationDeg: 22, scale: 0.86 }, [
-    fillPath(
-      traceRect(-30, -10, 60, 16) + traceRect(-30, 30, 60, 14) + traceRect(-10, -24, 20, 84, 6),
-      '#56628A',
-    ),
-    drawBinocularBarrel(false),
-    drawBinocularBarrel(true),
-  ]);
   return {
     background: [
       drawSky('#070E26', '#102848', '#1C4A62'),
@@ -79,7 +96,7 @@ export default function drawUranusOpposition(): CardArt {
         sunAngleDeg: 160,
         shadowColor: '#0A2A5E',
       }),
-      binoculars,
+      drawObserver(),
     ],
   };
 }

@@ -1,7 +1,6 @@
 import {
   clipLayer,
   createGradient,
-  createRadialGradient,
   fillCircle,
   fillPath,
   fillRect,
@@ -10,11 +9,13 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
-import { drawPlanet } from '@/art/layers/planets';
-import { drawGlow, drawSky, drawSparkles, drawStars, traceRays } from '@/art/layers/sky';
+import { drawPlanet, type PlanetOptions } from '@/art/layers/planets';
+import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
 import { drawReflection } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
+
+const VENUS: PlanetOptions = { planet: 'venus', x: 186, y: 240, radius: 134, sunAngleDeg: 140 };
 
 function drawLighthouse(): Layer {
   const tower = 'M366 340H414L430 540H350Z';
@@ -44,6 +45,12 @@ export default function drawVenusBrightest(): CardArt {
     '#B9A6B4',
     [-3, -2],
   );
+  const nightSide = fillCircle(
+    VENUS.x,
+    VENUS.y,
+    VENUS.radius,
+    createGradient(['#3A2E6E40', '#0C1250BF'], [0.2, 0.8], [0.8, 0.2]),
+  );
   const beam = fillPath(
     'M390 316L520 270V350Z',
     createGradient(['#FFF0A8CC', '#FFF0A81A'], [0, 0], [1, 0]),
@@ -52,28 +59,17 @@ export default function drawVenusBrightest(): CardArt {
     background: [
       drawSky([0, '#060A30'], [0.5, '#1A2C80'], [0.66, '#4A5AB0'], [0.73, '#E8A08E']),
       drawStars({ seed: 74, count: 70 }),
-      fillPath(traceRays([176, 260], 380, 20), createRadialGradient(['#FFF6D066', '#FFF6D000'])),
       drawGlow({ x: 140, y: 290, radius: 240, color: '#FFF0BE', opacity: 0.95 }),
-      fillCircle(192, 236, 137, createGradient(['#3A3F84', '#141C5C'], [0, 1], [0.8, 0.2])),
+      drawPlanet(VENUS),
+      nightSide,
       fillRect(0, 506, 500, 194, createGradient(['#5A5CA8', [0.4, '#141E60']])),
       drawReflection({ seed: 9, x: 144, y: 512, width: 190, height: 130, color: '#FFF3CC' }),
       beam,
     ],
     subject: [
-      drawPlanet({
-        planet: 'venus',
-        x: 192,
-        y: 236,
-        radius: 138,
-        sunAngleDeg: 140,
-        litFraction: 0.27,
-      }),
+      drawPlanet({ ...VENUS, litFraction: 0.27, shadowColor: '#141C6A' }),
       drawLighthouse(),
     ],
-    foreground: [
-      drawGlow({ x: 390, y: 316, radius: 60, color: '#FFF0A8', opacity: 0.9 }),
-      drawSparkles([[84, 326, 46]]),
-      rocks,
-    ],
+    foreground: [drawGlow({ x: 390, y: 316, radius: 60, color: '#FFF0A8', opacity: 0.9 }), rocks],
   };
 }

@@ -1,5 +1,6 @@
 import {
   createGradient,
+  fillPath,
   strokePath,
   traceEllipse,
   traceLine,
@@ -8,6 +9,7 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawGlobe } from '@/art/layers/globe';
+import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawMoon } from '@/art/layers/moon';
 import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawGlow, drawSky, drawSparkles, drawStars, drawSun } from '@/art/layers/sky';
@@ -40,7 +42,10 @@ export default function drawAphelion(): CardArt {
   ]);
   const distantSun = [
     drawSun({ x: 418, y: 124, radius: 19 }),
-    drawSparkles([[418, 124, 54]], '#FFF8DA'),
+    fillPath(
+      traceRepeated(12, (index) => traceLeaf([418, 124], 40, index * 30, 12)),
+      '#FFF3B8',
+    ),
   ];
   return {
     background: [

@@ -30,7 +30,7 @@ const STARS = {
   kappa: [210, -76, 3],
 } satisfies Record<string, Circle>;
 
-const FIGURE_TRANSFORM: Transform = { x: 244, y: 276, rotationDeg: -24 };
+const FIGURE_TRANSFORM: Transform = { x: 272, y: 280, rotationDeg: -24, scale: 0.98 };
 
 const SWAN =
   'M0-138L14-116 26-120Q26-84 34-58Q52-76 64-60Q82-84 96-66Q120-96 132-78Q166-116 170-94Q206-122 234-116C216-50 170 10 116 30Q70 24 34 36' +

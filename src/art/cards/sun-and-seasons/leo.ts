@@ -1,4 +1,5 @@
 import {
+  createGradient,
   fillPath,
   getPolarPoint,
   strokePath,
@@ -8,10 +9,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBillows } from '@/art/layers/billows';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
 import { drawStarFigure, drawStarPattern } from '@/art/layers/starFigure';
 import { drawHills } from '@/art/layers/terrain';
+import { drawDots, traceCloud } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -58,6 +59,35 @@ function drawBlossomBranch(): Layer {
   ];
 }
 
+function drawOrchard(): Layer {
+  const trees: Circle[] = [
+    [54, 518, 26],
+    [160, 540, 17],
+    [262, 546, 14],
+    [354, 538, 18],
+    [452, 522, 25],
+  ];
+  const trunks = trees
+    .map(([x, y, radius]) => `M${x} ${y}v${radius * 2.5}m0 ${-radius}l${radius * 0.5} ${-radius}`)
+    .join('');
+  const crowns = trees
+    .map(([x, y, radius]) => traceCloud(x, y + radius * 0.7, radius * 4))
+    .join('');
+  return [
+    drawHills({ seed: 7, y: 570, height: 60, peakCount: 2, fill: '#5A2462' }),
+    drawHills({
+      seed: 2,
+      y: 584,
+      height: 16,
+      peakCount: 2,
+      fill: createGradient(['#3A7A68', '#14243A']),
+    }),
+    strokePath(trunks, '#24103A', 5),
+    fillPath(crowns, createGradient(['#FFD3E8', '#E070AE'])),
+    drawDots({ seed: 5, count: 50, bounds: [0, 490, 500, 100], maxRadius: 2.4, color: '#FFEAF4' }),
+  ];
+}
+
 export default function drawLeo(): CardArt {
   const pattern = drawStarPattern(STARS, [
     [
@@ -74,11 +104,6 @@ export default function drawLeo(): CardArt {
     ],
     ['zosma', 'chertan'],
   ]);
-  const orchard = [
-    drawHills({ seed: 7, y: 560, height: 60, peakCount: 2, fill: '#5A2462' }),
-    drawBillows({ seed: 3, from: [0, 570], to: [500, 580], radius: 36 }, '#F08CBC', '#5A2462'),
-    drawBillows({ seed: 5, from: [0, 660], to: [500, 660], radius: 70 }, '#8A3478', '#24103A'),
-  ];
   return {
     background: [
       drawSky('#24104A', '#4E1A66', '#C2508A'),
@@ -86,7 +111,7 @@ export default function drawLeo(): CardArt {
       drawStars({ seed: 62, count: 120 }),
     ],
     subject: [drawStarFigure(LION, MANE_AND_FACE_LINES, '#FFC247'), pattern],
-    foreground: [orchard, drawBlossomBranch()],
+    foreground: [drawOrchard(), drawBlossomBranch()],
     silhouette: fillPath(LION, '#FFFFFF'),
   };
 }

@@ -1,6 +1,7 @@
 import {
   createGradient,
   createRadialGradient,
+  fillCircle,
   fillEllipse,
   fillPath,
   getPolarPoint,
@@ -13,13 +14,14 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawGlow, drawSky, traceRays } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
 
 /** The uncovered part of a solar disc of radius 100 at the origin. */
-const ECLIPSED_SUN = 'M0-100A100 100 0 1 0 98 20A82 82 0 0 1 0-100Z';
+const ECLIPSED_SUN = 'M0-100A100 100 0 1 0 98 20A100 100 0 0 1 0-100Z';
 
 function drawChild(): Layer {
   const hair =
@@ -79,20 +81,33 @@ function drawEclipseGlasses(): Layer {
   ];
 }
 
+function drawEclipsedSun(): Layer {
+  const rays = traceRepeated(13, (index) =>
+    traceLeaf(
+      getPolarPoint([0, 0], 84, 24 + index * 19.5),
+      index % 2 === 0 ? 66 : 48,
+      24 + index * 19.5,
+      22,
+    ),
+  );
+  return transformLayer({ x: 322, y: 166, scale: 0.72, rotationDeg: 28 }, [
+    fillPath(rays, '#FFB02E'),
+    fillPath(ECLIPSED_SUN, createRadialGradient(['#FFFDE8', '#FFF0A0', '#FFD23F'])),
+    fillCircle(98, -80, 100, createGradient(['#061628E6', '#06162859'], [0.15, 0.8], [0.8, 0.2])),
+  ]);
+}
+
 export default function drawPartialSolarEclipse(): CardArt {
   return {
     background: [
-      drawSky('#0C3A58', '#1F8496', '#A8D8B4'),
+      drawSky('#14588A', [0.4, '#35A4BE'], [0.72, '#CDEBC0'], [0.8, '#0C3440']),
       fillPath(traceRays([356, 164], 560, 18), createRadialGradient(['#FFF3C433', '#FFF3C400'])),
       drawGlow({ x: 336, y: 184, radius: 200, color: '#FFD66E', opacity: 0.6 }),
       drawBillows({ seed: 2, from: [0, 530], to: [520, 470], radius: 56 }, '#3F9C84', '#1C6462'),
       drawBillows({ seed: 6, from: [0, 620], to: [520, 590], radius: 90 }, '#1C6458', '#0C3440'),
     ],
     subject: [
-      transformLayer(
-        { x: 366, y: 160, scale: 0.82 },
-        fillPath(ECLIPSED_SUN, createGradient(['#FFFDE8', '#FFC53D'], [0.7, 0.3], [0, 1])),
-      ),
+      drawEclipsedSun(),
       transformLayer({ x: 190, y: 396, rotationDeg: 13 }, [drawChild(), drawEclipseGlasses()]),
     ],
   };

@@ -36,6 +36,13 @@ function drawNearSun(): Layer {
   const spicules = traceRepeated(48, (index) =>
     traceLeaf(getPolarPoint(SUN_CENTER, 140, index * 7.5), getRandom(36, 58), index * 7.5 + 14, 20),
   );
+  const prominences = traceRepeated(
+    5,
+    (index) =>
+      traceProminence(-28 + index * 1.5, 56 + index * 20, 4 + index * 1.6) +
+      traceProminence(106 - index, 40 + index * 12, 3 + index) +
+      traceProminence(14 + index, 36 + index * 8, 2 + index),
+  );
   const granules = traceScattered(
     { seed: 3, count: 130, bounds: [30, 96, 332, 332] },
     (x, y, getSize) => traceCircle(x, y, getSize(3, 12)),
@@ -43,12 +50,8 @@ function drawNearSun(): Layer {
   const sunspots =
     traceEllipse(262, 216, 10, 8) + traceEllipse(286, 230, 4, 4) + traceEllipse(122, 318, 7, 6);
   return [
-    strokePath(traceProminence(-24, 118, 10) + traceProminence(104, 84, 8), '#FF5A2A', 15),
-    strokePath(
-      traceProminence(-24, 114, 10) + traceProminence(-24, 70, 5) + traceProminence(104, 80, 8),
-      '#FFC53D',
-      5,
-    ),
+    strokePath(prominences, '#FF5A2A59', 13),
+    strokePath(prominences, '#FF9A32', 2.6),
     fillPath(spicules, '#FF7A1F'),
     fillCircle(
       ...SUN,

@@ -65,7 +65,7 @@ export default function drawPolarNight(): CardArt {
   const moonlitSlopes =
     'M56 270L110 350 128 420 76 360 70 320ZM150 322L240 440H200L164 376ZM450 340L500 386V430L462 384Z';
   const auroraRays = traceRepeated(
-    56,
+    72,
     (index) =>
       `M${index * 7} ${roundCoordinate(206 - index * 1.6 + 22 * Math.sin(index / 6))}v${-70 - ((index * 17) % 40)}`,
   );

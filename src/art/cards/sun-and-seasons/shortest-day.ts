@@ -122,6 +122,7 @@ export default function drawShortestDay(): CardArt {
       drawPines({ seed: 2, fromX: -10, toX: 280, y: 474, height: 80, count: 12, fill: '#9896C8' }),
       snowfield,
       rail,
+      drawBerryBranch(),
     ],
     subject: [drawFencePost(), drawRobin()],
     foreground: drawDots({

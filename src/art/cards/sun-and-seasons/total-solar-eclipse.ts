@@ -3,6 +3,7 @@ import {
   createRandomGenerator,
   fillCircle,
   fillPath,
+  formatPoint,
   getPolarPoint,
   strokePath,
   traceCircle,
@@ -11,7 +12,6 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawPerson } from '@/art/layers/person';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
 import { drawRidge } from '@/art/layers/terrain';
@@ -31,10 +31,16 @@ const STREAMERS = [
   [118, 160],
 ];
 
+/** Helmet streamers: wide at the limb, with concave sides that taper to a point. */
 function traceStreamers(scale: number): string {
-  return STREAMERS.map(([angleDeg, length]) =>
-    traceLeaf(CENTER, length * scale, angleDeg, 96),
-  ).join('');
+  return STREAMERS.map(([angleDeg, length]) => {
+    const formatOffset = (distance: number, offsetDeg: number): string =>
+      formatPoint(getPolarPoint(CENTER, distance, angleDeg + offsetDeg));
+    return (
+      `M${formatOffset(MOON_RADIUS, -30)}C${formatOffset(136, -18)} ${formatOffset(140, -4)} ${formatOffset(length * scale, 0)}` +
+      `C${formatOffset(140, 4)} ${formatOffset(136, 18)} ${formatOffset(MOON_RADIUS, 30)}Z`
+    );
+  }).join('');
 }
 
 function drawCorona(): Layer {
@@ -56,7 +62,7 @@ function drawCorona(): Layer {
   );
   return [
     drawGlow({ x: 250, y: 262, radius: 290, color: '#8FA8FF', opacity: 0.7 }),
-    [1.2, 0.9].map((scale) => fillPath(traceStreamers(scale), fade)),
+    [1.35, 1].map((scale) => fillPath(traceStreamers(scale), fade)),
     strokePath(filaments, fade, 1.4),
     fillCircle(
       ...CENTER,
@@ -81,14 +87,13 @@ export default function drawTotalSolarEclipse(): CardArt {
   const moon = fillCircle(...CENTER, MOON_RADIUS, createRadialGradient(['#12142E', '#03030C']));
   const diamond = [
     drawGlow({ x: beadX, y: beadY, radius: 76, color: '#FFFFFF', opacity: 1 }),
-    drawSparkles([[beadX, beadY, 70]]),
+    drawSparkles([[beadX, beadY, 52]]),
     fillCircle(beadX, beadY, 14, '#FFFFFF'),
   ];
   const observers = [
     drawPerson({ x: 176, y: 550, height: 84, pose: 'pointing', color: '#080A1C' }),
     drawPerson({ x: 244, y: 544, height: 60, pose: 'cheering', color: '#080A1C' }),
-    strokePath('M300 548l16-44 16 46M316 504v44', '#080A1C', 3.5),
-    strokePath('M322 504l-16-20', '#080A1C', 12, { lineCap: 'butt' }),
+    drawPerson({ x: 324, y: 550, height: 84, pose: 'sitting', color: '#080A1C', isMirrored: true }),
   ];
   return {
     background: [
@@ -106,6 +111,9 @@ export default function drawTotalSolarEclipse(): CardArt {
       fillPath('M0 590Q240 496 500 590V700H0Z', '#080A1C'),
       observers,
     ],
-    silhouette: [fillPath(traceStreamers(0.92), '#FFFFFF'), moon, diamond],
+    silhouette: [
+      fillPath(traceStreamers(0.92), '#FFFFFF'),
+      strokePath(traceCircle(...CENTER, MOON_RADIUS), '#FFFFFF', 28),
+    ],
   };
 }
