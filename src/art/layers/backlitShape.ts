@@ -1,12 +1,5 @@
-import {
-  clipLayer,
-  fillPath,
-  transformLayer,
-  type Color,
-  type Layer,
-  type Paint,
-  type Point,
-} from '../drawing';
+import { clipLayer, type Color, type Layer, type Paint, type Point } from '../drawing';
+import { drawEdgeLitPath } from './edgeLight';
 
 interface BacklitShapeOptions {
   pathData: string;
@@ -18,17 +11,11 @@ interface BacklitShapeOptions {
   markings?: Layer;
 }
 
-/** A shape with a rim of `rimColor` on the edges that face the light source. */
+/** An edge-lit shape with optional `markings` inside its outline. */
 export function drawBacklitShape(options: BacklitShapeOptions): Layer {
-  const {
-    pathData,
-    fill,
-    rimColor,
-    shadowOffset: [x, y],
-    markings = [],
-  } = options;
+  const { pathData, fill, rimColor, shadowOffset, markings } = options;
   return [
-    fillPath(pathData, rimColor),
-    clipLayer(pathData, [transformLayer({ x, y }, fillPath(pathData, fill)), markings]),
+    drawEdgeLitPath(pathData, { fill, edgeFill: rimColor, offset: shadowOffset }),
+    markings ? clipLayer(pathData, markings) : [],
   ];
 }

@@ -17,7 +17,7 @@ import {
 import { drawGlow } from './sky';
 
 /** A trail with a round `head` that covers `trailFraction` of the distance back to `radiant`. */
-export function traceMeteor(radiant: Point, [x, y, radius]: Circle, trailFraction: number): string {
+function traceMeteor(radiant: Point, [x, y, radius]: Circle, trailFraction: number): string {
   const directionDeg = (Math.atan2(y - radiant[1], x - radiant[0]) * 180) / Math.PI;
   const tail = interpolatePoint([x, y], radiant, trailFraction);
   return `${traceArc([x, y], roundCoordinate(radius), directionDeg - 89, directionDeg + 89)}L${formatPoint(tail)}Z`;
@@ -48,6 +48,12 @@ export function drawMeteors({ radiant, heads, colors, trailFraction = 0.7 }: Met
       drawTrail(radius, [[0.08, '#FFFFFF'], [0.45, color], setAlpha(color, 0.15)]),
     ];
   });
+}
+
+/** Opaque, widened trails for a silhouette, which omits the translucent `drawMeteors`. */
+export function drawMeteorSilhouettes(radiant: Point, heads: readonly Circle[]): Layer {
+  const trails = heads.map(([x, y, radius]) => traceMeteor(radiant, [x, y, radius * 2.5], 0.8));
+  return fillPath(trails.join(''), '#FFFFFF');
 }
 
 interface FaintMeteorOptions extends ScatterOptions {

@@ -8,7 +8,7 @@ import {
   type Point,
 } from '../drawing';
 
-const TAPER_SEGMENT_COUNT = 14;
+const SEGMENTS_PER_CURVE_DEGREE = 3;
 
 /** Evaluates the Bézier curve with `controlPoints` at `fraction`, from 0 to 1. */
 export function getBezierPoint(controlPoints: readonly Point[], fraction: number): Point {
@@ -37,9 +37,10 @@ export function traceTaperedCurve(
   startWidth: number,
   endWidth = 1,
 ): string {
+  const segmentCount = (controlPoints.length - 1) * SEGMENTS_PER_CURVE_DEGREE;
   const sampleEdge = (side: number): Point[] =>
-    Array.from({ length: TAPER_SEGMENT_COUNT + 1 }, (_, index) => {
-      const fraction = index / TAPER_SEGMENT_COUNT;
+    Array.from({ length: segmentCount + 1 }, (_, index) => {
+      const fraction = index / segmentCount;
       const width = startWidth + (endWidth - startWidth) * fraction;
       return getBezierOffsetPoint(controlPoints, fraction, (side * width) / 2);
     });

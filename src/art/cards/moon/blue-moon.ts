@@ -2,7 +2,6 @@ import {
   createGradient,
   fillPath,
   fillRect,
-  formatPoint,
   strokePath,
   traceCircle,
   tracePolygon,
@@ -23,6 +22,9 @@ const DAY_COUNT = 31;
 const COLUMN_COUNT = 7;
 const PHASE_DEG_PER_DAY = 12;
 const CELL_SIZE = 42;
+const PAGE = traceRect(-162, 0, 324, 278, 12);
+const BINDING_RINGS = traceRepeated(8, (index) => `M${index * 38 - 133} 18q-10-20 2-34`);
+const PAGE_TRANSFORM = { x: 232, y: 282, rotationDeg: -4 };
 
 /** Returns the center of the calendar cell of `dayIndex`, relative to the top center of the page. */
 function getCellCenter(dayIndex: number): Point {
@@ -33,37 +35,28 @@ function getCellCenter(dayIndex: number): Point {
   ];
 }
 
-function traceDailyPhase(dayIndex: number): string {
+function drawDailyPhase(dayIndex: number): Layer {
   const [x, y] = getCellCenter(dayIndex);
   const phaseDeg = (180 + dayIndex * PHASE_DEG_PER_DAY) % 360;
-  // traceMoonPhase centers the disc on the origin, so its poles (0, ±14) are moved to the cell.
-  return traceMoonPhase(14, phaseDeg).replace(/0 (-?14)(?=[AZ])/g, (_, poleY: string) =>
-    formatPoint([x, y + Number(poleY)]),
-  );
+  return transformLayer({ x, y }, fillPath(traceMoonPhase(14, phaseDeg), '#FFF6CF'));
+}
+
+function traceDayDiscs(): string {
+  return traceRepeated(DAY_COUNT, (index) => traceCircle(...getCellCenter(index), 15.5));
 }
 
 function drawCalendar(): Layer {
   const fullMoonCells = [0, DAY_COUNT - 1].map(getCellCenter);
-  return transformLayer({ x: 232, y: 282, rotationDeg: -4 }, [
+  return transformLayer(PAGE_TRANSFORM, [
     fillPath(tracePolygon([156, 4], [206, 284], [120, 280]), '#16307A'),
-    fillPath(
-      traceRect(-162, 0, 324, 278, 12),
-      createGradient(['#F2F8FF', '#A9C8F5'], [1, 0], [0, 1]),
-    ),
+    fillPath(PAGE, createGradient(['#F2F8FF', '#A9C8F5'], [1, 0], [0, 1])),
     fillPath(
       traceRect(-162, 0, 324, 42, 12) + traceRect(-162, 22, 324, 22),
       createGradient(['#1E40AF', '#3B82F6'], [0, 0], [1, 0]),
     ),
-    strokePath(
-      traceRepeated(8, (index) => `M${index * 38 - 133} 18q-10-20 2-34`),
-      '#FCD34D',
-      6,
-    ),
-    fillPath(
-      traceRepeated(DAY_COUNT, (index) => traceCircle(...getCellCenter(index), 15.5)),
-      '#1B3486',
-    ),
-    fillPath(traceRepeated(DAY_COUNT, traceDailyPhase), '#FFF6CF'),
+    strokePath(BINDING_RINGS, '#FCD34D', 6),
+    fillPath(traceDayDiscs(), '#1B3486'),
+    Array.from({ length: DAY_COUNT }, (_, index) => drawDailyPhase(index)),
     strokePath(fullMoonCells.map((center) => traceCircle(...center, 22)).join(''), '#F4502F', 6),
   ]);
 }
@@ -98,5 +91,9 @@ export default function drawBlueMoon(): CardArt {
       fillPath(tracePolygon([90, 566], [456, 550], [420, 660], [0, 680]), '#0A165080'),
     ],
     subject: drawCalendar(),
+    silhouette: transformLayer(PAGE_TRANSFORM, [
+      fillPath(PAGE + traceDayDiscs(), '#FFFFFF', { fillRule: 'evenodd' }),
+      strokePath(BINDING_RINGS, '#FFFFFF', 8),
+    ]),
   };
 }

@@ -74,5 +74,6 @@ export default function drawEarthshine(): CardArt {
         fillPath(LANTERN_PANES, createGradient(['#FFB347', '#FFF6CC'])),
       ]),
     ],
+    silhouette: [strokePath(ARCH_OPENING, '#FFFFFF', 22), drawAshenMoon(), drawDeskGlobe()],
   };
 }

@@ -2,17 +2,21 @@ import {
   createGradient,
   fillPath,
   getPolarPoint,
+  strokePath,
   traceCircles,
+  traceLine,
   traceRepeated,
+  traceScattered,
   type Circle,
   type Color,
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawGrassBlades, drawScatteredLeaves, traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawGlowingMoon } from '@/art/layers/moonlitSky';
 import { traceBlossoms, traceTaperedCurve } from '@/art/layers/organicPaths';
 import { drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
+import { drawHills } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
@@ -69,6 +73,36 @@ function drawWreath(): Layer {
   ];
 }
 
+function drawOrchard(): Layer {
+  const bough = traceTaperedCurve(
+    [
+      [-20, 120],
+      [140, 40],
+      [320, 110],
+      [520, 30],
+    ],
+    30,
+    12,
+  );
+  const blossoms = traceScattered(
+    { seed: 6, count: 18, bounds: [0, 20, 500, 80] },
+    (x, y, getRandom) => traceBlossoms([[x, y, getRandom(8, 15)]]),
+  );
+  return [
+    drawHills({
+      seed: 3,
+      y: 540,
+      height: 70,
+      peakCount: 2,
+      fill: createGradient(['#2C8F6E', '#0B4A44']),
+    }),
+    drawScatteredLeaves({ seed: 4, count: 44, bounds: [0, 0, 500, 90] }, 46, '#12594A'),
+    fillPath(bough, '#3D2E2B'),
+    strokePath(traceLine([226, 146], [250, 68], [274, 146]), '#F58CB8', 7),
+    fillPath(blossoms, '#F9D5E5'),
+  ];
+}
+
 export default function drawFlowerMoon(): CardArt {
   const ribbons =
     traceTaperedCurve(
@@ -94,7 +128,7 @@ export default function drawFlowerMoon(): CardArt {
   return {
     background: [
       drawSky('#04201F', '#0B4A44', '#15705A'),
-      drawStars({ seed: 41, count: 50 }),
+      drawStars({ seed: 41, count: 20 }),
       drawGlowingMoon({
         x: WREATH_CENTER[0],
         y: WREATH_CENTER[1] - 6,
@@ -103,7 +137,8 @@ export default function drawFlowerMoon(): CardArt {
         limbColor: '#F1E7B5',
         mariaColor: '#9BA078',
       }),
-      drawGrassBlades({ seed: 2, count: 40, bounds: [0, 700, 500, 4], height: 200 }, '#06332E'),
+      drawOrchard(),
+      drawGrassBlades({ seed: 2, count: 28, bounds: [0, 700, 500, 4], height: 200 }, '#06332E'),
       fillPath(ribbons, createGradient(['#C23B7A', '#FFA8CB'])),
     ],
     subject: drawWreath(),

@@ -1,11 +1,13 @@
 import {
   clipLayer,
   createAbsoluteGradient,
+  createGradient,
   createRandomGenerator,
   fillCircle,
   fillPath,
   getPolarPoint,
   strokePath,
+  traceArc,
   traceCircle,
   traceEllipse,
   tracePolygon,
@@ -13,6 +15,7 @@ import {
   type Circle,
   type Color,
   type Layer,
+  type Paint,
   type Point,
 } from '@/art/drawing';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
@@ -25,13 +28,35 @@ const SUNLIT_SIDE =
   'M410 40Q346 110 322 176l-16 14 12 20Q292 280 288 350l-10 24 6 30-22 26 6 30Q236 570 240 700H500V40Z';
 const WRINKLE_RIDGES =
   'M356 230q-26 50-12 90t-20 84M410 300q-20 40-4 76t-26 70M330 500q-24 30-14 80';
-const BAY_CENTER: Point = [262, 330];
-const JURA_PEAK_COUNT = 21;
+const BAY_CENTER: Point = [272, 330];
+const JURA_PEAK_COUNT = 15;
+/** In units of the peak's height, relative to the center of its base. */
+const PEAK_OUTLINE: Point[] = [
+  [-1, 0.1],
+  [-0.5, -0.5],
+  [-0.34, -0.44],
+  [0, -1],
+  [0.3, -0.56],
+  [0.46, -0.6],
+  [0.95, 0.1],
+  [0, 0.3],
+];
+const SUNLIT_FACE: Point[] = [
+  [0, -1],
+  [0.3, -0.56],
+  [0.46, -0.6],
+  [0.95, 0.1],
+  [0.4, -0.05],
+  [0.2, 0.22],
+  [-0.2, -0.15],
+  [-0.04, -0.4],
+  [-0.14, -0.6],
+];
 const SUNLIT_CRATERS: Circle[] = [
   [438, 164, 40],
-  [368, 140, 13],
+  [400, 96, 13],
   [446, 400, 22],
-  [376, 486, 30],
+  [400, 506, 30],
   [460, 280, 10],
   [304, 590, 20],
   [452, 560, 14],
@@ -48,26 +73,40 @@ const UNLIT_CRATERS: Circle[] = [
 function generatePeaks(seed: number, distance: number, maxHeight: number): Circle[] {
   const getRandom = createRandomGenerator(seed);
   return Array.from({ length: JURA_PEAK_COUNT }, (_, index) => {
-    const [x, y] = getPolarPoint(BAY_CENTER, distance + getRandom(-6, 6), 294 - index * 10.6);
-    return [x, y, maxHeight * getRandom(0.65, 1)];
+    const [x, y] = getPolarPoint(
+      BAY_CENTER,
+      distance + getRandom(-9, 9),
+      304 - index * 16.5 + getRandom(-5, 5),
+    );
+    return [x, y, maxHeight * getRandom(0.55, 1)];
   });
 }
 
+/** The Sun is to the right, so the faces to the right of each crest are lit. */
 function drawPeaks(peaks: Circle[], sunlitColor: Color, shadowColor: Color): Layer {
-  const traceFaces = (side: number): string =>
+  const traceFaces = (vertices: Point[]): string =>
     peaks
       .map(([x, y, height]) =>
         tracePolygon(
-          [x, y - height],
-          [x + side * height * 0.75, y + 2],
-          [x - 3, y + height * 0.25],
-          [x + 3, y - height * 0.4],
+          ...vertices.map(([offsetX, offsetY]): Point => [
+            x + offsetX * height,
+            y + offsetY * height,
+          ]),
         ),
       )
       .join('');
+  const blendIntoDaylight = (color: Color, daylightColor: Color): Paint =>
+    createGradient(
+      [
+        [0.55, color],
+        [1, daylightColor],
+      ],
+      [0, 0],
+      [1, 0],
+    );
   return [
-    fillPath(traceFaces(-1), shadowColor),
-    fillPath(traceFaces(1), sunlitColor, { stroke: shadowColor, strokeWidth: 0.8 }),
+    fillPath(traceFaces(PEAK_OUTLINE), blendIntoDaylight(shadowColor, '#57516B')),
+    fillPath(traceFaces(SUNLIT_FACE), blendIntoDaylight(sunlitColor, '#F5EBD3')),
   ];
 }
 
@@ -87,7 +126,8 @@ function drawCraters(craters: Circle[], wallColor: Color, floorColor: Color): La
 function drawLunarSurface(): Layer {
   return clipLayer(traceCircle(...LUNAR_DISC), [
     fillCircle(...LUNAR_DISC, '#14142E'),
-    drawCraters(UNLIT_CRATERS, '#23234A', '#0E0E24'),
+    drawCraters(UNLIT_CRATERS, '#2B2B57', '#0E0E24'),
+    drawDots({ seed: 8, count: 50, bounds: [0, 120, 300, 500], color: '#2B2B57' }),
     fillPath(
       SUNLIT_SIDE,
       createAbsoluteGradient(
@@ -117,9 +157,21 @@ export default function drawGoldenHandle(): CardArt {
       }),
     ],
     subject: [
-      drawPeaks(generatePeaks(1, 152, 32), '#E8962E', '#5C3022'),
-      drawPeaks(generatePeaks(2, 130, 42), '#FFCB52', '#94501F'),
-      drawPeaks(generatePeaks(3, 110, 24), '#FFF1B8', '#C97F26'),
+      strokePath(
+        traceArc(BAY_CENTER, 130, 80, 296),
+        createGradient(
+          [
+            [0.5, '#8A4A22'],
+            [1, '#6F6879'],
+          ],
+          [0, 0],
+          [1, 0],
+        ),
+        36,
+      ),
+      drawPeaks(generatePeaks(1, 146, 44), '#F0A033', '#4F2A24'),
+      drawPeaks(generatePeaks(2, 130, 52), '#FFD15C', '#7A401F'),
+      drawPeaks(generatePeaks(3, 112, 26), '#FFF1B8', '#A86424'),
     ],
   };
 }

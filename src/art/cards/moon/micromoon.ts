@@ -9,10 +9,10 @@ import type { CardArt } from '../cardArt';
 const HAND =
   'M490 530L444 430Q436 320 386 250Q340 196 290 186Q230 186 166 208Q142 222 154 238Q164 248 184 242Q236 228 280 232' +
   'Q314 250 328 292Q334 344 286 352Q246 346 214 318Q190 296 164 298Q144 306 156 326Q186 372 232 396Q270 460 340 490L380 570Z';
-const RAISED_FINGERS = [
-  { pathData: 'M420 390Q436 290 432 240Q426 200 408 172', color: '#7A4438', width: 34 },
-  { pathData: 'M404 330Q396 220 376 176Q350 136 316 118', color: '#935340', width: 39 },
-  { pathData: 'M380 290Q350 196 312 164Q274 140 228 138', color: '#AD664A', width: 41 },
+const CURLED_FINGERS = [
+  { pathData: 'M400 380Q330 330 280 346', color: '#6B3A32', width: 38 },
+  { pathData: 'M390 330Q320 286 286 304Q268 320 268 350', color: '#824838', width: 38 },
+  { pathData: 'M380 290Q310 240 266 262Q240 284 240 340', color: '#9E5C44', width: 38 },
 ];
 const NAILS =
   'M158 214Q172 204 192 202Q196 212 188 217Q170 224 158 214ZM156 318Q168 316 184 334Q186 346 178 352Q164 338 156 318Z';
@@ -35,7 +35,7 @@ export default function drawMicromoon(): CardArt {
       drawPines({ seed: 7, fromX: 0, toX: 260, y: 610, height: 110, count: 8, fill: '#0F3147' }),
     ],
     subject: [
-      RAISED_FINGERS.map(({ pathData, color, width }) => strokePath(pathData, color, width)),
+      CURLED_FINGERS.map(({ pathData, color, width }) => strokePath(pathData, color, width)),
       drawBacklitShape({
         pathData: HAND,
         fill: createRadialGradient(['#F5BE91', [0.5, '#C97F58'], '#7A4438'], [0.05, 0.22], 1),

@@ -114,6 +114,8 @@ export default function drawNewMoon(): CardArt {
       ]),
       drawUnlitMoon(),
       drawPines({ seed: 2, fromX: -20, toX: 520, y: 715, height: 170, count: 9, fill: '#090821' }),
+    ],
+    subject: [
       fillPath(leaves.join(''), '#35508A'),
       drawBacklitShape({
         pathData: traceTaperedCurve(BOUGH, 48, 6) + traceTaperedCurve(TWIG, 12, 3),
@@ -121,7 +123,7 @@ export default function drawNewMoon(): CardArt {
         rimColor: '#7C78CC',
         shadowOffset: [0, 4],
       }),
+      drawOwl(),
     ],
-    subject: drawOwl(),
   };
 }

@@ -92,5 +92,6 @@ export default function drawPenumbralLunarEclipse(): CardArt {
       strokePath(CABLES, '#141826', 3),
     ],
     subject: drawCableCar(),
+    silhouette: [drawShadedMoon(), strokePath(CABLES, '#141826', 3), drawCableCar()],
   };
 }

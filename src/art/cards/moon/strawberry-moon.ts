@@ -25,7 +25,8 @@ import { drawHills } from '@/art/layers/terrain';
 import type { CardArt } from '../cardArt';
 
 const BERRY = 'M0-62C40-84 84-56 76-4C70 40 30 88 0 94C-30 88-70 40-76-4C-84-56-40-84 0-62Z';
-const STALKS = 'M-10 130Q150 60 176 250M60 110Q300 40 388 176M200 88Q270 100 276 150';
+const STALKS =
+  'M-10 130Q150 60 176 250M60 110Q300 40 388 176M200 88Q270 100 276 150M420 30Q414 10 430-10M70 116Q50 160 58 214';
 const BLOSSOMS: Circle[] = [
   [276, 160, 36],
   [58, 214, 26],

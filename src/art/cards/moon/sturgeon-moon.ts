@@ -20,7 +20,8 @@ import { drawPines } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
-const WATER = 'M0 236Q60 214 125 234T250 234T375 232T500 226V700H0Z';
+const WATER_SURFACE = 'M0 236Q60 214 125 234T250 234T375 232T500 226';
+const WATER = `${WATER_SURFACE}V700H0Z`;
 const LAKE_BED = 'M0 590Q50 540 120 584Q170 560 230 596Q330 550 390 584Q450 540 500 570V700H0Z';
 const BODY =
   'M222-14Q186-14 156-32Q90-58 0-42Q-90-28-156-10Q-190-30-228-72Q-216-24-190 6Q-200 24-200 44Q-172 32-154 14Q-70 38 20 42Q110 44 164 18Q206 6 222-14Z';
@@ -79,7 +80,7 @@ export default function drawSturgeonMoon(): CardArt {
       drawGlowingMoon({ x: 170, y: 146, radius: 62, glowColor: '#E0F7F0' }),
       drawPines({ seed: 4, fromX: 270, toX: 520, y: 252, height: 110, count: 10, fill: '#16264F' }),
       fillPath(WATER, createGradient(['#22B3AE', [0.35, '#0B6580'], '#04203D'])),
-      strokePath(WATER.split('V')[0], '#D8FFF4', 4),
+      strokePath(WATER_SURFACE, '#D8FFF4', 4),
       fillPath(moonbeams, createGradient(['#D8FFF466', '#D8FFF400'])),
       transformLayer(
         { x: 400, y: 500, scale: 0.32, isMirrored: true },

@@ -20,6 +20,9 @@ const CANOE = 'M130 506Q150 528 190 528H310Q350 528 370 506Q376 552 322 556H178Q
 const LEFT_CLIFF = 'M0 250L34 286L48 350L84 384L104 446L170 490H0Z';
 const RIGHT_CLIFF = 'M500 280L466 320L452 380L414 410L396 456L340 490H500Z';
 
+const MOONLIT_FACES =
+  'M34 286L48 350L84 384L104 446L170 490H96L70 440L60 400L28 366ZM466 320L452 380L414 410L396 456L340 490H410L436 428L472 396Z';
+
 function drawCanoe(): Layer {
   return [
     drawGlow({ x: 340, y: 508, radius: 70, color: '#FFC266', opacity: 0.9 }),
@@ -47,6 +50,7 @@ function drawCanoe(): Layer {
 }
 
 export default function drawTotalLunarEclipse(): CardArt {
+  const cliffFaces = fillPath(MOONLIT_FACES, createGradient(['#A83A3F', '#4A153A']));
   const cliffFill = createGradient(['#3A1238', '#1F0A26']);
   return {
     background: [
@@ -64,13 +68,15 @@ export default function drawTotalLunarEclipse(): CardArt {
         pathData: LEFT_CLIFF,
         fill: cliffFill,
         rimColor: '#C9503F',
-        shadowOffset: [-6, 1],
+        shadowOffset: [-2, 1],
+        markings: cliffFaces,
       }),
       drawBacklitShape({
         pathData: RIGHT_CLIFF,
         fill: cliffFill,
         rimColor: '#C9503F',
-        shadowOffset: [6, 1],
+        shadowOffset: [2, 1],
+        markings: cliffFaces,
       }),
       drawReflection({ seed: 4, x: 250, y: 496, width: 220, height: 130, color: '#FF8F52B3' }),
     ],

@@ -71,10 +71,11 @@ function drawTrain(): Layer {
 }
 
 function drawViaduct(): Layer {
-  const arches = 'V90a44 44 0 0 0-88 0V300h-28'.repeat(5);
+  // The piers lean by 22 in 210 to cancel the rotation of TRACK_TRANSFORM.
+  const arches = 'l22-210a44 44 0 0 0-88 0l-22 210h-28'.repeat(5);
   const voussoirs = traceRepeated(5, (index) => traceArc([486 - index * 116, 90], 51, 180, 360));
   return [
-    fillPath(`M-60 0H530V300${arches}Z`, createGradient(['#3E6B70', [0.6, '#0C232E']])),
+    fillPath(`M-60 0H530L508 300${arches}Z`, createGradient(['#3E6B70', [0.6, '#0C232E']])),
     strokePath(voussoirs, '#8FB8AE', 12, { dashPattern: [9, 3], lineCap: 'butt' }),
     fillRect(-60, 0, 600, 9, '#A9CFC2'),
   ];

@@ -21,7 +21,7 @@ const CAB = 'M112 174H146L156 196V214H112Z';
 const CAB_WINDOW = 'M124 180H142L149 198H124Z';
 
 function drawCrane(): Layer {
-  const mast = 'M82 142V620M114 142V620M82 142' + 'l32 24-32 24'.repeat(10);
+  const mast = 'M82 142V700M114 142V700M82 142' + 'l32 24-32 24'.repeat(12);
   const jib = 'M22 142H446L460 166H22ZM26 166' + 'l14-24 14 24'.repeat(15);
   return [
     strokePath(TIE_RODS + HOIST_CABLES, '#FFE2A3', 2.5),

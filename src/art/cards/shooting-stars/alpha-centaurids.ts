@@ -1,9 +1,11 @@
 import {
   createGradient,
+  fillEllipse,
   fillPath,
   fillRect,
   strokePath,
   traceCircles,
+  traceRepeated,
   type Layer,
   type Point,
 } from '@/art/drawing';
@@ -85,7 +87,13 @@ export default function drawAlphaCentaurids(): CardArt {
         shadowOffset: [3, 3],
       }),
       fillRect(0, 516, 500, 184, createGradient(['#57192F', '#220B1F'])),
-      drawGrassBlades({ seed: 3, count: 30, bounds: [40, 552, 50, 4], height: 70 }, '#C7774F'),
+      fillEllipse(300, 551, 160, 8, '#220B1F99'),
+      fillPath(
+        traceRepeated(15, (index) =>
+          traceLeaf([80, 556], 52 + (index % 3) * 10, 200 + index * 10, 4),
+        ),
+        createGradient(['#E39A63', '#7A2F33']),
+      ),
       drawGrassBlades({ seed: 5, count: 60, bounds: [0, 580, 500, 60], height: 36 }, '#8F3F3A'),
     ],
     subject: [

@@ -4,13 +4,16 @@ import {
   fillRect,
   strokePath,
   traceEllipse,
+  traceRepeated,
+  traceSparkle,
   transformLayer,
+  type Circle,
   type Layer,
   type Point,
 } from '@/art/drawing';
 import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { traceFrondPalm } from '@/art/layers/frondPalm';
-import { drawFaintMeteors, drawMeteors } from '@/art/layers/meteorShower';
+import { drawFaintMeteors, drawMeteorSilhouettes, drawMeteors } from '@/art/layers/meteorShower';
 import { drawCloudBands } from '@/art/layers/moonlitSky';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
 import { drawStarPattern } from '@/art/layers/starFigure';
@@ -19,6 +22,13 @@ import { drawReflection } from '@/art/layers/terrain';
 import type { CardArt } from '../cardArt';
 
 const RADIANT: Point = [262, 250];
+const METEOR_HEADS: Circle[] = [
+  [70, 456, 7],
+  [44, 336, 4],
+  [168, 486, 5],
+  [250, 440, 3.5],
+  [60, 190, 3],
+];
 /** The jar's paths have their origin at the center of its mouth. */
 const WATER_JAR =
   'M-40 0H40Q22 16 26 44Q84 62 78 116Q68 176 22 204L34 222H-34L-22 204Q-68 176-78 116Q-84 62-26 44Q-22 16-40 0Z';
@@ -29,25 +39,25 @@ const WATER_JAR_ASTERISM = {
   pi: [-30, 176, 3],
   sadachbia: [30, 176, 3],
 } as const;
-const BEACH = 'M0 600Q200 540 500 548V700H0Z';
+const BEACH = 'M-10 602Q200 540 510 548V710H-10Z';
 
 function drawWaterJar(): Layer {
-  const waveFrieze = `M-90 122${'q14 0 18-14t14-4q-10 4-4 18'.repeat(7)}`;
-  return transformLayer({ x: 250, y: 262, rotationDeg: -128 }, [
+  const starFrieze = traceRepeated(7, (index) => traceSparkle(index * 26 - 78, 112, 13));
+  return transformLayer({ x: 250, y: 262, rotationDeg: -124 }, [
     drawGlow({ x: 0, y: 110, radius: 190, color: '#5EEAD4', opacity: 0.45 }),
-    strokePath(HANDLES, '#6FD9DB', 10),
+    strokePath(HANDLES, '#E8844F', 10),
     drawBacklitShape({
       pathData: WATER_JAR,
-      fill: createGradient(['#3FC7CF', '#1A4F9E'], [0, 0], [1, 0]),
+      fill: createGradient(['#FFB066', '#B8433A'], [0, 0], [1, 0]),
       rimColor: '#FFF0D1',
       shadowOffset: [4, 1],
-      markings: [fillRect(-90, 92, 180, 40, '#0F2F6BB3'), strokePath(waveFrieze, '#FFD98A', 3)],
+      markings: [fillRect(-90, 92, 180, 40, '#14306B'), fillPath(starFrieze, '#FFD98A')],
     }),
     drawStarPattern(WATER_JAR_ASTERISM, [
       ['pi', 'zeta', 'sadachbia'],
       ['zeta', 'eta'],
     ]),
-    fillPath(traceEllipse(0, 0, 40, 12), '#F0FFFC', { stroke: '#6FD9DB', strokeWidth: 5 }),
+    fillPath(traceEllipse(0, 0, 40, 12), '#F0FFFC', { stroke: '#FFC98F', strokeWidth: 5 }),
     drawGlow({ x: 0, y: -6, radius: 80, color: '#E0FFF8', opacity: 0.9 }),
   ]);
 }
@@ -80,17 +90,12 @@ export default function drawEtaAquariids(): CardArt {
       }),
       drawMeteors({
         radiant: RADIANT,
-        heads: [
-          [70, 456, 7],
-          [44, 336, 4],
-          [168, 486, 5],
-          [250, 440, 3.5],
-          [60, 190, 3],
-        ],
+        heads: METEOR_HEADS,
         colors: ['#7DF5E0'],
         trailFraction: 0.88,
       }),
     ],
     subject: drawWaterJar(),
+    silhouette: [drawWaterJar(), drawMeteorSilhouettes(RADIANT, METEOR_HEADS)],
   };
 }

@@ -3,6 +3,7 @@ import {
   createRadialGradient,
   fillEllipse,
   fillPath,
+  getPolarPoint,
   strokePath,
   traceCircles,
   traceRepeated,
@@ -85,6 +86,18 @@ function drawLion(): Layer {
   ]);
 }
 
+/** The mane is a ring here, so that the face remains visible in one flat color. */
+function drawLionSilhouette(): Layer {
+  const locks = traceRepeated(24, (index) =>
+    traceLeaf(getPolarPoint([0, 8], 78, index * 15), 110, index * 15, 52),
+  );
+  return transformLayer({ x: RADIANT[0], y: RADIANT[1] }, [
+    fillPath(locks, '#FFFFFF'),
+    fillPath(EYES + NOSE, '#FFFFFF'),
+    strokePath(MOUTH, '#FFFFFF', 6),
+  ]);
+}
+
 export default function drawLeonids(): CardArt {
   return {
     background: [
@@ -127,5 +140,6 @@ export default function drawLeonids(): CardArt {
       ONLOOKERS.map((onlooker) => drawPerson({ ...onlooker, y: 562, color: '#140E33' })),
     ],
     subject: drawLion(),
+    silhouette: drawLionSilhouette(),
   };
 }

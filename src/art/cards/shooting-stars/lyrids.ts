@@ -22,13 +22,13 @@ import { drawHills } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
-const RADIANT: Point = [300, 150];
+const RADIANT: Point = [356, 150];
 const LYRA = {
-  vega: [372, 104, 9],
-  zeta: [346, 132, 3],
-  delta: [316, 140, 3],
-  sulafat: [304, 200, 3.5],
-  sheliak: [334, 190, 3.5],
+  vega: [286, 104, 9],
+  zeta: [260, 130, 3],
+  delta: [230, 138, 3],
+  sulafat: [218, 198, 3.5],
+  sheliak: [248, 188, 3.5],
 } as const;
 /** The lyre's paths have their origin at the center of its base; this is its right arm. */
 const LYRE_ARM =
@@ -92,7 +92,7 @@ export default function drawLyrids(): CardArt {
     background: [
       drawSky('#081A33', [0.5, '#14506B'], [0.85, '#58A8A3']),
       drawStars({ seed: 203, count: 80 }),
-      drawGlow({ x: 372, y: 104, radius: 90, color: '#BFE3FF', opacity: 0.8 }),
+      drawGlow({ x: 286, y: 104, radius: 90, color: '#BFE3FF', opacity: 0.8 }),
       drawFaintMeteors({
         radiant: RADIANT,
         seed: 2,
@@ -103,12 +103,12 @@ export default function drawLyrids(): CardArt {
       drawMeteors({
         radiant: RADIANT,
         heads: [
-          [70, 110, 5],
+          [56, 186, 5],
           [430, 384, 6],
-          [466, 216, 3],
+          [456, 100, 3],
         ],
         colors: ['#FFC2DE'],
-        trailFraction: 0.65,
+        trailFraction: 0.52,
       }),
       drawHills({ seed: 6, y: 580, height: 70, fill: '#1F5C6B' }),
       drawBacklitShape({

@@ -10,7 +10,7 @@ import {
   type Paint,
   type Point,
 } from '@/art/drawing';
-import { drawFaintMeteors, drawMeteors, traceMeteor } from '@/art/layers/meteorShower';
+import { drawFaintMeteors, drawMeteorSilhouettes, drawMeteors } from '@/art/layers/meteorShower';
 import { drawGalacticBand } from '@/art/layers/moonlitSky';
 import { drawStars } from '@/art/layers/sky';
 import { tracePine } from '@/art/layers/terrain';
@@ -33,9 +33,8 @@ function drawTreeRing(seed: number, count: number, clearance: number, fill: Pain
   return Array.from({ length: count }, (_, index) => {
     const rotationDeg = ((index + getRandom(-0.15, 0.15)) * 360) / count + seed * 20;
     const tipDistance = clearance * (1 + 0.4 * Math.cos((rotationDeg * Math.PI) / 180) ** 2);
-    const trees =
-      tracePine(0, tipDistance + 270, 270) + tracePine(getRandom(56, 76), tipDistance + 270, 236);
-    return transformLayer({ x: ZENITH[0], y: ZENITH[1], rotationDeg }, fillPath(trees, fill));
+    const tree = tracePine(0, tipDistance + 250, 250 + getRandom(-10, 30));
+    return transformLayer({ x: ZENITH[0], y: ZENITH[1], rotationDeg }, fillPath(tree, fill));
   });
 }
 
@@ -47,7 +46,11 @@ export default function drawMoonlessPeak(): CardArt {
         0,
         500,
         700,
-        createRadialGradient(['#0E0B38', [0.55, '#262A8A'], '#3F7AC4'], [0.5, 0.44], 0.7),
+        createRadialGradient(
+          ['#0E0B38', [0.4, '#262A8A'], [0.7, '#3F8FD1'], '#8FE3E0'],
+          [0.5, 0.44],
+          0.7,
+        ),
       ),
       drawGalacticBand({
         seed: 9,
@@ -65,8 +68,8 @@ export default function drawMoonlessPeak(): CardArt {
         bounds: [40, 60, 420, 500],
         color: '#F0F4FFCC',
       }),
-      drawTreeRing(1, 11, 186, createGradient(['#2A4A94', '#101C4F'])),
-      drawTreeRing(2, 9, 178, createGradient(['#0B1433', '#03060F'])),
+      drawTreeRing(1, 14, 176, createGradient(['#2A4A94', '#101C4F'])),
+      drawTreeRing(2, 11, 166, createGradient(['#0B1433', '#03060F'])),
     ],
     subject: drawMeteors({
       radiant: ZENITH,
@@ -74,9 +77,6 @@ export default function drawMoonlessPeak(): CardArt {
       colors: ['#7DE3FF', '#FFD66B', '#FF9ECF', '#8FFFC2'],
       trailFraction: 0.84,
     }),
-    silhouette: fillPath(
-      METEOR_HEADS.map(([x, y, radius]) => traceMeteor(ZENITH, [x, y, radius * 3], 0.88)).join(''),
-      '#FFFFFF',
-    ),
+    silhouette: drawMeteorSilhouettes(ZENITH, METEOR_HEADS),
   };
 }

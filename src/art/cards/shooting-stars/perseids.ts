@@ -6,7 +6,7 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawFaintMeteors, drawMeteors, traceMeteor } from '@/art/layers/meteorShower';
+import { drawFaintMeteors, drawMeteorSilhouettes, drawMeteors } from '@/art/layers/meteorShower';
 import { drawGalacticBand } from '@/art/layers/moonlitSky';
 import { drawPerson } from '@/art/layers/person';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
@@ -22,7 +22,7 @@ const METEOR_HEADS: Circle[] = [
   [340, 310, 5],
   [452, 290, 4],
 ];
-const TENT_SIDE = 'M250 396L376 410Q404 490 456 540L340 560Z';
+const TENT_SIDE = 'M250 396L376 410Q404 490 456 540L340 560H250Z';
 const TENT_FRONT = 'M250 396Q284 490 340 560H156Q216 490 250 396Z';
 const TENT_DOOR = 'M250 430Q262 510 294 560H204Q238 510 250 430Z';
 const GUY_LINES = 'M250 384V398L122 564M376 400V410L484 536';
@@ -78,9 +78,6 @@ export default function drawPerseids(): CardArt {
       }),
     ],
     subject: tent,
-    silhouette: [
-      tent,
-      fillPath(METEOR_HEADS.map((head) => traceMeteor(RADIANT, head, 0.7)).join(''), '#FFFFFF'),
-    ],
+    silhouette: [tent, drawMeteorSilhouettes(RADIANT, METEOR_HEADS)],
   };
 }

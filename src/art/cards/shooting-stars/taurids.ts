@@ -19,14 +19,16 @@ import { traceTaperedCurve } from '@/art/layers/organicPaths';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
 import { drawStarPattern } from '@/art/layers/starFigure';
 import { drawHills } from '@/art/layers/terrain';
+import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
-const RADIANT: Point = [300, 230];
+const RADIANT: Point = [340, 200];
 const BODY =
   'M190 216Q250 128 320 160Q380 184 424 180Q462 200 448 256L468 296L470 346H450L444 308L404 276Q368 300 322 296L314 332L336 372' +
   'L318 384L286 340L282 306L252 332L262 376H240L222 326L232 290Q190 270 190 216Z';
 const MUSCLE_CONTOURS = 'M310 214Q336 254 318 292M404 274Q380 240 396 212M262 190Q284 230 262 290';
+const FAR_HIND_LEG = 'M372 276L404 312L392 362H414L430 306L416 260Z';
 const TAIL = 'M432 188Q474 170 452 128';
 /** The head's paths have their origin between its eyes. */
 const HEAD =
@@ -65,12 +67,20 @@ function drawBull(): Layer {
     ),
   );
   return [
+    fillPath(FAR_HIND_LEG, '#6B1836', { stroke: '#D9784A', strokeWidth: 1.5 }),
     strokePath(TAIL, '#D1492E', 6),
     fillPath(traceLeaf([454, 134], 38, -124), '#FFC27A'),
     drawBacklitShape({
       ...hide,
       pathData: BODY,
       markings: [
+        drawDots({
+          seed: 4,
+          count: 90,
+          bounds: [220, 150, 250, 230],
+          color: '#FFD9A8B3',
+          maxRadius: 1.8,
+        }),
         strokePath(MUSCLE_CONTOURS, '#4A0F2A80', 3),
         drawGlow({ x: 206, y: 260, radius: 100, color: '#2B0A1F', opacity: 0.9 }),
       ],
@@ -120,12 +130,22 @@ export default function drawTaurids(): CardArt {
       drawMeteors({
         radiant: RADIANT,
         heads: [
-          [104, 462, 14],
-          [296, 474, 6],
+          [150, 440, 4],
+          [104, 420, 3],
+          [88, 474, 16],
+          [52, 310, 5],
         ],
         colors: ['#FF9A33'],
-        trailFraction: 0.62,
+        trailFraction: 0.42,
       }),
+      drawSparkles(
+        [
+          [190, 400, 7],
+          [128, 372, 6],
+          [176, 452, 5],
+        ],
+        '#FFE0A3',
+      ),
       drawHills({ seed: 3, y: 560, height: 50, fill: '#5C1F2B' }),
       drawFogBand(566, 60, '#F0905C80'),
       drawHills({ seed: 6, y: 590, height: 36, peakCount: 2, fill: '#1F0A1A' }),
@@ -133,6 +153,6 @@ export default function drawTaurids(): CardArt {
         strokePath(traceBareTree([410, 590], 52, -90, depth), '#1F0A1A', 13 - depth * 1.9),
       ),
     ],
-    subject: drawBull(),
+    subject: transformLayer({ x: 56, y: 10, scale: 0.88 }, drawBull()),
   };
 }

@@ -8,12 +8,10 @@ import {
   strokePath,
   traceCircle,
   traceEllipse,
-  traceRepeated,
   type Layer,
   type Point,
 } from '@/art/drawing';
 import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawMeteors } from '@/art/layers/meteorShower';
 import { getBezierPoint } from '@/art/layers/organicPaths';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
@@ -58,19 +56,27 @@ function drawBearCub(): Layer {
 }
 
 function drawAurora(): Layer {
-  const lowerEdge: Point[] = [
-    [-10, 400],
-    [140, 500],
-    [320, 300],
-    [510, 420],
+  const centerLine: Point[] = [
+    [0, 380],
+    [140, 470],
+    [320, 280],
+    [500, 390],
   ];
   const getRandom = createRandomGenerator(5);
-  const rays = traceRepeated(64, (index) =>
-    traceLeaf(getBezierPoint(lowerEdge, index / 63), getRandom(90, 190), -88, 12),
-  );
+  const rays = Array.from({ length: 16 }, (_, index) => {
+    const [x, y] = getBezierPoint(centerLine, index / 15);
+    return drawGlow({
+      x,
+      y,
+      radius: getRandom(20, 40),
+      radiusY: getRandom(110, 180),
+      color: index % 4 === 0 ? '#A78BFA' : '#5CF5B8',
+      opacity: 0.7,
+    });
+  });
   return [
-    drawGlow({ x: 250, y: 410, radius: 420, radiusY: 150, color: '#34E8A3' }),
-    fillPath(rays, createGradient(['#8F6BFF00', [0.6, '#4DF5B04D'], '#A3FFD199'])),
+    drawGlow({ x: 250, y: 410, radius: 420, radiusY: 150, color: '#34E8A3', opacity: 0.35 }),
+    rays,
   ];
 }
 
