@@ -1,0 +1,106 @@
+import {
+  createAbsoluteGradient,
+  createGradient,
+  createRadialGradient,
+  createRandomGenerator,
+  fillPath,
+  fillRect,
+  getPolarPoint,
+  strokePath,
+  traceArc,
+  tracePolygon,
+  traceRect,
+  traceRepeated,
+  type Layer,
+  type Point,
+} from '@/art/drawing';
+import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceLobeChain } from '@/art/layers/lobeChain';
+import { traceMarkGrid } from '@/art/layers/markGrid';
+import { drawSky, drawSparkles } from '@/art/layers/sky';
+
+import type { CardArt } from '../cardArt';
+
+const CELESTIAL_POLE: Point = [130, 170];
+
+function traceStarTrails(seed: number): string {
+  const getRandom = createRandomGenerator(seed);
+  return traceRepeated(56, (index) => {
+    const startDeg = getRandom(0, 360);
+    return traceArc(CELESTIAL_POLE, 16 + index * 7 + seed, startDeg, startDeg + 48);
+  });
+}
+
+function drawTelescopeDome(): Layer {
+  const dome = 'M166 420A138 138 0 1 1 426 420Z';
+  const ribs =
+    'M296 236Q390 280 384 420M296 236Q352 290 346 420M160 366Q296 390 433 366M178 304Q296 326 414 304';
+  const slit = 'M200 416Q190 300 244 246Q276 232 310 237Q276 300 286 420Z';
+  const mirrorSegments = traceRepeated(7, (index) => {
+    const center = getPolarPoint([243, 374], index === 6 ? 0 : 23, index * 60 + 30);
+    return tracePolygon(
+      ...Array.from({ length: 6 }, (_, corner) => getPolarPoint(center, 12, corner * 60)),
+    );
+  });
+  const truss = 'M208 380L226 296L276 372M226 296L256 290L278 380M256 290L210 372';
+  return [
+    fillRect(176, 418, 240, 84, createGradient(['#FFD9C0', '#9A94C0', '#3A3C74'], [0, 0], [1, 0])),
+    fillPath(dome, createRadialGradient(['#FFF4E8', '#B4B8DE', '#41468A'], [0.15, 0.45], 0.9)),
+    strokePath(
+      ribs + traceMarkGrid({ origin: [196, 434], step: [20, 0], columnCount: 11 }, 'v64'),
+      '#2B2F6644',
+      2,
+    ),
+    fillPath(slit, '#141238', { stroke: '#F3EEFF', strokeWidth: 6 }),
+    fillPath(mirrorSegments, createGradient(['#E0FBFF', '#38A8E8'])),
+    strokePath(truss, '#F8875A', 3),
+    fillPath(
+      traceRect(160, 416, 272, 13, 5) +
+        traceMarkGrid(
+          { origin: [314, 338], step: [36, 48], columnCount: 3, rowCount: 2 },
+          'h18v18h-18Z',
+        ),
+      '#33366E',
+    ),
+  ];
+}
+
+export default function drawLaPalmaObservatory(): CardArt {
+  const volcanicRidge = 'M0 640L70 570L116 546L150 500L260 494L430 496L500 470V700H0Z';
+  const road = 'M300 502Q400 520 290 540T250 600';
+  return {
+    background: [
+      drawSky([0, '#080A2C'], [0.4, '#252470'], [0.58, '#8A4A94'], [0.68, '#FF9E6A']),
+      strokePath(
+        traceStarTrails(1),
+        createAbsoluteGradient(['#BFDBFECC', '#BFDBFE00'], [0, 200], [0, 460]),
+        1.8,
+      ),
+      strokePath(
+        traceStarTrails(4),
+        createAbsoluteGradient(['#FFD9A8AA', '#FFD9A800'], [0, 200], [0, 460]),
+        1.3,
+      ),
+      drawSparkles([[...CELESTIAL_POLE, 10]]),
+      fillPath(
+        traceLobeChain(3, [0, 486, 20], [500, 480, 20]) + traceRect(0, 486, 500, 80),
+        createGradient(['#FFD2B8', '#8A64AC']),
+      ),
+      fillPath(
+        traceLobeChain(5, [0, 540, 32], [200, 540, 28]) + traceRect(0, 540, 200, 110),
+        createGradient(['#F2B4BC', '#4A3C8A']),
+      ),
+    ],
+    subject: drawTelescopeDome(),
+    foreground: [
+      drawBacklitShape({
+        pathData: volcanicRidge,
+        fill: createGradient(['#40223E', '#140E24']),
+        rimColor: '#C8664E',
+        shadowOffset: [8, 4],
+      }),
+      strokePath(road, '#FF6B4A33', 10),
+      strokePath(road, '#FFB07A', 2.5),
+    ],
+  };
+}

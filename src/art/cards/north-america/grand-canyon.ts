@@ -1,0 +1,112 @@
+import {
+  createGradient,
+  createRandomGenerator,
+  fillEllipse,
+  fillPath,
+  interpolatePoint,
+  tracePolygon,
+  traceRect,
+  traceRepeated,
+  transformLayer,
+  type Color,
+  type Layer,
+  type Point,
+  type StopInput,
+} from '@/art/drawing';
+import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { drawBillows } from '@/art/layers/billows';
+import { drawPerson } from '@/art/layers/person';
+import { drawSky, drawSun } from '@/art/layers/sky';
+
+import type { CardArt } from '../cardArt';
+
+/** The outline of alternating cliffs and talus slopes that descends from `top` to `bottom`. */
+function generateTerraces(top: Point, bottom: Point, stepCount: number): Point[] {
+  const getRandom = createRandomGenerator(top[1]);
+  const stepHeight = (bottom[1] - top[1]) / stepCount;
+  const steps = Array.from({ length: stepCount }, (_, index): Point[] => {
+    const [x, y] = interpolatePoint(top, bottom, index / stepCount);
+    return [
+      [x, y],
+      [x + Math.sign(bottom[0] - top[0]) * 4, y + stepHeight * getRandom(0.4, 0.75)],
+    ];
+  });
+  return [...steps.flat(), bottom];
+}
+
+function traceButte([x, y]: Point, topWidth: number, baseWidth: number, baseY: number): string {
+  const leftSide = generateTerraces([x - topWidth / 2, y], [x - baseWidth / 2, baseY], 5);
+  const rightSide = generateTerraces([x + topWidth / 2, y], [x + baseWidth / 2, baseY], 5);
+  return tracePolygon(...leftSide.reverse(), ...rightSide);
+}
+
+function drawCanyonWalls(pathData: string, stops: StopInput[], rimColor: Color): Layer {
+  const strata = traceRepeated(20, (index) =>
+    traceRect(0, 236 + index * 21, 500, 3 + (index % 3) * 3),
+  );
+  return drawBacklitShape({
+    pathData,
+    fill: createGradient(stops),
+    rimColor,
+    shadowOffset: [-20, 2],
+    markings: fillPath(strata, '#FFD9B026'),
+  });
+}
+
+function drawCondor(): Layer {
+  const wing =
+    'M0-12Q40-34 84-26L128-40L106-22L136-26L110-12L136-8L108-2L128 8L100 6Q60 26 10 16L16 44Q6 49-1 48Z';
+  const wingPatch = 'M12-8Q44-24 84-18Q50-6 14 4Z';
+  const half = [fillPath(wing, '#231632'), fillPath(wingPatch, '#FFEEDD')];
+  return transformLayer({ x: 264, y: 150, rotationDeg: -14, scale: 1.05 }, [
+    half,
+    transformLayer({ isMirrored: true }, half),
+    fillPath('M-5-20Q-8-34 0-44Q8-34 5-20Z', '#F2704A'),
+    fillEllipse(0, 0, 12, 25, '#231632'),
+  ]);
+}
+
+export default function drawGrandCanyon(): CardArt {
+  const river =
+    'M276 420C230 436 300 452 250 476C196 504 280 530 220 580L190 700H300L270 590C330 530 236 506 278 480C326 450 246 438 284 420Z';
+  const temple = drawCanyonWalls(
+    traceButte([186, 262], 22, 250, 440),
+    ['#B8567A', '#6A4088'],
+    '#FFAE78',
+  );
+  return {
+    background: [
+      drawSky([0, '#2A7C9E'], [0.2, '#A8CCC0'], [0.34, '#FFE0A0']),
+      drawSun({ x: 440, y: 204, radius: 22 }),
+      drawBillows({ seed: 3, from: [-10, 206], to: [170, 244], radius: 34 }, '#FFF8E6', '#F5B8A0'),
+      fillPath(
+        'M0 238H120L128 246H300L306 236H500V700H0Z',
+        createGradient([
+          [0, '#E0A6AC'],
+          [0.3, '#A487BC'],
+          [0.55, '#4A2E68'],
+        ]),
+      ),
+      drawCanyonWalls(
+        traceButte([320, 268], 50, 240, 400) + traceButte([40, 256], 90, 260, 400),
+        ['#CC849C', '#8F6CAC'],
+        '#FAC4A0',
+      ),
+      fillPath(river, createGradient(['#D6FFF0', [0.3, '#2CC4C0'], '#14648A'])),
+      temple,
+      drawCanyonWalls(traceButte([446, 304], 70, 330, 530), ['#C24C48', '#582A66'], '#FF9A56'),
+      drawCanyonWalls(traceButte([10, 352], 190, 470, 700), ['#8E2E38', '#2C163E'], '#F5793A'),
+      fillPath(traceButte([520, 460], 190, 520, 720), createGradient(['#4E1E44', '#1E1230'])),
+    ],
+    subject: drawCondor(),
+    foreground: drawPerson({
+      x: 74,
+      y: 354,
+      height: 54,
+      pose: 'pointing',
+      color: '#231632',
+      coatColor: '#12A0B0',
+    }),
+    silhouette: [drawCondor(), transformLayer({ x: -48, y: -150, scale: 1.6 }, temple)],
+  };
+}

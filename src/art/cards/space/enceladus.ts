@@ -1,0 +1,112 @@
+import {
+  createGradient,
+  createRadialGradient,
+  fillCircle,
+  fillPath,
+  getPolarPoint,
+  strokePath,
+  traceCircle,
+  traceCircles,
+  traceRepeated,
+  transformLayer,
+  type Layer,
+  type Point,
+} from '@/art/drawing';
+import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawPlanet } from '@/art/layers/planets';
+import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
+import { drawDots } from '@/art/layers/weather';
+
+import type { CardArt } from '../cardArt';
+
+const CENTER: Point = [250, 430];
+const RADIUS = 150;
+const JET_ANGLES_DEG = [-122, -108, -95, -82, -68, -56];
+
+function traceJets(length: number, width: number): string {
+  return JET_ANGLES_DEG.map((angleDeg) =>
+    traceLeaf(
+      getPolarPoint(CENTER, RADIUS - 14, angleDeg),
+      length * (1 - Math.abs(angleDeg + 90) / 110),
+      angleDeg,
+      width,
+    ),
+  ).join('');
+}
+
+function drawPlumes(): Layer {
+  const haze = JET_ANGLES_DEG.map((angleDeg) =>
+    transformLayer(
+      { x: CENTER[0], y: CENTER[1], rotationDeg: angleDeg },
+      drawGlow({ x: 210, y: 0, radius: 220, radiusY: 40, color: '#8FE0FF', opacity: 0.7 }),
+    ),
+  );
+  return [
+    haze,
+    fillPath(traceJets(260, 26), createGradient(['#CFF4FF00', '#CFF4FF99'])),
+    fillPath(traceJets(190, 8), createGradient(['#FFFFFF11', '#FFFFFF'])),
+    drawDots({
+      seed: 4,
+      count: 110,
+      bounds: [110, 70, 290, 210],
+      color: '#E0F7FFCC',
+      maxRadius: 2,
+    }),
+  ];
+}
+
+function drawIceMoon(): Layer {
+  const disc = traceCircle(...CENTER, RADIUS);
+  const tigerStripes = traceRepeated(
+    4,
+    (index) =>
+      `M${186 + index * 42} ${282 + Math.abs(index - 1.5) * 4}q-22 20-20 40t-16 34t-4 ${30 + (index % 2) * 16}`,
+  );
+  const fractures =
+    'M100 420Q170 470 250 452T400 400M110 470Q200 510 290 480M300 420Q340 380 380 384M250 452Q280 500 270 560';
+  const craters = traceCircles([
+    [330, 490, 18],
+    [356, 452, 9],
+    [190, 520, 14],
+    [150, 492, 8],
+    [300, 532, 10],
+  ]);
+  return [
+    drawBacklitShape({
+      pathData: disc,
+      fill: createRadialGradient(
+        ['#FFFFFF', [0.45, '#CDE6F8'], [0.75, '#5C84C4'], '#1A2658'],
+        [0.35, 0.12],
+        0.95,
+      ),
+      rimColor: '#FFFFFF',
+      shadowOffset: [1, 4],
+      markings: [
+        strokePath(tigerStripes, '#22B8D844', 16),
+        strokePath(tigerStripes, '#0E8CC0', 5),
+        strokePath(fractures, '#3A64A844', 2.4),
+        fillPath(craters, '#2A468844', { stroke: '#DCEEFF66', strokeWidth: 2 }),
+      ],
+    }),
+  ];
+}
+
+export default function drawEnceladus(): CardArt {
+  return {
+    background: [
+      drawSky('#040A20', '#0A2450', '#050C24'),
+      drawStars({ seed: 47, count: 70 }),
+      drawPlanet({ planet: 'saturn', x: 470, y: 330, radius: 120, tiltDeg: -20 }),
+      drawSky('#06143266', '#06143266'),
+      drawPlumes(),
+    ],
+    subject: drawIceMoon(),
+    foreground: drawSparkles([
+      [170, 170, 10],
+      [300, 120, 13],
+      [350, 210, 8],
+    ]),
+    silhouette: [fillCircle(...CENTER, RADIUS, '#000000'), fillPath(traceJets(220, 24), '#000000')],
+  };
+}

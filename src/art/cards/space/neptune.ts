@@ -1,0 +1,112 @@
+import {
+  clipLayer,
+  createGradient,
+  createRadialGradient,
+  fillPath,
+  strokePath,
+  traceCircle,
+  traceEllipse,
+  traceScattered,
+  transformLayer,
+  type Layer,
+} from '@/art/drawing';
+import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawGlow, drawSky, drawSparkles, drawStars, drawSun } from '@/art/layers/sky';
+
+import type { CardArt } from '../cardArt';
+
+const RADIUS = 164;
+
+function drawIceGiant(): Layer {
+  const disc = traceCircle(0, 0, RADIUS);
+  const traceLatitude = (y: number): string => `M-180 ${y}Q0 ${y + 56} 180 ${y}`;
+  const cirrusStreaks = [
+    [-112, 40, 130],
+    [-70, 54, 80],
+    [10, -66, 120],
+    [-100, -84, 90],
+    [40, -48, 70],
+    [20, 104, 80],
+    [50, 30, 90],
+  ]
+    .map(([x, y, length]) => traceLeaf([x, y], length, -(x + length / 2) * 0.1, 6))
+    .join('');
+  return [
+    fillPath(
+      disc,
+      createRadialGradient(['#9AE0FA', [0.45, '#3C8CF0'], '#1C34A8'], [0.28, 0.3], 0.8),
+    ),
+    clipLayer(disc, [
+      strokePath([-130, 62, 118].map(traceLatitude).join(''), '#1838B044', 24),
+      strokePath([-96, -44, 30, 90].map(traceLatitude).join(''), '#BFF0FF26', 11),
+      fillPath(
+        traceEllipse(-46, 10, 48, 26) + traceEllipse(66, 86, 17, 9),
+        createRadialGradient(['#101E78', '#1E40B0']),
+        { stroke: '#2C5CD088', strokeWidth: 8 },
+      ),
+      fillPath(cirrusStreaks, '#FFFFFFDD'),
+      fillPath(
+        disc,
+        createRadialGradient(
+          [
+            [0.6, '#05082800'],
+            [0.95, '#050828E6'],
+          ],
+          [0.28, 0.3],
+          0.82,
+        ),
+      ),
+    ]),
+  ];
+}
+
+/** `side` is -1 for the half behind the planet and 1 for the half in front of it. */
+function drawRingHalves(side: number): Layer {
+  const traceHalf = (radius: number): string =>
+    `M${-radius * side} 0A${radius} ${radius * 0.3} 0 0 0 ${radius * side} 0`;
+  return [
+    strokePath(traceHalf(226), '#A8C8FF22', 16, { lineCap: 'butt' }),
+    strokePath(traceHalf(212) + traceHalf(246), '#C8DCFFAA', 2.6, { lineCap: 'butt' }),
+  ];
+}
+
+function drawTritonSurface(): Layer {
+  const surface = traceCircle(120, 1240, 720);
+  const dimples = traceScattered({ seed: 4, count: 46, bounds: [0, 526, 500, 130] }, (x, y) =>
+    traceEllipse(x, y, (y - 490) * 0.2, (y - 500) * 0.06),
+  );
+  const geyserPlumes =
+    'M70 540L73 478Q110 468 180 478Q110 480 79 488L77 540ZM400 592L406 546Q440 542 490 556Q440 552 410 554L405 592Z';
+  return [
+    drawBacklitShape({
+      pathData: surface,
+      fill: createGradient([
+        [0, '#E0C0CC'],
+        [0.1, '#54508C'],
+      ]),
+      rimColor: '#FFF0F0',
+      shadowOffset: [0, 3],
+      markings: fillPath(dimples, '#54487C44'),
+    }),
+    fillPath(geyserPlumes, createGradient(['#9A94C4AA', '#4A4070'])),
+  ];
+}
+
+export default function drawNeptune(): CardArt {
+  return {
+    background: [
+      drawSky('#03061C', '#0A1450', '#060A28'),
+      drawStars({ seed: 49 }),
+      drawGlow({ x: 230, y: 270, radius: 310, color: '#2C6CFF', opacity: 0.8 }),
+      drawSun({ x: 52, y: 120, radius: 4 }),
+      drawSparkles([[52, 120, 18]]),
+    ],
+    subject: transformLayer({ x: 254, y: 286, rotationDeg: -22 }, [
+      drawRingHalves(-1),
+      drawIceGiant(),
+      drawRingHalves(1),
+    ]),
+    foreground: drawTritonSurface(),
+  };
+}
