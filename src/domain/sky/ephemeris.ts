@@ -1,0 +1,66 @@
+import {
+  AngleBetween,
+  Body,
+  Ecliptic,
+  KM_PER_AU,
+  RotateVector,
+  Rotation_EQJ_EQD,
+  type Vector,
+} from 'astronomy-engine';
+
+import type { EpochMs } from '../time';
+import { getJ2000Vector, type SkyTarget } from './positions';
+
+/** Apparent geocentric positions from astronomy-engine, cached so that the finders share them. */
+export interface Ephemeris {
+  /** In AU, in the equatorial frame of date. */
+  getVector(target: SkyTarget, time: EpochMs): Vector;
+  /** The ecliptic longitude for the equinox of date. */
+  getLongitudeDeg(target: SkyTarget, time: EpochMs): number;
+  /** The longitude east of the Sun, from 0 to 360; below 180 is the evening sky. */
+  getLongitudeFromSunDeg(target: SkyTarget, time: EpochMs): number;
+  getSeparationDeg(first: SkyTarget, second: SkyTarget, time: EpochMs): number;
+  getDistanceKm(body: Body, time: EpochMs): number;
+}
+
+interface CacheEntry {
+  vector: Vector;
+  longitudeDeg: number;
+}
+
+function computeEntry(target: SkyTarget, time: EpochMs): CacheEntry {
+  const j2000Vector = getJ2000Vector(target, time);
+  return {
+    vector: RotateVector(Rotation_EQJ_EQD(j2000Vector.t), j2000Vector),
+    longitudeDeg: Ecliptic(j2000Vector).elon,
+  };
+}
+
+export function createEphemeris(): Ephemeris {
+  const cache = new Map<SkyTarget, Map<EpochMs, CacheEntry>>();
+
+  function getEntry(target: SkyTarget, time: EpochMs): CacheEntry {
+    const entries = cache.get(target) ?? new Map<EpochMs, CacheEntry>();
+    const entry = entries.get(time) ?? computeEntry(target, time);
+    cache.set(target, entries.set(time, entry));
+    return entry;
+  }
+
+  function getVector(target: SkyTarget, time: EpochMs): Vector {
+    return getEntry(target, time).vector;
+  }
+
+  function getLongitudeDeg(target: SkyTarget, time: EpochMs): number {
+    return getEntry(target, time).longitudeDeg;
+  }
+
+  return {
+    getVector,
+    getLongitudeDeg,
+    getLongitudeFromSunDeg: (target, time) =>
+      (getLongitudeDeg(target, time) - getLongitudeDeg(Body.Sun, time) + 360) % 360,
+    getSeparationDeg: (first, second, time) =>
+      AngleBetween(getVector(first, time), getVector(second, time)),
+    getDistanceKm: (body, time) => getVector(body, time).Length() * KM_PER_AU,
+  };
+}

@@ -1,0 +1,35 @@
+import { addDays, type IsoDate } from '../time';
+import { createEphemeris } from './ephemeris';
+import { findFullMoon } from './finders/fullMoon';
+import { findGoldenHandle } from './finders/goldenHandle';
+import { findLunarEclipse } from './finders/lunarEclipse';
+import { findMoonConjunctions } from './finders/moonConjunction';
+import { findMoonPhases } from './finders/moonPhase';
+import { createSkyDay, type SkyDay, type SkyPlace } from './skyDay';
+import { SKY_EVENT_KINDS, type SkyEvent, type SkyEventKind } from './skyEvent';
+
+/** A finder receives one date at a time, so its result cannot depend on the requested range. */
+const FINDERS: Record<SkyEventKind, (day: SkyDay) => SkyEvent[]> = {
+  moonPhase: findMoonPhases,
+  goldenHandle: findGoldenHandle,
+  fullMoon: findFullMoon,
+  lunarEclipse: findLunarEclipse,
+  moonConjunction: findMoonConjunctions,
+};
+
+/**
+ * Returns the events whose `packDate` is one of the `dayCount` dates from `startDate`, visible or
+ * not, sorted by `peak`. Restricting `kinds` makes a search over a long range faster.
+ */
+export function findSkyEvents(
+  place: SkyPlace,
+  startDate: IsoDate,
+  dayCount: number,
+  kinds: readonly SkyEventKind[] = SKY_EVENT_KINDS,
+): SkyEvent[] {
+  const ephemeris = createEphemeris();
+  return Array.from({ length: dayCount }, (_, dayIndex) => addDays(startDate, dayIndex))
+    .map((date) => createSkyDay(place, date, ephemeris))
+    .flatMap((day) => kinds.flatMap((kind) => FINDERS[kind](day)))
+    .sort((first, second) => first.peak - second.peak || (first.id < second.id ? -1 : 1));
+}

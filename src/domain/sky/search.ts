@@ -1,0 +1,39 @@
+import { MakeTime, Search } from 'astronomy-engine';
+
+import { DAY_MS, type EpochMs } from '../time';
+import type { Interval, TimeFunction } from './intervals';
+import { wrapDegrees } from './numeric';
+
+/** Returns the zero of `getValue`, to the second, if its sign differs at `start` and `end`. */
+export function findZeroCrossing(
+  getValue: TimeFunction,
+  { start, end }: Interval,
+): EpochMs | undefined {
+  const isNegativeAtStart = getValue(start) < 0;
+  const isNegativeAtEnd = getValue(end) < 0;
+  if (isNegativeAtStart === isNegativeAtEnd) return undefined;
+
+  // `Search` finds ascending zeros only.
+  const sign = isNegativeAtStart ? 1 : -1;
+  return Search(
+    ({ date }) => sign * getValue(date.getTime()),
+    MakeTime(new Date(start)),
+    MakeTime(new Date(end)),
+  )?.date.getTime();
+}
+
+/** Returns the instant at which an angle that changes by less than 90° in `interval` is 0°. */
+export function findAngleCrossing(
+  getAngleDeg: TimeFunction,
+  interval: Interval,
+): EpochMs | undefined {
+  const getWrappedAngleDeg: TimeFunction = (time) => wrapDegrees(getAngleDeg(time));
+  // The sign also changes at the discontinuity at ±180°.
+  if (Math.abs(getWrappedAngleDeg(interval.start)) > 90) return undefined;
+  return findZeroCrossing(getWrappedAngleDeg, interval);
+}
+
+/** A pre-check: whether `getValue` has a maximum within about half a day of the interval. */
+export function hasMaximumNear(getValue: TimeFunction, { start, end }: Interval): boolean {
+  return getValue(start) > getValue(start - DAY_MS) && getValue(end) > getValue(end + DAY_MS);
+}
