@@ -8,6 +8,7 @@ import {
   traceCircle,
   traceLine,
   tracePolygon,
+  traceRect,
   traceScattered,
   transformLayer,
   type Layer,
@@ -23,6 +24,8 @@ import type { CardArt } from '../cardArt';
 
 const ICE_TONGUE =
   'M330 206C270 226 350 252 270 276C170 300 90 318 30 372L400 420C390 370 420 330 410 290C400 250 340 240 384 206Z';
+const MORAINES =
+  'M352 208C300 236 380 254 310 290S200 330 160 370M364 208C320 238 396 256 366 300S310 360 296 394';
 const SERAC_TOPS: Point[] = [
   [14, 372],
   [52, 340],
@@ -80,11 +83,7 @@ function drawIceSurface(): Layer {
   const crevasses = traceScattered({ seed: 5, count: 70, bounds: [70, 256, 340, 150] }, (x, y) =>
     traceLeaf([x, y], (y - 200) * 0.3, 14, (y - 200) * 0.026),
   );
-  const moraines = strokePath(
-    'M352 208C300 236 380 254 310 290S200 330 160 370M364 208C320 238 396 256 366 300S310 360 296 394',
-    '#56628F66',
-    4,
-  );
+  const moraines = strokePath(MORAINES, '#56628F66', 4);
   return [
     fillPath(ICE_TONGUE, createGradient(['#FFFFFF', '#B4E3FA'])),
     clipLayer(ICE_TONGUE, [fillPath(crevasses, '#4FB0E6'), moraines]),
@@ -155,6 +154,10 @@ export default function drawGlacier(): CardArt {
       icebergs,
       kayak,
     ],
-    silhouette: [clipLayer('M170 80H480V180L450 214H170Z', summits), ice],
+    silhouette: [
+      clipLayer(traceRect(170, 80, 330, 130), summits),
+      strokePath(MORAINES, '#FFFFFF', 9),
+      drawIceFront(),
+    ],
   };
 }

@@ -1,10 +1,12 @@
 import {
+  clipLayer,
   createGradient,
   fillPath,
   formatPoint,
   interpolatePoint,
   strokePath,
   traceLine,
+  traceRect,
   traceRepeated,
   type Layer,
   type Point,
@@ -94,6 +96,10 @@ export default function drawMountEverest(): CardArt {
       summitPlume,
     ],
     subject: drawMassif(),
+    silhouette: [
+      clipLayer(traceRect(0, 0, 500, 372), drawMassif()),
+      drawPrayerFlags([30, 400], [480, 420], 36),
+    ],
     foreground: [
       drawFogBand(470, 150, '#E3D3F5CC'),
       drawBillows({ seed: 4, from: [0, 520], to: [500, 510], radius: 46 }, '#FFE9EB', '#8A8FD6'),

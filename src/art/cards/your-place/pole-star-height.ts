@@ -1,27 +1,28 @@
 import {
   createGradient,
   createRandomGenerator,
-  fillCircle,
   fillPath,
+  fillRect,
+  formatPoint,
+  getPolarPoint,
   strokePath,
   traceArc,
   traceLine,
-  traceRect,
   traceRepeated,
-  transformLayer,
   type Color,
   type Layer,
   type Point,
 } from '@/art/drawing';
+import { drawExplorerChild } from '@/art/layers/explorerChild';
 import { traceRadialTicks } from '@/art/layers/scaleMarks';
 import { drawGlow, drawSky, drawSparkles } from '@/art/layers/sky';
-import { drawHills, drawPines, drawRidge } from '@/art/layers/terrain';
+import { drawReflection, drawRidge, tracePine } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
-const POLE_STAR: Point = [404, 132];
-const PIVOT: Point = [120, 440];
-const BRASS = createGradient(['#FFF1B8', '#E5A93C', '#8A5220'], [1, 0], [0, 1]);
+const OBSERVER: Point = [140, 392];
+const ALTITUDE_DEG = 45;
+const POLE_STAR = getPolarPoint(OBSERVER, 360, -ALTITUDE_DEG);
 
 function drawStarArcs(seed: number, color: Color): Layer {
   const getRandom = createRandomGenerator(seed);
@@ -35,76 +36,65 @@ function drawStarArcs(seed: number, color: Color): Layer {
   );
 }
 
-function drawQuadrant(): Layer {
-  const frame = strokePath(
-    'M120 440H342M120 440V218' +
-      traceArc(PIVOT, 86, -90, 0) +
-      traceRadialTicks({
-        center: PIVOT,
-        radius: 86,
-        length: 112,
-        count: 2,
-        startDeg: -70,
-        stepDeg: 48,
-      }),
-    BRASS,
-    10,
+function drawAltitudeAngle(): Layer {
+  const arc = traceArc(OBSERVER, 250, -ALTITUDE_DEG, 0);
+  const sector = fillPath(
+    `${arc}L${formatPoint(OBSERVER)}Z`,
+    createGradient(['#FFE08A14', '#FFE08A8C'], [0, 0], [1, 0]),
   );
-  const limb = strokePath(traceArc(PIVOT, 212, -91, 1), BRASS, 34, { lineCap: 'butt' });
-  const ticks = strokePath(
-    traceRadialTicks({
-      center: PIVOT,
-      radius: 216,
-      length: 11,
-      count: 31,
-      startDeg: -90,
-      stepDeg: 3,
-    }) +
-      traceRadialTicks({
-        center: PIVOT,
-        radius: 202,
-        length: 24,
-        count: 7,
-        startDeg: -90,
-        stepDeg: 15,
-      }),
-    '#5A3214',
-    1.8,
+  const ticks = traceRadialTicks({
+    center: OBSERVER,
+    radius: 232,
+    length: 18,
+    count: 10,
+    startDeg: -ALTITUDE_DEG,
+    stepDeg: 5,
+  });
+  const sightLines = strokePath(
+    traceLine(POLE_STAR, OBSERVER, getPolarPoint(OBSERVER, 330, 0)),
+    '#FFF6CF',
+    4,
+    { dashPattern: [1, 11] },
   );
-  const tripod = strokePath('M120 450L66 580M120 450L178 580M120 450V590', '#7A4630', 11);
-  const sightTube = transformLayer({ x: 120, y: 440, rotationDeg: -47.3 }, [
-    fillPath('M-44-8L250-14V14L-44 8Z', createGradient(['#FF9A7A', '#C2313F', '#6E1630'])),
-    fillPath(
-      traceRect(236, -18, 34, 36, 4) + traceRect(-56, -10, 22, 20, 3) + traceRect(110, -14, 12, 28),
-      createGradient(['#FFF1B8', '#B9782A']),
-    ),
-  ]);
-  return [
-    tripod,
-    frame,
-    limb,
-    ticks,
-    sightTube,
-    fillCircle(...PIVOT, 20, BRASS),
-    fillCircle(...PIVOT, 7, '#5A3214'),
-  ];
+  return [sector, sightLines, strokePath(arc + ticks, '#FFE08A', 4)];
 }
 
 export default function drawPoleStarHeight(): CardArt {
-  const altitudeSector = fillPath('M120 440L253 296A196 196 0 0 1 316 440Z', '#FFE08A33');
+  const lake = [
+    fillRect(0, 392, 500, 308, createGradient(['#2A9A96', [0.5, '#0A3048']])),
+    drawReflection({ seed: 2, x: 394, y: 408, width: 60, height: 120, color: '#CFF0FF59' }),
+  ];
+  const cliff = [
+    fillPath(
+      'M0 510L70 528H190L232 556L250 620L310 700H0Z',
+      createGradient(['#123F52', '#04121F']),
+    ),
+    strokePath('M0 510L70 528H190L232 556', '#5FC9BC', 2.5),
+    fillPath(tracePine(16, 524, 230), '#062232'),
+  ];
+  const observer = drawExplorerChild({
+    x: 124,
+    y: 530,
+    scale: 1.14,
+    coatColor: '#FF7A45',
+    hatColor: '#FFD24D',
+    skinColor: '#D9A074',
+    rightArm: [
+      [42, -148],
+      [68, -174],
+    ],
+  });
 
   return {
     background: [
-      drawSky([0, '#060F2E'], [0.45, '#0E3F5E'], [0.75, '#2FA39A']),
+      drawSky([0, '#060F2E'], [0.32, '#0E3F5E'], [0.56, '#3FB8A8']),
       drawStarArcs(1, '#BFE3FF80'),
       drawStarArcs(5, '#FFE0B059'),
-      drawGlow({ x: 404, y: 132, radius: 100, color: '#CFF0FF', opacity: 0.85 }),
-      drawRidge({ seed: 9, y: 530, height: 70, fill: '#14566A' }),
-      drawPines({ seed: 2, fromX: 230, toX: 510, y: 570, height: 100, count: 8, fill: '#082A3C' }),
-      drawHills({ seed: 3, y: 580, height: 30, fill: '#061C2C' }),
-      altitudeSector,
-      strokePath(traceLine([310, 234], POLE_STAR), '#FFF6CF', 3.5, { dashPattern: [1, 11] }),
+      drawGlow({ x: POLE_STAR[0], y: POLE_STAR[1], radius: 100, color: '#CFF0FF', opacity: 0.85 }),
+      drawRidge({ seed: 9, y: 394, height: 34, peakCount: 5, fill: '#14566A' }),
+      lake,
+      cliff,
     ],
-    subject: [drawQuadrant(), drawSparkles([[...POLE_STAR, 36]])],
+    subject: [drawAltitudeAngle(), observer, drawSparkles([[...POLE_STAR, 38]])],
   };
 }
