@@ -19,19 +19,25 @@ import { drawDots, drawRain } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
+const CAB_FRONT = 'M140 470V270Q140 196 246 196T352 270V470Z';
+const WINDSCREENS = 'M160 318V280Q162 258 186 256H238V318ZM254 318V256H306Q330 258 332 280V318Z';
+const HEADLAMPS: Circle[] = [
+  [246, 226, 17],
+  [174, 388, 14],
+  [318, 388, 14],
+];
+
 function drawLocomotive(): Layer {
-  const side = 'M330 214L492 340V486L350 500Z';
+  const side = 'M330 214L504 349V486L350 500Z';
   const sideWindows = 'M364 274l24 15v48l-24-10ZM404 300l20 13v40l-20-8ZM438 322l16 10v34l-16-7Z';
-  const front = 'M140 470V270Q140 196 246 196T352 270V470Z';
-  const windscreens = 'M160 318V280Q162 258 186 256H238V318ZM254 318V256H306Q330 258 332 280V318Z';
   const chevron = 'M140 334L246 372L352 334V356L246 396L140 356Z';
   const roofSnow =
-    'M140 252Q140 184 246 184Q310 184 340 212L492 332v14L340 242Q320 222 290 228Q246 214 206 228Q164 222 140 252Z';
+    'M140 252Q140 184 246 184Q310 184 340 212L504 341v14L340 242Q320 222 290 228Q246 214 206 228Q164 222 140 252Z';
   const driver = traceCircle(292, 290, 11) + 'M272 318q2-18 20-18t20 18Z';
   return [
     fillPath(side, createGradient(['#7F1D2E', '#6F7F9E'], [0, 0], [1, 0])),
-    fillPath(front, createGradient(['#F0503F', '#B01F30'], [0, 0], [1, 0.6])),
-    fillPath(windscreens + sideWindows, createGradient(['#FFE3A0', '#E8963D']), {
+    fillPath(CAB_FRONT, createGradient(['#F0503F', '#B01F30'], [0, 0], [1, 0.6])),
+    fillPath(WINDSCREENS + sideWindows, createGradient(['#FFE3A0', '#E8963D']), {
       stroke: '#3A1424',
       strokeWidth: 4,
     }),
@@ -56,16 +62,11 @@ function drawPlough(): Layer {
 }
 
 function drawHeadlights(): Layer {
-  const lamps: Circle[] = [
-    [246, 226, 17],
-    [174, 388, 14],
-    [318, 388, 14],
-  ];
   return [
-    lamps.map(([x, y, radius]) =>
+    HEADLAMPS.map(([x, y, radius]) =>
       drawGlow({ x, y, radius: radius * 6, color: '#FFE9A8', opacity: 0.95 }),
     ),
-    fillPath(traceCircles(lamps), '#FFFFFF', { stroke: '#FFC857', strokeWidth: 3 }),
+    fillPath(traceCircles(HEADLAMPS), '#FFFFFF', { stroke: '#FFC857', strokeWidth: 3 }),
   ];
 }
 
@@ -95,6 +96,12 @@ export default function drawBlizzard(): CardArt {
       fillPath(gusts, '#FFFFFF26'),
     ],
     subject: [drawLocomotive(), drawPlough(), drawHeadlights()],
+    silhouette: [
+      fillPath(CAB_FRONT + WINDSCREENS + traceCircles(HEADLAMPS), '#FFFFFF', {
+        fillRule: 'evenodd',
+      }),
+      drawPlough(),
+    ],
     foreground: [
       thrownSnow,
       drawRain({

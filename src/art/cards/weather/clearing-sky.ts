@@ -105,7 +105,7 @@ export default function drawClearingSky(): CardArt {
     background: [
       sky,
       fillPath(traceRays([396, 160], 620, 12), '#FFFFFF1F'),
-      drawSun({ x: 396, y: 160, radius: 36 }),
+      drawSun({ x: 396, y: 160, radius: 36, glowColor: '#FFFBE6' }),
       retreatingClouds,
       sea,
       fillPath(drips, '#3FA9C9'),

@@ -95,12 +95,17 @@ function drawAlps(): Layer {
 export default function drawCloudlessSky(): CardArt {
   const sky = drawSky('#0A2F9E', [0.35, '#1470E0'], [0.6, '#5DBBF7'], [0.75, '#D5F1FF']);
   const sun = drawSun({ x: 62, y: 122, radius: 22, color: '#FFFFFF', glowColor: '#D8EEFF' });
-  const paraglider = transformLayer({ x: 236, y: 326, rotationDeg: 16, scale: 1.08 }, [
+  const paraglider = transformLayer({ x: 240, y: 322, rotationDeg: 16, scale: 1.08 }, [
     drawWing(),
     drawPilot(),
   ]);
   return {
-    background: [sky, sun, drawSparkles([[62, 122, 62]], '#FFFFFFB0'), drawAlps()],
+    background: [
+      sky,
+      sun,
+      drawSparkles([[62, 122, 44]], '#FFFFFFB0'),
+      transformLayer({ y: 44 }, drawAlps()),
+    ],
     subject: paraglider,
   };
 }

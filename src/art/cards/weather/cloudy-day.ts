@@ -118,7 +118,7 @@ export default function drawCloudyDay(): CardArt {
     subject: [drawCrag(), drawCastle()],
     foreground: [
       drawPines({ seed: 3, fromX: -10, toX: 510, y: 620, height: 110, count: 20, fill: '#1F4048' }),
-      fillRect(0, 604, 500, 96, '#1F4048'),
+      fillRect(0, 590, 500, 110, '#1F4048'),
       drawDistantBirds(
         [
           [86, 350, 14],

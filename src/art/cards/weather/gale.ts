@@ -1,47 +1,50 @@
 import {
   createGradient,
+  createRandomGenerator,
   fillPath,
+  getPolarPoint,
   strokePath,
+  traceRepeated,
   traceScattered,
   transformLayer,
   type Color,
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { traceBillows } from '@/art/layers/billows';
 import { drawGrassBlades, drawScatteredLeaves, traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawGlow, drawSky } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
+/** Foliage that fans out downwind from `origin` and breaks up into single leaves. */
+function drawCrown(seed: number, origin: Point, length: number, colors: Color[]): Layer {
+  const getRandom = createRandomGenerator(seed);
+  const leaves = traceRepeated(60, (index) => {
+    const fraction = index / 60;
+    const spreadDeg = getRandom(-1, 1) * (62 - 50 * fraction);
+    const base = getPolarPoint(origin, length * fraction, spreadDeg - 8);
+    return traceLeaf(
+      base,
+      62 - 34 * fraction,
+      spreadDeg * 0.5 + getRandom(-26, 10),
+      24 - 12 * fraction,
+    );
+  });
+  return fillPath(leaves, createGradient(colors), { stroke: '#6F242255', strokeWidth: 1 });
+}
+
 function drawBentTree(): Layer {
   const trunk =
     'M70 560Q112 500 116 430C122 330 160 256 250 206L256 216Q196 262 174 322Q230 280 330 276L330 286Q220 304 166 376Q230 350 310 362V370Q210 374 160 430Q152 500 186 566Z';
   const barkHighlight = 'M104 520Q122 480 122 430C128 350 152 290 200 246';
-  const drawCrown = (seed: number, [x, y]: Point, length: number, colors: Color[]): Layer => {
-    const leaves = traceScattered(
-      { seed, count: 56, bounds: [x, y - 34, length, 62] },
-      (leafX, leafY, getRandom) =>
-        traceLeaf([leafX, leafY - (leafX - x) * 0.12], getRandom(36, 74), getRandom(-22, 6), 17),
-    );
-    return fillPath(
-      traceBillows({
-        seed,
-        from: [x + 8, y],
-        to: [x + length * 0.8, y - length * 0.1],
-        radius: 40,
-      }) + leaves,
-      createGradient(colors),
-    );
-  };
   return [
-    drawCrown(2, [220, 262], 170, ['#C2451F', '#6F2422']),
+    drawCrown(2, [176, 286], 230, ['#C2451F', '#6F2422']),
     fillPath(trunk, createGradient(['#5F4038', '#231A24'], [0, 0], [0.6, 0])),
     strokePath(barkHighlight, '#D9B88A88', 3),
-    drawCrown(5, [196, 196], 160, ['#FFD04D', '#E8701C']),
-    drawCrown(7, [270, 346], 100, ['#F5962E', '#A8341F']),
-    drawCrown(9, [280, 274], 90, ['#FBB13C', '#D1521C']),
+    drawCrown(5, [186, 226], 240, ['#FFD04D', '#E8701C']),
+    drawCrown(7, [240, 366], 180, ['#F5962E', '#A8341F']),
+    drawCrown(9, [262, 284], 190, ['#FBB13C', '#D1521C']),
   ];
 }
 
@@ -74,7 +77,7 @@ export default function drawGale(): CardArt {
     foreground: [
       fillPath(hill, createGradient(['#566B35', '#17281F'])),
       drawGrassBlades(
-        { seed: 3, count: 80, bounds: [-40, 566, 520, 50], height: 46, slant: 1.2 },
+        { seed: 3, count: 60, bounds: [-40, 566, 520, 50], height: 46, slant: 1.2 },
         '#9AA64F',
       ),
       drawScatteredLeaves({ seed: 8, count: 34, bounds: [200, 90, 300, 440] }, 22, '#FBB13C'),

@@ -1,96 +1,124 @@
 import {
   createGradient,
   createRadialGradient,
-  createRandomGenerator,
+  fillCircle,
   fillEllipse,
   fillPath,
   fillRect,
   getPolarPoint,
-  interpolatePoint,
   strokePath,
-  traceArc,
-  traceCurve,
+  traceCircle,
+  traceEllipse,
   tracePolygon,
   transformLayer,
   type Circle,
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { traceRoundedOutline } from '@/art/layers/irregularOutline';
 import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawSky } from '@/art/layers/sky';
 import { drawDots, drawRain } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
-/** A lumpy outline at the origin; equal seeds give similar outlines at every `radius`. */
-function traceHailstone(seed: number, radius: number): string {
-  const getRandom = createRandomGenerator(seed);
-  const points = Array.from({ length: 18 }, (_, index) =>
-    getPolarPoint([0, 0], radius * (index % 2 === 0 ? getRandom(1, 1.14) : 0.93), index * 20),
-  );
-  const start = interpolatePoint(points[17], points[0], 0.5);
-  return `${traceCurve(start, ...points, start)}Z`;
+function drawHailstone([x, y, radius]: Circle): Layer {
+  const traceLayer = (fraction: number): string =>
+    traceRoundedOutline({
+      seed: x,
+      x,
+      y,
+      radius: radius * fraction,
+      vertexCount: 14,
+      roughness: 0.13,
+    });
+  return [
+    fillPath(
+      traceLayer(1),
+      createRadialGradient(['#FFFFFF', '#C6ECF7', '#5FA3CC'], [0.35, 0.3], 0.8),
+    ),
+    strokePath(traceLayer(0.68) + traceLayer(0.36), '#FFFFFF88', radius * 0.09),
+  ];
 }
 
-function drawFallingHailstone([x, y, radius]: Circle): Layer {
+function drawFallTrail([x, y, radius]: Circle): Layer {
   const trail = tracePolygon(
     [-radius, 0],
-    [-radius * 0.6, -radius * 4],
-    [radius * 0.6, -radius * 4],
+    [-radius * 0.6, -radius * 5],
+    [radius * 0.6, -radius * 5],
     [radius, 0],
   );
-  return transformLayer({ x, y, rotationDeg: 20 }, [
-    fillPath(trail, createGradient(['#DFFBFF00', '#DFFBFF55'])),
-    fillPath(
-      traceHailstone(x, radius),
-      createRadialGradient(['#FFFFFF', '#C6ECF7', '#5FA3CC'], [0.3, 0.3], 0.8),
-    ),
-  ]);
-}
-
-/** Alternating clear and opaque growth layers. */
-function drawGrowthRings([x, y, radius]: Circle): Layer {
-  const rings = [0.8, 0.66, 0.52, 0.38, 0.25, 0.13].map((fraction, index) =>
-    fillPath(
-      traceHailstone(x + index, radius * fraction),
-      index % 2 === 0 ? '#6FB9DE88' : '#FFFFFFCC',
-    ),
+  return transformLayer(
+    { x, y, rotationDeg: 20 },
+    fillPath(trail, createGradient(['#DFFBFF00', '#DFFBFF66'])),
   );
-  return transformLayer({ x, y }, [
-    rings,
-    strokePath(traceArc([0, 0], radius * 0.9, 196, 256), '#FFFFFF', 6),
-  ]);
 }
 
-function drawGreenhouse(): Layer {
-  const glass = 'M-10 500V420L60 368L130 420V500Z';
-  const glazingBars = 'M-10 420H130M-10 460H130M25 394V500M60 368V500M95 394V500';
-  return [fillPath(glass, '#C8F0D855'), strokePath(glass + glazingBars, '#CFE8DC', 3)];
+function drawFlowerpot(): Layer {
+  const wall = 'M210 322L420 380Q462 456 420 534L210 548Z';
+  const collar = traceEllipse(226, 432, 106, 122);
+  const crack = 'M338 358l-8 24 16 12-10 26';
+  return [
+    fillPath(wall, createGradient(['#FFA866', '#CF5A2E', '#6B2820'])),
+    strokePath(crack, '#5A2018', 3),
+    fillPath(collar, createGradient(['#FFB87A', '#DB6633', '#7A2F22'])),
+    fillEllipse(190, 432, 106, 122, createGradient(['#FFCB94', '#C9602F'])),
+    fillEllipse(190, 432, 90, 106, createRadialGradient(['#24100F', '#5A2418'], [0.6, 0.45], 0.6)),
+  ];
+}
+
+function drawMouse(): Layer {
+  const tail = 'M30 80C76 84 80 46 60 34';
+  const head = 'M-38-18C-38-60 38-60 38-18Q32 8 0 20Q-32 8-38-18Z';
+  const whiskers = 'M-12 8l-40-6M-12 12l-38 8M12 8l40-6M12 12l38 8';
+  const tracePair = (x: number, y: number, radius: number): string =>
+    traceCircle(-x, y, radius) + traceCircle(x, y, radius);
+  return transformLayer({ x: 186, y: 444 }, [
+    strokePath(tail, '#F0A8A0', 5),
+    fillPath(
+      traceEllipse(0, 44, 44, 46) + tracePair(36, -52, 26),
+      createGradient(['#CDAE94', '#8F705F']),
+    ),
+    fillEllipse(0, 54, 27, 34, '#FBEEDC'),
+    fillPath(
+      tracePair(37, -52, 17) +
+        tracePair(10, 38, 7) +
+        traceEllipse(-22, 88, 15, 6) +
+        traceEllipse(22, 88, 15, 6),
+      '#F5ABA5',
+    ),
+    fillPath(head, createGradient(['#C9A88C', '#F5E3CD'])),
+    fillPath(tracePair(16, -19, 8), '#1A0F0C'),
+    fillPath(traceCircle(-13, -23, 3) + traceCircle(19, -23, 3), '#FFFFFF'),
+    strokePath(whiskers, '#FFF6E6', 1.3),
+    fillCircle(0, 8, 6, '#E8707F'),
+  ]);
 }
 
 export default function drawHailstorm(): CardArt {
-  const largestStone: Circle = [262, 430, 108];
-  const stones: Circle[] = [
-    [110, 240, 46],
-    [410, 236, 36],
-    [250, 150, 26],
-    [432, 396, 22],
-    [70, 122, 16],
-    largestStone,
+  const fallingStones: Circle[] = [
+    [352, 312, 50],
+    [110, 216, 40],
+    [262, 160, 30],
+    [432, 160, 24],
+  ];
+  const fallenStones: Circle[] = [
+    [56, 536, 30],
+    [330, 556, 27],
+    [446, 548, 34],
   ];
   const sky = [
     drawSky('#0D2530', '#1F5E62', '#8FBF9A', '#8FBF9A'),
-    drawBillows({ seed: 2, from: [-10, 170], to: [510, 130], radius: 60 }, '#12343F', '#3F8580'),
-    drawBillows({ seed: 6, from: [-10, 70], to: [510, 50], radius: 66 }, '#081820', '#1F5560'),
+    drawBillows({ seed: 2, from: [-10, 130], to: [510, 100], radius: 66 }, '#12343F', '#3F8580'),
+    drawBillows({ seed: 6, from: [-10, 30], to: [510, 20], radius: 70 }, '#081820', '#1F5560'),
   ];
   const lawn = [
-    drawBillows({ seed: 4, from: [100, 490], to: [510, 480], radius: 36 }, '#3A7D68', '#1F5548'),
-    drawGreenhouse(),
+    drawBillows({ seed: 4, from: [0, 480], to: [510, 476], radius: 46 }, '#3A7D68', '#1F5548'),
     fillRect(0, 496, 500, 204, createGradient(['#3F8F55', '#0E2F2A'])),
-    fillEllipse(268, 544, 130, 16, '#08201FAA'),
+    fillEllipse(270, 548, 190, 18, '#08201F88'),
   ];
-  const splinters = [190, 204, 218, 322, 336, 350]
-    .map((angleDeg) => traceLeaf(getPolarPoint([262, 546], 128, angleDeg), 62, angleDeg, 8))
+  const splinters = [196, 222, 322, 348, 372]
+    .map((angleDeg) => traceLeaf(getPolarPoint([348, 352], 66, angleDeg), 52, angleDeg, 8))
     .join('');
   return {
     background: [
@@ -104,16 +132,25 @@ export default function drawHailstorm(): CardArt {
         length: 60,
         color: '#DFFBFF44',
       }),
-      drawDots({ seed: 5, count: 60, bounds: [0, 80, 500, 430], maxRadius: 5, color: '#DFF6FBCC' }),
+      drawDots({ seed: 5, count: 60, bounds: [0, 80, 500, 430], maxRadius: 6, color: '#DFF6FBCC' }),
+      fallingStones.map(drawFallTrail),
     ],
     subject: [
-      stones.map(drawFallingHailstone),
-      drawGrowthRings(largestStone),
+      drawFlowerpot(),
+      drawMouse(),
+      fallingStones.map(drawHailstone),
       fillPath(splinters, '#F0FDFF'),
     ],
+    silhouette: [
+      strokePath(traceEllipse(190, 432, 98, 114), '#FFFFFF', 16),
+      drawMouse(),
+      [...fallingStones, ...fallenStones].map(drawHailstone),
+      fillPath(splinters, '#FFFFFF'),
+    ],
     foreground: [
-      drawGrassBlades({ seed: 8, count: 70, bounds: [0, 548, 500, 30], height: 34 }, '#1F6340'),
-      drawDots({ seed: 7, count: 50, bounds: [0, 540, 500, 70], maxRadius: 10, color: '#D5F0F8' }),
+      drawDots({ seed: 7, count: 40, bounds: [0, 556, 500, 60], maxRadius: 9, color: '#D5F0F8' }),
+      fallenStones.map(drawHailstone),
+      drawGrassBlades({ seed: 8, count: 70, bounds: [0, 574, 500, 30], height: 30 }, '#1F6340'),
     ],
   };
 }

@@ -9,6 +9,7 @@ import {
   strokePath,
   traceEllipse,
   traceLine,
+  traceRect,
   traceRepeated,
   transformLayer,
   type Color,
@@ -34,6 +35,23 @@ function drawCone(): Layer {
   ];
 }
 
+function drawHand(): Layer {
+  const forearmAndPalm = 'M-10 110Q50 84 66 132Q74 170 96 200L200 400H110L36 226Q-6 206-10 170Z';
+  const fingers = [0, 1, 2, 3].map((index) =>
+    fillPath(
+      traceRect(-50 + index * 7, 112 + index * 21, 72 - index * 6, 23, 11),
+      createGradient(['#E8A877', '#C27F4F']),
+      { stroke: '#A8653D', strokeWidth: 1.4 },
+    ),
+  );
+  const thumb = 'M54 140Q50 104 14 100';
+  return [
+    fillPath(forearmAndPalm, createGradient(['#C27F4F', '#E8A877'], [0, 0.4], [0.6, 0.2])),
+    strokePath(thumb, '#DE9C6A', 24),
+    fingers,
+  ];
+}
+
 function drawScoop(transform: Transform, colors: Color[]): Layer {
   const meltingScoop =
     'M-76 0C-88-104 88-104 76 0Q94 14 74 26Q66 28 66 40V66a8 8 0 0 1-16 0V42Q46 28 34 34Q20 44 8 36Q-4 32-4 46a9 9 0 0 1-18 0Q-24 32-38 34Q-46 36-46 50V88a9 9 0 0 1-18 0V40Q-64 28-76 26Q-94 14-76 0Z';
@@ -44,17 +62,18 @@ function drawScoop(transform: Transform, colors: Color[]): Layer {
   ]);
 }
 
-function drawIceCream(): Layer {
+function drawIceCream(hand: Layer): Layer {
   const cherryStalk = 'M4-232q2-18 18-24';
   return transformLayer({ x: 240, y: 348, rotationDeg: -8 }, [
     drawCone(),
+    hand,
     drawScoop({ y: 6, scale: 1.04 }, ['#B5754A', '#7A4025', '#4F2415']),
     drawScoop({ y: -80, scale: 0.94 }, ['#FFFFF0', '#FFF0BD', '#E8BF73']),
     drawScoop({ y: -154, scale: 0.82 }, ['#FFD1DC', '#FF7FA5', '#DB3A73']),
     drawScatteredLeaves({ seed: 4, count: 16, bounds: [-42, -196, 76, 50] }, 11, '#FFFFFF'),
     strokePath(cherryStalk, '#4F6B22', 3),
     fillCircle(2, -224, 14, createRadialGradient(['#FF7A7A', '#B80F35'], [0.7, 0.3], 0.7)),
-    fillPath(traceDrip(-62, 138, 8) + traceDrip(-68, 180, 6) + traceDrip(56, 116, 7), '#6B3620'),
+    fillPath(traceDrip(-62, 138, 8) + traceDrip(-68, 180, 6), '#6B3620'),
   ]);
 }
 
@@ -79,10 +98,11 @@ export default function drawHotDay(): CardArt {
       fillRect(0, 450, 500, 80, createGradient(['#1FA9C2', '#8FEBD9'])),
       drawReflection({ seed: 2, x: 410, y: 456, width: 100, height: 40, color: '#FFFFFFBB' }),
       fillPath(beach, createGradient(['#FFE9B8', '#E09A4F'])),
-      drawParasol({ x: 416, y: 540, rotationDeg: 6 }),
+      drawParasol({ x: 436, y: 530, rotationDeg: 6 }),
       drawParasol({ x: 66, y: 524, scale: 0.72, rotationDeg: 6 }),
       fillPath(traceEllipse(200, 566, 34, 7) + traceEllipse(178, 572, 24, 5), '#7A4025'),
     ],
-    subject: drawIceCream(),
+    subject: drawIceCream(drawHand()),
+    silhouette: drawIceCream([]),
   };
 }

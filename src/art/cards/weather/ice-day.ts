@@ -5,13 +5,15 @@ import {
   getPolarPoint,
   strokePath,
   traceCircle,
+  traceCircles,
   traceLine,
+  traceRepeated,
   transformLayer,
+  type Circle,
   type Layer,
   type Point,
 } from '@/art/drawing';
 import { traceBillows } from '@/art/layers/billows';
-import { drawPerson } from '@/art/layers/person';
 import { drawGlow, drawSky, drawSparkles, drawSun } from '@/art/layers/sky';
 import { drawPines, drawRidge } from '@/art/layers/terrain';
 import { drawDots } from '@/art/layers/weather';
@@ -59,16 +61,30 @@ function drawSkate(): Layer {
   ]);
 }
 
-function drawFrozenLake(): Layer {
-  const cracks =
-    'M0 440l70 14 30-12 60 20M70 454l-20 34M500 470l-70 10-24 26-50 6M430 480l40 50-20 40M120 600l60-30 90 16 50-20';
+function drawRink(): Layer {
   const skateTracks = 'M110 526C-30 540 10 470 160 452S480 440 440 412S300 420 380 440';
   return [
     fillRect(0, 390, 500, 310, createGradient(['#C9F0F2', [0.3, '#3FA9CF'], '#0F3570'])),
     drawGlow({ x: 410, y: 440, radius: 60, radiusY: 90, color: '#FFF0C9' }),
-    strokePath(cracks, '#FFFFFF55', 1.6),
+
     strokePath(skateTracks, '#FFFFFFCC', 3),
     drawGlow({ x: 230, y: 530, radius: 210, radiusY: 26, color: '#0F3570' }),
+  ];
+}
+
+function drawRinkFence(): Layer {
+  const railsAndPosts =
+    'M0 376H500M0 390H500' + traceRepeated(13, (index) => `M${10 + index * 40} 370v30`);
+  const bulbs = Array.from({ length: 11 }, (_, index): Circle => [
+    index * 50,
+    136 - (index - 6) ** 2 * 1.5,
+    7,
+  ]);
+  const cord = traceLine(...bulbs.map(([x, y]): Point => [x, y - 8]));
+  return [
+    strokePath(railsAndPosts, '#8F5A48', 4),
+    strokePath(cord, '#14405F', 2),
+    fillPath(traceCircles(bulbs), '#FFF0B0', { stroke: '#FFE9A044', strokeWidth: 12 }),
   ];
 }
 
@@ -79,16 +95,8 @@ export default function drawIceDay(): CardArt {
       drawSun({ x: 412, y: 290, radius: 26, glowColor: '#FFF0D6' }),
       drawRidge({ seed: 7, y: 380, height: 80, fill: '#D9E8F7' }),
       drawPines({ seed: 3, fromX: 0, toX: 500, y: 398, height: 66, count: 24, fill: '#4F8FB0' }),
-      drawFrozenLake(),
-      drawPerson({
-        x: 56,
-        y: 428,
-        height: 58,
-        pose: 'walking',
-        color: '#1F3566',
-        coatColor: '#FBBF24',
-        skinColor: '#F2B48C',
-      }),
+      drawRink(),
+      drawRinkFence(),
     ],
     subject: drawSkate(),
     foreground: [

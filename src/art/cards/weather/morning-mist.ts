@@ -1,77 +1,103 @@
 import {
+  clipLayer,
   createGradient,
+  fillEllipse,
   fillPath,
-  fillRect,
   strokePath,
   traceCircle,
+  traceRect,
   traceRepeated,
+  transformLayer,
   type Layer,
+  type Transform,
 } from '@/art/drawing';
 import { drawFogBand } from '@/art/layers/fogBand';
+import { traceRoundedOutline } from '@/art/layers/irregularOutline';
 import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawGlow, drawSky, drawSun } from '@/art/layers/sky';
-import { drawHills, drawPines, drawReflection } from '@/art/layers/terrain';
-import { drawRippleRings } from '@/art/layers/waterDrops';
+import { drawHills } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
-function drawHeron(): Layer {
-  const legs = 'M286 400L296 466L290 548M304 396L330 452L300 490l4 22';
-  const body = 'M222 306C262 280 330 318 392 424C340 414 300 420 270 402C226 382 204 336 222 306Z';
-  const neckAndHead =
-    'M172 160C188 138 226 140 234 170C242 206 198 232 202 262C204 282 226 290 252 298L236 366C200 340 172 306 174 264C176 226 214 204 208 184Q190 184 170 176Z';
-  const wing = 'M240 304C290 290 346 344 388 420C320 412 246 388 240 304Z';
-  const wingFeathers = 'M270 322Q310 350 340 392M262 342Q290 378 318 394M296 326Q336 360 362 402';
-  const crestAndShoulder =
-    'M192 152Q220 138 238 156Q262 166 284 196Q254 172 228 166Q212 156 192 152ZM240 310Q238 350 262 376Q258 340 248 312Z';
-  const breastPlumes = traceRepeated(4, (index) =>
-    traceLeaf([190 + index * 9, 300 + index * 9], 66, 96 - index * 5, 7),
-  );
-  const bill = 'M176 158L96 182L178 177Z';
-  const rimLight =
-    'M180 166C190 142 226 140 234 170C242 206 198 232 202 262C204 282 226 290 252 298C300 298 350 352 391 422';
+const HEAD = 'M-50-66Q0-88 50-66C66-30 52 10 46 50H-46C-52 10-66-30-50-66Z';
+const EARS = traceLeaf([-46, -46], 78, 186, 44) + traceLeaf([46, -46], 78, -6, 44);
+const HORNS = 'M-46-62Q-82-76-68-116Q-60-88-28-76ZM28-76Q60-88 68-116Q82-76 46-62Z';
+
+function drawCowHead(): Layer {
+  const patches = 'M-70-80H-18Q-6-30-26 4L-70 20ZM70-80H24Q10-40 24-6L70 6Z';
+  const innerEars = traceLeaf([-60, -47], 50, 186, 22) + traceLeaf([60, -47], 50, -6, 22);
+  const forelock = traceRepeated(5, (index) => traceLeaf([0, -88], 40, 40 + index * 25, 15));
+  const nostrilsAndMouth = 'M-24 38l4 6M24 38l-4 6M-20 66Q0 74 20 66';
+  const collar = 'M-52 30Q-40 96 0 102Q44 96 56 30';
+  const bell = 'M-15 100H15L25 146H7a7 7 0 0 1-14 0H-25Z';
+  return transformLayer({ x: 196, y: 276, rotationDeg: -6, scale: 1.1 }, [
+    strokePath(collar, '#B82F3A', 13),
+    fillPath(bell, createGradient(['#B5701A', '#FFE27A'], [0, 0], [1, 0])),
+    fillPath(HORNS, createGradient(['#6B5548', '#FFF0CF'])),
+    fillPath(EARS, '#8F4524'),
+    fillPath(innerEars, '#F0A08A'),
+    fillPath(HEAD, createGradient(['#E3D6CF', '#FFFDF2'], [0, 0], [1, 0])),
+    clipLayer(HEAD, fillPath(patches, createGradient(['#8F4524', '#CF7A38'], [0, 0], [1, 0]))),
+    fillPath(forelock, '#F0DDBF'),
+    fillEllipse(0, 50, 54, 36, createGradient(['#FFC9B8', '#E38F8A'])),
+    strokePath(nostrilsAndMouth, '#8F4548', 6),
+    fillPath(traceCircle(-34, -24, 10) + traceCircle(35, -24, 10), '#21120F'),
+    fillPath(traceCircle(-31, -28, 3.2) + traceCircle(38, -28, 3.2), '#FFFFFF'),
+  ]);
+}
+
+function drawCowBody(): Layer {
+  const body =
+    'M170 310Q260 290 320 310Q370 298 400 312Q428 330 420 410L414 470L418 556H390L380 470Q330 490 266 478L258 560H228L220 480L206 556H178L172 460Q134 400 170 310Z';
+  const patches =
+    traceRoundedOutline({ seed: 3, x: 310, y: 340, radius: 52, radiusY: 70 }) +
+    traceRoundedOutline({ seed: 6, x: 408, y: 400, radius: 42, radiusY: 56 });
+  const tail = 'M408 322Q446 350 444 430';
+  const rimLight = 'M268 302Q298 303 320 310Q370 298 400 312';
   return [
-    strokePath(legs, '#4A3A52', 5.5),
-    strokePath(rimLight, '#FFF3D1', 5),
-    fillPath(body, '#8A86AD'),
-    fillPath(breastPlumes, '#A9A0C2'),
-    fillPath(neckAndHead, createGradient(['#FFFFFF', '#C9C0D9', '#9490B5'])),
-    fillPath(wing, createGradient(['#7478A8', '#3A3F70'])),
-    strokePath(wingFeathers, '#C3C2E388', 2),
-    fillPath(crestAndShoulder + traceCircle(189, 162, 3.6), '#22244A'),
-    fillPath(bill, '#F9B23C'),
+    strokePath(tail, '#C9A88F', 7),
+    fillPath(traceLeaf([444, 420], 48, 88, 20), '#8F4524'),
+    fillPath(body, createGradient(['#FFF8E8', '#A9A8A8'], [0.8, 0], [0.3, 1])),
+    clipLayer(body, fillPath(patches, createGradient(['#CF7A38', '#7F3D22']))),
+    strokePath(rimLight, '#FFF3C4', 4),
   ];
 }
 
-function drawReeds(): Layer {
-  const stalks = 'M40 700Q44 520 30 380M78 700Q70 560 84 440M462 700Q456 540 472 410';
-  const seedHeads = 'M32 400l3 38M82 458l-3 34M470 428l-4 36';
-  return [
-    drawGrassBlades({ seed: 2, count: 14, bounds: [-10, 690, 100, 10], height: 270 }, '#3A2F5C'),
-    drawGrassBlades({ seed: 5, count: 12, bounds: [420, 690, 90, 10], height: 240 }, '#3A2F5C'),
-    strokePath(stalks, '#3A2F5C', 3),
-    strokePath(seedHeads, '#4F2F4A', 12),
-  ];
+function drawDistantCow(transform: Transform): Layer {
+  return transformLayer(
+    transform,
+    fillPath(
+      HEAD + EARS + HORNS + traceRect(-40, 10, 250, 170, 50),
+      createGradient([
+        [0.4, '#5F8A80'],
+        [1, '#5F8A8000'],
+      ]),
+    ),
+  );
 }
 
 export default function drawMorningMist(): CardArt {
   return {
     background: [
-      drawSky('#6F6BB8', [0.3, '#D194BB'], [0.54, '#FFCFA8']),
-      drawSun({ x: 362, y: 262, radius: 50, color: '#FFF6DC', glowColor: '#FFE3B0' }),
-      drawHills({ seed: 4, y: 360, height: 90, peakCount: 2, fill: '#C493B8' }),
-      drawFogBand(366, 120, '#FFE3D1'),
-      drawPines({ seed: 6, fromX: -10, toX: 510, y: 436, height: 110, count: 18, fill: '#9A78AD' }),
-      fillRect(0, 424, 500, 276, createGradient(['#FFD9C2', '#B58ABB', '#4F4585'])),
-      drawFogBand(426, 110, '#FFF0E6'),
-      drawReflection({ seed: 4, x: 366, y: 470, width: 90, height: 100, color: '#FFF6DC99' }),
-      drawRippleRings([[290, 548, 70]], '#FFF6E6AA'),
-      drawReflection({ seed: 7, x: 288, y: 566, width: 70, height: 60, color: '#4A3F7A66' }),
+      drawSky('#4F9AA8', [0.26, '#B4CFB0'], [0.46, '#FFE3A0']),
+      drawSun({ x: 396, y: 210, radius: 40, glowColor: '#FFF0BD' }),
+      drawHills({ seed: 4, y: 300, height: 80, peakCount: 2, fill: '#9ABBA5' }),
+      drawFogBand(310, 110, '#FFF3D1'),
+      drawHills({
+        seed: 7,
+        y: 380,
+        height: 70,
+        peakCount: 2,
+        fill: createGradient(['#7FAD98', '#2F6B55']),
+      }),
+      drawFogBand(440, 170, '#FFF8E6'),
+      drawDistantCow({ x: 84, y: 424, scale: 0.36, isMirrored: true }),
     ],
-    subject: drawHeron(),
+    subject: [drawCowBody(), drawCowHead()],
     foreground: [
-      drawGlow({ x: 180, y: 490, radius: 280, radiusY: 34, color: '#FFFFFF', opacity: 0.85 }),
-      drawReeds(),
+      drawFogBand(520, 140, '#FFFBEEF0'),
+      drawGlow({ x: 400, y: 466, radius: 220, radiusY: 26, color: '#FFFFFF', opacity: 0.9 }),
+      drawGrassBlades({ seed: 3, count: 110, bounds: [0, 610, 500, 70], height: 100 }, '#2F6B55'),
     ],
   };
 }

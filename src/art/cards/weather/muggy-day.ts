@@ -17,7 +17,9 @@ import {
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
 import { drawFogBand } from '@/art/layers/fogBand';
+import { traceLobeChain } from '@/art/layers/lobeChain';
 import { drawSky, drawSun } from '@/art/layers/sky';
+import { drawHills } from '@/art/layers/terrain';
 import { drawWaterBeads, generateBeads } from '@/art/layers/waterDrops';
 
 import type { CardArt } from '../cardArt';
@@ -89,14 +91,21 @@ export default function drawMuggyDay(): CardArt {
   const hazyGarden = [
     drawSky('#5F6F8F', '#A9AD9A', '#EBDDA0', '#EBDDA0'),
     drawSun({ x: 84, y: 120, radius: 34, color: '#FFF8DCCC', glowColor: '#FFEFB8' }),
-    drawBillows(
-      { seed: 4, from: [440, 130], to: [400, 380], radius: 80 },
-      '#FFF0D6',
-      '#9A94AD',
-      '#6F7394',
+    fillPath(
+      traceLobeChain(
+        4,
+        [220, 330, 60],
+        [330, 210, 46],
+        [400, 130, 36],
+        [470, 200, 44],
+        [420, 300, 90],
+      ),
+      createGradient(['#FFF0D6', '#A9A0B5', '#7F819E']),
     ),
-    drawBillows({ seed: 7, from: [-10, 340], to: [510, 350], radius: 60 }, '#E3D9C9', '#858AA0'),
-    drawBillows({ seed: 2, from: [-10, 450], to: [510, 450], radius: 56 }, '#6F9A73', '#2F6350'),
+    drawBillows({ seed: 5, from: [330, 270], to: [510, 250], radius: 42 }, '#EBDDD1', '#8F8DA800'),
+    drawBillows({ seed: 7, from: [-10, 370], to: [510, 360], radius: 66 }, '#E3D9C9', '#858AA0'),
+    drawHills({ seed: 2, y: 430, height: 50, fill: '#6F9478' }),
+    drawBillows({ seed: 2, from: [-10, 470], to: [510, 470], radius: 46 }, '#5F9468', '#2F6350'),
     drawFogBand(400, 160, '#F0EBC2AA'),
   ];
   const table = [

@@ -24,7 +24,7 @@ const TOWER_TIERS = [
 ];
 
 function drawSkyscraper(): Layer {
-  const spire = 'M266 350l4-62 4 62Z';
+  const spire = 'M264 350l6-66 6 66Z';
   const walls = TOWER_TIERS.map(([top, width]) =>
     traceRect(270 - width / 2, top, width, 620 - top),
   ).join('');
@@ -33,7 +33,10 @@ function drawSkyscraper(): Layer {
   ).join('');
   const windowColumns = 'M252 416V610M264 386V610M276 386V610M288 416V610M238 498V610M302 498V610';
   return [
-    fillPath(spire + walls, createGradient(['#5563C9', '#171A52', '#090B2A'])),
+    fillPath(
+      spire + walls,
+      createGradient(['#8FA5F5', [0.42, '#2A2F80'], [0.6, '#090B2A']], [0, 0], [1, 0]),
+    ),
     strokePath(litLedges, '#CDE7FF', 2),
     strokePath(windowColumns, '#FFD98A', 4.5, {
       dashPattern: [7, 5, 7, 5, 7, 17],
@@ -48,10 +51,11 @@ export default function drawNightLightning(): CardArt {
     drawGlow({ x: 240, y: 190, radius: 340, color: '#6FB7FF', opacity: 0.85 }),
   ];
   const clouds = [
+    drawGlow({ x: 270, y: 420, radius: 220, color: '#B9A8FF', opacity: 0.8 }),
     drawBillows({ seed: 5, from: [-20, 200], to: [160, 100], radius: 56 }, '#14164F', '#5F72D6'),
     drawBillows({ seed: 7, from: [310, 96], to: [520, 180], radius: 56 }, '#14164F', '#5F72D6'),
     drawBillows(
-      { seed: 3, from: [-10, 56], to: [510, 46], radius: 68 },
+      { seed: 3, from: [-10, 30], to: [510, 26], radius: 92 },
       '#070826',
       '#14164F',
       '#4350B5',

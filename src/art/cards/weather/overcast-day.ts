@@ -1,43 +1,60 @@
 import {
   createGradient,
+  createRadialGradient,
   fillCircle,
-  fillEllipse,
   fillPath,
   fillRect,
+  strokePath,
+  traceEllipse,
+  traceLine,
   traceRect,
-  traceRepeated,
-  transformLayer,
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { drawSky, drawSun } from '@/art/layers/sky';
+import { drawDistantBirds } from '@/art/layers/distantBirds';
+import { drawFogBand } from '@/art/layers/fogBand';
+import { drawSky, drawSparkles, drawSun } from '@/art/layers/sky';
 import { drawStreetFront } from '@/art/layers/streetFront';
 import { drawHills } from '@/art/layers/terrain';
+import { traceCloud } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
-function drawAirliner(): Layer {
-  const farWing = 'M30-10L-26-54H-42L-16-10Z';
-  const fin = 'M-104-14L-146-70H-166L-150-10Z';
-  const fuselage = 'M-160-14L104-18Q134-18 148-4Q166 2 160 10Q150 19 110 19H-80Q-124 14-160-6Z';
-  const nearWing = 'M44 8L-56 78H-80L-22 8ZM-126-4L-160 24H-176L-152-6Z';
-  const windows = traceRepeated(17, (index) => traceRect(-92 + index * 12, -9, 5, 7, 2));
-  const cockpit = 'M124-10h16l7 7h-23Z';
-  return transformLayer({ x: 262, y: 176, rotationDeg: -12, scale: 1.1 }, [
-    fillPath(farWing, '#B4C6E0'),
-    fillPath(fin, createGradient(['#FF7A59', '#D92D4B'])),
+const CONCRETE_GRADIENT = createGradient(['#FFF3DC', '#6F7FA3'], [0, 0], [1, 0]);
+
+function drawTower(): Layer {
+  const antenna = traceLine([280, 76], [280, 150]);
+  const shaft =
+    'M267 230H293Q294 500 316 590H244Q266 500 267 230Z' +
+    traceRect(266, 142, 28, 40, 4) +
+    traceRect(258, 276, 44, 7, 3) +
+    traceRect(258, 290, 44, 7, 3);
+  const facets =
+    traceEllipse(280, 220, 18, 50) +
+    traceEllipse(280, 220, 37, 50) +
+    'M240 190q40 10 80 0M232 208q48 12 96 0';
+  const windowBand = 'M231 226q49 14 98 0';
+  return [
+    strokePath(antenna, '#FFFFFF', 8),
+    strokePath(antenna, '#E5384B', 8, { dashPattern: [13, 13], lineCap: 'butt' }),
+    fillPath(shaft, CONCRETE_GRADIENT),
     fillPath(
-      fuselage,
+      shaft,
       createGradient([
-        [0.45, '#FFFFFF'],
-        [1, '#9DB2D4'],
+        [0.3, '#2A344A00'],
+        [0.7, '#2A344A99'],
       ]),
     ),
-    fillPath(windows + cockpit, '#1E3A6E'),
-    fillPath(traceRect(-4, 32, 44, 20, 8), createGradient(['#FF7A59', '#B81F43'])),
-    fillEllipse(38, 42, 3.5, 9, '#1E2A4A'),
-    fillPath(nearWing, createGradient(['#C3D2E8', '#FFFFFF'])),
-  ]);
+    fillCircle(
+      280,
+      220,
+      50,
+      createRadialGradient(['#FFFFFF', '#C2CFE3', '#4F618F'], [0.3, 0.28], 0.8),
+    ),
+    strokePath(facets, '#4F618F55', 1.4),
+    strokePath(windowBand, '#22305A', 13, { dashPattern: [9, 2], lineCap: 'butt' }),
+    drawSparkles([[256, 194, 22]]),
+  ];
 }
 
 function drawCloudDeck(): Layer {
@@ -62,11 +79,8 @@ function drawCloudDeck(): Layer {
 
 export default function drawOvercastDay(): CardArt {
   const sky = drawSky('#1769CF', [0.4, '#A5DDFB'], [0.56, '#6F7A8D'], [0.8, '#B5BCC4']);
-  const church = 'M332 600V506l16-56 16 56v94Z';
-  const town = [
+  const farTown = [
     drawHills({ seed: 6, y: 540, height: 50, fill: '#8892A1' }),
-    fillPath(church, '#566176'),
-    fillCircle(348, 518, 7, '#E5E1CF'),
     drawStreetFront({
       seed: 2,
       y: 590,
@@ -75,17 +89,40 @@ export default function drawOvercastDay(): CardArt {
       fill: '#626D81',
       windowColor: '#AAB2BE',
     }),
+  ];
+  const nearTown = [
     drawStreetFront({
       seed: 5,
-      y: 700,
-      height: 150,
-      count: 7,
+      y: 616,
+      height: 66,
+      count: 9,
       fill: '#353F54',
       windowColor: '#F5D58A',
     }),
+    fillRect(0, 588, 500, 112, '#353F54'),
   ];
   return {
-    background: [sky, drawSun({ x: 78, y: 112, radius: 28 }), drawCloudDeck(), town],
-    subject: drawAirliner(),
+    background: [
+      sky,
+      drawSun({ x: 96, y: 140, radius: 32, glowColor: '#FFFBEB' }),
+      drawCloudDeck(),
+      farTown,
+    ],
+    subject: drawTower(),
+    foreground: [
+      drawFogBand(372, 110, '#A9B3C6D8'),
+      nearTown,
+      drawDistantBirds(
+        [
+          [400, 190, 15],
+          [436, 216, 10],
+        ],
+        '#FFFFFF',
+      ),
+    ],
+    silhouette: [
+      drawTower(),
+      fillPath(traceCloud(130, 380, 190) + traceCloud(396, 420, 150), '#FFFFFF'),
+    ],
   };
 }

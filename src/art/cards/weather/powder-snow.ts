@@ -25,6 +25,7 @@ function drawSkier(): Layer {
   const nearArm = 'M10-60L-4-20L36-10';
   const poles = 'M100-54L62 66M54 58l20 6M40-12L-104 36M-98 24l6 18';
   const helmet = 'M14-98C8-138 62-142 68-110L42-106L34-86Q18-86 14-98Z';
+  const beard = 'M30-96Q48-86 65-94Q68-70 50-70Q32-74 30-96Z';
   const scarf = 'M22-82C-6-104-30-84-64-112L-60-92L-76-84C-40-68-14-86 14-72Z';
   return transformLayer({ x: 282, y: 356, rotationDeg: 22, scale: 1.2 }, [
     strokePath(farArm, '#C2361F', 19),
@@ -38,6 +39,7 @@ function drawSkier(): Layer {
     strokePath(nearArm, '#FFA866', 19),
     fillPath(traceCircle(98, -47, 11) + traceCircle(38, -10, 11), '#16204A'),
     fillCircle(44, -100, 21, '#F2B48C'),
+    fillPath(beard, '#5F3524'),
     fillPath(helmet, createGradient(['#3DDBC8', '#0E7F8F'])),
     fillPath(traceRect(38, -113, 32, 17, 8), createGradient(['#FDE047', '#EC4899']), {
       stroke: '#16204A',

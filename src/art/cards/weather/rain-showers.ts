@@ -88,7 +88,7 @@ export default function drawRainShowers(): CardArt {
   return {
     background: [
       sky,
-      drawSun({ x: 396, y: 150, radius: 34 }),
+      drawSun({ x: 396, y: 150, radius: 34, glowColor: '#FFFBE6' }),
       pond,
       fillPath(rainShaft, createGradient(['#4A578AB0', '#4A578A00'])),
       drawRain({ seed: 3, count: 110, bounds: [44, 236, 290, 210], color: '#FFFFFFB0' }),

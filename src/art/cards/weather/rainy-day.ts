@@ -25,7 +25,7 @@ function drawUmbrella(): Layer {
   const lightPanels =
     'M0-112Q-92-86-106 14Q-72-10-36 16Q-34-66 0-112ZM0-112Q92-86 106 14Q72-10 36 16Q34-66 0-112Z';
   const highlight = 'M-146-28Q-116-88-36-102';
-  return transformLayer({ x: 252, y: 236, rotationDeg: -12 }, [
+  return transformLayer({ x: 274, y: 232, rotationDeg: -9 }, [
     strokePath(shaft, '#26304A', 6),
     fillPath(canopy, createGradient(['#FF6B4A', '#C81E3A'], [0.2, 0], [0.8, 1])),
     fillPath(lightPanels, '#FFC2A055'),
@@ -39,7 +39,7 @@ function drawChild(): Layer {
   const coat = 'M210 334Q236 322 262 336Q280 396 298 456Q240 482 176 460Q188 390 210 334Z';
   const hood = 'M196 302C194 256 250 246 272 280Q286 310 264 336Q232 350 206 334Q196 322 196 302Z';
   const fringe = 'M224 296Q228 272 252 274Q268 278 272 294Q254 294 246 284Q238 296 224 296Z';
-  const sleeve = 'M222 356Q236 396 270 368';
+  const sleeve = 'M222 356Q244 396 282 368';
   const smile = 'M247 316q7 6 14-1';
   const coatSeams = 'M260 396L270 464M204 424l26 3';
   return [
@@ -99,7 +99,7 @@ export default function drawRainyDay(): CardArt {
       street,
       drawRain({ seed: 4, count: 150, bounds: [0, 60, 520, 500], length: 42 }),
     ],
-    subject: [drawChild(), drawUmbrella(), fillCircle(279, 363, 10, '#F7C39B')],
+    subject: [drawChild(), drawUmbrella(), fillCircle(293, 362, 10, '#F7C39B')],
     foreground: drawSplashCrown({ x: 346, y: 554, scale: 0.7, rotationDeg: 12 }, '#E0F7FACC'),
   };
 }

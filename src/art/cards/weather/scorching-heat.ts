@@ -6,6 +6,7 @@ import {
   fillEllipse,
   fillPath,
   fillRect,
+  formatPoint,
   getPolarPoint,
   strokePath,
   traceCircle,
@@ -71,22 +72,21 @@ function drawWiltedFlower(): Layer {
 export default function drawScorchingHeat(): CardArt {
   const sunCenter: Point = [250, 250];
   const traceFlames = (length: number, offsetDeg: number): string =>
-    traceRepeated(18, (index) =>
-      traceLeaf(
-        getPolarPoint(sunCenter, 90, index * 20 + offsetDeg),
-        length,
-        index * 20 + offsetDeg + 8,
-        48,
-      ),
-    );
+    traceRepeated(18, (index) => {
+      const formatFlamePoint = (fraction: number, skewDeg: number): string =>
+        formatPoint(
+          getPolarPoint(sunCenter, 140 + length * fraction, index * 20 + offsetDeg + skewDeg),
+        );
+      return `M${formatFlamePoint(0, -9)}C${formatFlamePoint(0.4, 4)} ${formatFlamePoint(0.6, -9)} ${formatFlamePoint(1, 2)}C${formatFlamePoint(0.6, -2)} ${formatFlamePoint(0.5, 14)} ${formatFlamePoint(0, 9)}Z`;
+    });
   const heatShimmer = [40, 78, 116, 350, 474]
     .map((x) => `M${x} 446q-10-12 0-24t0-24t0-24`)
     .join('');
   return {
     background: [
       drawSky('#7A0F2B', '#D9361F', '#FF9A2E', '#FF9A2E'),
-      fillPath(traceFlames(190, 10), '#FF7A1F88'),
-      fillPath(traceFlames(140, 0), '#FFAE2E'),
+      fillPath(traceFlames(150, 10), '#FF7A1F88'),
+      fillPath(traceFlames(92, 0), '#FFAE2E'),
       drawGlow({ x: 250, y: 250, radius: 340, color: '#FFD95A' }),
       fillCircle(...sunCenter, 146, createRadialGradient(['#FFFFF0', '#FFF3A8', '#FFD23D'])),
       drawRidge({ seed: 4, y: 456, height: 34, peakCount: 4, fill: '#D1521F' }),
@@ -100,5 +100,6 @@ export default function drawScorchingHeat(): CardArt {
       drawWiltedFlower(),
     ],
     subject: drawThermometer(),
+    silhouette: [fillPath(traceFlames(92, 0), '#FFFFFF'), drawThermometer()],
   };
 }

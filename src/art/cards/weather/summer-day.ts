@@ -24,7 +24,7 @@ import { drawGlow, drawSparkles } from '@/art/layers/sky';
 import type { CardArt } from '../cardArt';
 
 const SKIN_COLOR = '#C98655';
-const LIMBS = 'M-26-48L-84-36L-140-62M26-48L86-30L142-44';
+const ARMS = 'M-26-48L-84-36L-140-62M26-48L86-30L142-44';
 
 function drawSwimRing(): Layer {
   const ring = traceCircle(0, 0, 96);
@@ -64,7 +64,7 @@ function drawSwimmer(): Layer {
   return [
     strokePath(thighs, SKIN_COLOR, 29),
     strokePath(shins, SKIN_COLOR, 22),
-    strokePath(LIMBS + feet, SKIN_COLOR, 18),
+    strokePath(ARMS + feet, SKIN_COLOR, 18),
     fillPath(shirt, '#FFD93D'),
     strokePath(shirtStripes, '#FFF8DC', 6, { lineCap: 'butt' }),
     fillPath(shorts, '#2447A8'),

@@ -9,8 +9,9 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { drawSnowCrystals } from '@/art/layers/iceCrystals';
+import { drawFogBand } from '@/art/layers/fogBand';
 import { drawScatteredLeaves } from '@/art/layers/leavesAndGrass';
+import { drawMoon } from '@/art/layers/moon';
 import { drawPerson } from '@/art/layers/person';
 import { drawSky, drawStars, drawSun, traceRays } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
@@ -59,11 +60,8 @@ function drawColdDawn(): Layer {
     drawStars({ seed: 4, count: 40, bounds: [0, 0, 250, 320] }),
     drawHills({ seed: 3, y: 520, height: 70, fill: '#7F86C9' }),
     fillPath(HILL, createGradient(['#E3EEFF', '#5F78C2'])),
-    drawSnowCrystals([
-      [70, 140, 26],
-      [40, 230, 14],
-      [146, 104, 13],
-    ]),
+    drawMoon({ x: 84, y: 136, radius: 30, phaseDeg: 305, rotationDeg: -30 }),
+    drawFogBand(500, 70, '#EDE3FFAA'),
   ]);
 }
 

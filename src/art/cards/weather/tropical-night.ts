@@ -44,7 +44,7 @@ function drawPalm(transform: Transform): Layer {
 }
 
 function drawHammock(): Layer {
-  const ropes = 'M44 366L104 414M456 366L396 414';
+  const ropes = 'M40 366L104 414M462 366L396 414';
   const farSide = 'M100 412Q250 470 400 412Q250 560 100 412Z';
   const nearSide = 'M100 412Q250 520 400 412C340 550 160 550 100 412Z';
   const stripes = 'M112 428Q250 544 388 428M134 458Q250 550 366 458';
