@@ -54,7 +54,7 @@ function drawSummit(): Layer {
     }),
     strokePath('M56 546H160M0 580Q100 588 190 578M110 586l8 50', '#1F1B3688', 3),
     fillPath(
-      tracePine(18, 548, 170) + tracePine(470, 660, 170) + tracePine(420, 670, 120),
+      tracePine(18, 548, 170) + tracePine(470, 726, 230) + tracePine(404, 720, 160),
       '#1D2F45',
     ),
     drawPerson({

@@ -99,7 +99,10 @@ export default function drawGreenwich(): CardArt {
       drawSky([0, '#101A4A'], [0.36, '#33478F'], [0.56, '#B07AA8'], [0.68, '#FFC18A']),
       drawStars({ seed: 14, count: 60, bounds: [0, 0, 500, 300] }),
       fillPath(skyline, '#6C5C9C'),
-      fillPath(traceLobeChain(2, [0, 400, 44], [90, 460, 36], [500, 478, 28]), '#1F2B4E'),
+      fillPath(
+        traceLobeChain(2, [0, 400, 44], [90, 460, 36], [500, 478, 28]) + traceRect(0, 420, 80, 70),
+        '#1F2B4E',
+      ),
       fillRect(0, 486, 500, 214, createGradient(['#6A5678', '#1B1A3A'])),
       strokePath(`${pavingJoints}M0 506H500M0 538H500M0 586H500`, '#1B1A3A55', 1.5),
     ],
@@ -107,9 +110,9 @@ export default function drawGreenwich(): CardArt {
     foreground: [
       drawMeridian(),
       drawPerson({
-        x: 223,
-        y: 570,
-        height: 84,
+        x: 220,
+        y: 580,
+        height: 72,
         pose: 'cheering',
         color: '#14142E',
         coatColor: '#38BDF8',

@@ -66,7 +66,7 @@ function drawTelescopeDome(): Layer {
 }
 
 export default function drawLaPalmaObservatory(): CardArt {
-  const volcanicRidge = 'M0 640L70 570L116 546L150 500L260 494L430 496L500 470V700H0Z';
+  const volcanicRidge = 'M-20 650L70 570L116 546L150 500L260 494L430 496L520 466V700H-20Z';
   const road = 'M300 502Q400 520 290 540T250 600';
   return {
     background: [

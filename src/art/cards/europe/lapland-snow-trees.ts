@@ -1,25 +1,58 @@
 import {
   createGradient,
   fillPath,
+  formatPoint,
   strokePath,
-  traceScattered,
+  traceEllipse,
+  traceRepeated,
   transformLayer,
   type Layer,
+  type Point,
 } from '@/art/drawing';
 import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { getBezierPoint } from '@/art/layers/organicPaths';
 import { drawSky, drawSparkles, drawSun } from '@/art/layers/sky';
-import { drawHills } from '@/art/layers/terrain';
+import { drawHills, drawPines } from '@/art/layers/terrain';
 import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
-function drawSnowTree(outline: string): Layer {
+/** A spruce along the Bézier curve `trunk`, with tiers of packed snow over dark needles. */
+function drawSnowTree(trunk: Point[], baseRadius: number, tierCount: number): Layer {
+  const traceTiers = (traceTier: (x: number, y: number, radius: number) => string): string =>
+    traceRepeated(tierCount, (index) => {
+      const fraction = index / (tierCount - 1);
+      return traceTier(
+        ...getBezierPoint(trunk, fraction),
+        baseRadius * (0.2 + 0.8 * (1 - fraction) ** 2),
+      );
+    });
+  const snow = traceTiers(
+    (x, y, radius) =>
+      traceEllipse(x, y - radius * 0.25, radius * 0.68, radius * 0.6 + 7) +
+      traceEllipse(x - radius * 0.62, y + radius * 0.05, radius * 0.38, radius * 0.42) +
+      traceEllipse(x + radius * 0.6, y, radius * 0.4, radius * 0.46),
+  );
+  const traceUndersides = (depth: number): string =>
+    traceTiers((x, y, radius) =>
+      [-0.92, -0.3, 0.32]
+        .map((offset, index) => {
+          const left: Point = [x + offset * radius, y + radius * (index === 1 ? 0.3 : 0.18)];
+          const formatOffset = (across: number, down: number): string =>
+            formatPoint([left[0] + across * radius, left[1] + down * radius]);
+          return `M${formatPoint(left)}Q${formatOffset(0.3, 0.3)} ${formatOffset(0.6, 0)}Q${formatOffset(0.3, depth)} ${formatPoint(left)}Z`;
+        })
+        .join(''),
+    );
   return drawBacklitShape({
-    pathData: outline,
-    fill: createGradient(['#D9D4F7', '#7F8BD6'], [1, 0.2], [0, 0.8]),
-    rimColor: '#FFEDE2',
-    shadowOffset: [-15, 7],
+    pathData: snow,
+    fill: createGradient(['#FBE9F5', '#C4C2F0', '#7C88D8'], [0.9, 0.4], [0, 0.7]),
+    rimColor: '#FFF8EC',
+    shadowOffset: [-baseRadius * 0.09, 4],
+    markings: [
+      fillPath(traceUndersides(0.9), '#6C74C855'),
+      fillPath(traceUndersides(0.48), '#39457F'),
+    ],
   });
 }
 
@@ -36,25 +69,25 @@ function drawReindeer(): Layer {
 }
 
 export default function drawLaplandSnowTrees(): CardArt {
-  const distantTrees = traceScattered(
-    { seed: 8, count: 11, bounds: [0, 448, 500, 18] },
-    (x, y, getRandom) =>
-      traceLobeChain(Math.round(x), [x, y, 12], [x + getRandom(-8, 8), y - getRandom(30, 62), 5]),
+  const bentTree = drawSnowTree(
+    [
+      [206, 490],
+      [180, 190],
+      [250, 40],
+      [316, 164],
+    ],
+    100,
+    12,
   );
-  const bentTree = traceLobeChain(
-    3,
-    [204, 510, 60],
-    [196, 370, 48],
-    [204, 240, 36],
-    [232, 150, 27],
-    [282, 122, 23],
-    [322, 156, 20],
-    [326, 200, 17],
-  );
-  const smallTree = traceLobeChain(6, [72, 500, 38], [76, 380, 27], [66, 304, 18], [40, 292, 13]);
-  const branchTips = traceScattered(
-    { seed: 12, count: 11, bounds: [170, 250, 36, 270] },
-    (x, y) => `M${x} ${y}q14 9 30 0l-5 10-4-3-5 8-5-7-5 3Z`,
+  const smallTree = drawSnowTree(
+    [
+      [62, 486],
+      [72, 380],
+      [70, 316],
+      [40, 330],
+    ],
+    56,
+    7,
   );
   const treeShadows = 'M150 540L-40 640V700H60L262 548ZM40 520L-40 556V590L108 530Z';
   return {
@@ -62,7 +95,15 @@ export default function drawLaplandSnowTrees(): CardArt {
       drawSky([0, '#4C55B0'], [0.3, '#B48AD6'], [0.52, '#FDA9B8'], [0.66, '#FFE3B0']),
       drawSun({ x: 410, y: 412, radius: 28, glowColor: '#FFE9B8' }),
       drawHills({ seed: 2, y: 460, height: 44, peakCount: 2, fill: '#D9A6CF' }),
-      fillPath(distantTrees, createGradient(['#FFE6E4', '#A99BDB'])),
+      drawPines({
+        seed: 8,
+        fromX: 290,
+        toX: 510,
+        y: 470,
+        height: 64,
+        count: 7,
+        fill: createGradient(['#FFE6E4', '#A99BDB']),
+      }),
       drawHills({
         seed: 5,
         y: 482,
@@ -71,7 +112,7 @@ export default function drawLaplandSnowTrees(): CardArt {
         fill: createGradient(['#FFE4E0', '#A7A6E6']),
       }),
     ],
-    subject: [drawSnowTree(smallTree), drawSnowTree(bentTree), fillPath(branchTips, '#47509A')],
+    subject: [smallTree, bentTree],
     foreground: [
       fillPath(
         'M0 520Q70 506 130 534Q210 520 280 544Q400 532 500 546V700H0Z',
@@ -79,9 +120,9 @@ export default function drawLaplandSnowTrees(): CardArt {
       ),
       fillPath(treeShadows, '#6F78CC55'),
       drawReindeer(),
-      drawDots({ seed: 4, count: 50, bounds: [0, 60, 500, 480], color: '#FFFFFFAA', maxRadius: 2 }),
+      drawDots({ seed: 4, count: 24, bounds: [0, 60, 500, 480], color: '#FFFFFFAA', maxRadius: 2 }),
       drawSparkles([
-        [344, 138, 12],
+        [322, 128, 12],
         [250, 330, 9],
       ]),
     ],

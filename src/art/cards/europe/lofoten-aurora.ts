@@ -3,10 +3,12 @@ import {
   createRandomGenerator,
   fillPath,
   fillRect,
-  formatPoint,
   strokePath,
-  traceLine,
+  traceCurve,
+  tracePolygon,
   traceRect,
+  traceRepeated,
+  transformLayer,
   type Layer,
   type Point,
 } from '@/art/drawing';
@@ -16,29 +18,41 @@ import { drawReflection } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
-const RAY_WIDTH = 6;
-const RAY_COUNT = 85;
-const RAY_BANDS = [
-  { length: 1, color: '#A855F730' },
-  { length: 0.62, color: '#2DD4BF36' },
-  { length: 0.36, color: '#4ADE8055' },
-  { length: 0.14, color: '#BBF7D080' },
+const BAND_COLORS = [
+  '#C026D314',
+  '#A855F71C',
+  '#8B5CF620',
+  '#22B8CF20',
+  '#2DD4BF28',
+  '#34D39933',
+  '#4ADE8044',
+  '#86EFAC66',
 ];
 
 function drawCurtain(seed: number, height: number, getBaseY: (x: number) => number): Layer {
   const getRandom = createRandomGenerator(seed);
-  const basePoints = Array.from({ length: RAY_COUNT }, (_, index): Point => [
-    index * RAY_WIDTH,
-    getBaseY(index * RAY_WIDTH),
-  ]);
-  const bands = RAY_BANDS.map(({ length, color }) => {
-    const rays = basePoints.map(
-      (point) => `M${formatPoint(point)}v${-Math.round(height * length * getRandom(0.65, 1))}`,
-    );
-    return strokePath(rays.join(''), color, RAY_WIDTH);
+  const sampleEdge = (rise: number): Point[] =>
+    Array.from({ length: 19 }, (_, index) => [index * 30 - 20, getBaseY(index * 30 - 20) - rise]);
+  const bands = BAND_COLORS.map((color, index) => {
+    const upperEdge = sampleEdge(height * (1 - index / BAND_COLORS.length) ** 1.4).reverse();
+    return fillPath(`${traceCurve(...sampleEdge(0), ...upperEdge)}Z`, color);
   });
-  const lowerEdge = traceLine(...basePoints);
-  return [bands, strokePath(lowerEdge, '#86EFAC33', 18), strokePath(lowerEdge, '#D1FAE5', 5)];
+  const rays = traceRepeated(70, () => {
+    const x = getRandom(0, 500);
+    const endX = x + getRandom(3, 10);
+    return tracePolygon(
+      [x, getBaseY(x)],
+      [x + (250 - x) * 0.07, getBaseY(x) - height * getRandom(0.4, 1.1)],
+      [endX, getBaseY(endX)],
+    );
+  });
+  const lowerEdge = traceCurve(...sampleEdge(0));
+  return [
+    bands,
+    fillPath(rays, '#8CFFC83A'),
+    strokePath(lowerEdge, '#86EFAC22', 18),
+    strokePath(lowerEdge, '#D1FAE5CC', 4),
+  ];
 }
 
 function drawPeaks(): Layer {
@@ -96,5 +110,6 @@ export default function drawLofotenAurora(): CardArt {
       drawReflection({ seed: 5, x: 184, y: 560, width: 70, height: 70, color: '#FFD45E88' }),
     ],
     subject: drawStiltCabin(),
+    silhouette: transformLayer({ x: -2, y: -540, scale: 1.8 }, drawStiltCabin()),
   };
 }

@@ -1,51 +1,73 @@
 import {
   createGradient,
+  createRandomGenerator,
   fillEllipse,
   fillPath,
   fillRect,
   strokePath,
+  traceRepeated,
   transformLayer,
   type Layer,
+  type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { traceLobeChain } from '@/art/layers/lobeChain';
 import { traceMarkGrid } from '@/art/layers/markGrid';
+import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/organicPaths';
 import { drawSky } from '@/art/layers/sky';
-import { drawDots } from '@/art/layers/weather';
+import { drawDots, drawRain } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
 function drawCypress(x: number, y: number, scale: number): Layer {
-  const crown =
-    'M-14-14C-62-60-52-170-8-250C26-312 90-362 168-378Q128-352 116-330L140-334Q100-300 88-268L112-274Q76-236 68-198L90-204Q58-166 54-126L72-130Q52-50 14-14Z';
-  const foliageStrokes =
-    'M-14-60Q-28-110-8-160M14-90Q10-140 34-180M4-200Q20-250 56-284M44-226Q60-270 92-304M16-40Q34-70 36-104';
+  const trunk: Point[] = [
+    [0, -14],
+    [-16, -220],
+    [112, -332],
+  ];
+  const getRandom = createRandomGenerator(x);
+  const traceFoliage = (count: number, fromSide: number, toSide: number, width: number): string =>
+    traceRepeated(count, (index) => {
+      const fraction = index / count;
+      const halfWidth = 36 * Math.sin(Math.PI * fraction ** 0.55);
+      const base = getBezierOffsetPoint(trunk, fraction, halfWidth * getRandom(fromSide, toSide));
+      return traceLeaf(base, width * 3.2, -84 + fraction * 50 + getRandom(-8, 16), width);
+    });
   return transformLayer({ x, y, scale }, [
-    strokePath('M-2 6L2-30', '#3F2A2A', 16),
-    drawBacklitShape({
-      pathData: crown,
-      fill: createGradient(['#237A52', '#0B3538'], [0, 0], [0.8, 1]),
-      rimColor: '#A3D05A',
-      shadowOffset: [11, 5],
-    }),
-    strokePath(foliageStrokes, '#6DB85A88', 4),
+    strokePath('M0 6V-40', '#3F2A2A', 14),
+    fillPath(
+      traceTaperedCurve([[2, -36], trunk[1], trunk[2]], 50, 14) + traceFoliage(52, -1, 1, 23),
+      '#0E4238',
+    ),
+    fillPath(traceFoliage(30, -1, 0.3, 14), '#27794C'),
+    fillPath(traceFoliage(24, -1.15, -0.6, 9), '#86C055'),
   ]);
 }
 
 function drawLavenderRows(): Layer {
-  return [-330, 830, -110, 610, 90, 420, 256].map((nearX, index) =>
-    drawBacklitShape({
-      pathData: traceLobeChain(
+  const rows = [-330, 830, -110, 610, 90, 420, 256].map((nearX, index) =>
+    fillPath(
+      traceLobeChain(
         index,
-        [270 + (nearX - 250) * 0.36, 474, 7],
-        [262 + (nearX - 250) * 0.56, 530, 22],
-        [nearX, 690, 62],
+        [270 + (nearX - 250) * 0.36, 474, 11],
+        [262 + (nearX - 250) * 0.56, 530, 32],
+        [nearX, 690, 78],
       ),
-      fill: createGradient(['#9B6BE6', '#41208A']),
-      rimColor: '#D9BBFF',
-      shadowOffset: [7, 6],
-    }),
+      createGradient(['#D9BBFF', [0.3, '#9560E6'], '#41208A'], [0.3, 0], [0.7, 1]),
+    ),
   );
+  return [
+    rows,
+    drawRain({
+      seed: 5,
+      count: 90,
+      bounds: [0, 486, 500, 130],
+      length: 11,
+      slant: -0.7,
+      color: '#DCC2FFCC',
+      strokeWidth: 3,
+    }),
+  ];
 }
 
 function drawFarmhouse(): Layer {
@@ -80,14 +102,14 @@ export default function drawMistral(): CardArt {
       strokePath(gusts, createGradient(['#FFFFFF22', '#FFFFFFEE'], [0, 0], [1, 0]), 6),
       strokePath(thinGusts, '#FFFFFF77', 2.5),
       fillPath(montVentoux, createGradient(['#FFFFFF', [0.3, '#86A4DC'], '#6C8CC8'])),
-      fillRect(0, 466, 500, 234, createGradient(['#E9C070', '#5A3450'])),
+      fillRect(0, 466, 500, 234, createGradient(['#E9C070', [0.35, '#74486A'], '#2E1A48'])),
       drawFarmhouse(),
       drawLavenderRows(),
     ],
     subject: [drawCypress(214, 478, 0.6), drawCypress(96, 506, 1.06), drawStrawHat()],
     foreground: drawDots({
       seed: 3,
-      count: 36,
+      count: 22,
       bounds: [240, 200, 260, 220],
       color: '#D9BBFF',
       maxRadius: 3,

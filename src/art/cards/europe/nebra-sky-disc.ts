@@ -40,14 +40,14 @@ const STAR_POSITIONS: Point[] = [
   [306, 322],
   [286, 420],
   [230, 436],
-  [376, 222],
-  [394, 392],
+  [346, 220],
+  [352, 408],
   [140, 444],
 ];
 
 function traceGoldInlays(): string {
   const fullMoon = traceCircle(186, 308, 58);
-  const crescent = 'M322 240A82 82 0 1 1 308 400A92 92 0 0 0 322 240Z';
+  const crescent = 'M300 250A70 70 0 1 1 290 388A84 84 0 0 0 300 250Z';
   const pleiades =
     traceCircle(272, 206, 7) +
     traceRepeated(6, (index) => traceCircle(...getPolarPoint([272, 206], 22, index * 60 + 12), 7));
@@ -66,7 +66,7 @@ function drawDisc(): Layer {
     roughness: 0.012,
   });
   const tracePatina = (seed: number): string =>
-    traceScattered({ seed, count: 22, bounds: [60, 120, 380, 390] }, (x, y, getRandom) =>
+    traceScattered({ seed, count: 13, bounds: [60, 120, 380, 390] }, (x, y, getRandom) =>
       traceRoundedOutline({ seed: x, x, y, radius: getRandom(12, 44), roughness: 0.5 }),
     );
   const rimHoles = traceRepeated(39, (index) =>
@@ -101,7 +101,7 @@ function drawDisc(): Layer {
 export default function drawNebraSkyDisc(): CardArt {
   const soilMound = 'M0 520Q70 486 140 504Q250 524 350 502Q430 484 500 516V700H0Z';
   const stones = traceScattered(
-    { seed: 4, count: 18, bounds: [0, 530, 500, 90] },
+    { seed: 4, count: 12, bounds: [0, 530, 500, 90] },
     (x, y, getRandom) =>
       traceAngularOutline({ seed: x, x, y, radius: getRandom(8, 22), radiusY: 8 }),
   );
@@ -128,7 +128,7 @@ export default function drawNebraSkyDisc(): CardArt {
       strokePath(grass, '#26141F', 3),
       drawSparkles([
         [150, 268, 26],
-        [372, 262, 15],
+        [356, 268, 15],
       ]),
     ],
     silhouette: fillPath(traceCircle(...CENTER, RADIUS) + traceGoldInlays(), '#000000', {

@@ -28,7 +28,7 @@ function traceSpiral(center: Point, startDeg: number): string {
 const TRIPLE_SPIRAL =
   traceSpiral([104, 318], 20) + traceSpiral([72, 388], 260) + traceSpiral([148, 382], 140);
 const CARVED_STONE =
-  'M14 560Q4 400 22 270Q36 206 104 204Q168 208 186 280Q212 420 198 566Q100 584 14 560Z';
+  'M-10 710L6 480L10 340L28 250L62 214L128 204L172 240L196 330L206 450L196 560L170 710Z';
 
 /** One pair of uprights with a lintel, scaled about the vanishing point of the passage. */
 function drawPassageFrame(scale: number, fill: Color, edgeColor: Color): Layer {
@@ -53,7 +53,7 @@ export default function drawNewgrange(): CardArt {
     background: [
       drawSky('#160C14', '#5A2A1C', '#1E1016'),
       fillRect(262, 236, 100, 158, createGradient(['#FFF7D6', '#FDBA4D'])),
-      fillPath(entranceLintel, '#B9581F'),
+      fillPath(entranceLintel, '#6A2C14'),
       drawPassageFrame(0.44, '#E88A2E', '#FFD98A'),
       drawPassageFrame(0.66, '#B65A26', '#F9B355'),
       drawPassageFrame(0.96, '#7C3822', '#D97B34'),
@@ -69,7 +69,7 @@ export default function drawNewgrange(): CardArt {
       }),
       fillPath(beam, createGradient(['#FFF3C4CC', '#FDBA4D00'])),
       drawSun({ x: 312, y: 263, radius: 17, color: '#FFFFFF' }),
-      drawSparkles([[312, 263, 62]], '#FFFBEB'),
+      drawSparkles([[312, 263, 30]], '#FFFBEB'),
       drawDots({
         seed: 6,
         count: 44,

@@ -85,7 +85,7 @@ function drawDanielTower(): Layer {
   ];
 }
 
-/** The asteroid of 15 million years ago, as a translucent image above the present-day town. */
+/** The asteroid of 15 million years ago, drawn above the present-day town. */
 function drawAsteroid(): Layer {
   return transformLayer({ x: 300, y: 160, rotationDeg: -38 }, [
     drawGlow({ x: 0, y: 0, radius: 130, color: '#FFD9A0', opacity: 0.8 }),
@@ -128,7 +128,15 @@ export default function drawRiesCrater(): CardArt {
   return {
     background: [
       drawSky([0, '#2C4A8C'], [0.2, '#8A8CC4'], [0.36, '#FFD2A0']),
-      drawHills({ seed: 3, y: 256, height: 30, fill: '#8F9CB4' }),
+      drawHills({
+        seed: 3,
+        y: 256,
+        height: 30,
+        fill: createGradient([
+          [0.1, '#8F9CB4'],
+          [0.6, '#24503F'],
+        ]),
+      }),
       fillEllipse(
         250,
         460,

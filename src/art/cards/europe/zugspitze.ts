@@ -120,7 +120,7 @@ export default function drawZugspitze(): CardArt {
     foreground: drawBacklitShape({
       pathData:
         traceLobeChain(6, [0, 550, 48], [150, 590, 46], [340, 620, 44], [510, 570, 50]) +
-        traceRect(0, 580, 500, 120),
+        traceRect(-20, 580, 540, 120),
       fill: createGradient(['#E4E6F8', '#8496D0']),
       rimColor: '#FFFAF0',
       shadowOffset: [6, 12],

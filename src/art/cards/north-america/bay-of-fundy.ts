@@ -21,7 +21,7 @@ import type { CardArt } from '../cardArt';
 
 function drawFlowerpotRock(placement: Transform): Layer {
   const stack =
-    'M-50 0Q-20-24-26-60Q-34-96-70-126Q-96-160-88-206L-94-236L-76-282Q0-304 70-280L88-240L84-200Q92-150 58-116Q24-86 24-54Q22-20 56 0Z';
+    'M-56 0L-34-22L-38-48L-30-70L-48-104L-74-124L-80-156L-96-176L-86-208L-94-236L-76-282Q0-304 70-280L74-252L92-232L80-196L84-166L60-140L54-112L30-88L34-58L26-36L60 0Z';
   const beddingPlanes =
     'M-90-240Q-20-236 40-256M-40-206Q20-204 84-224M-84-176Q-40-170 10-180M-10-146L66-160';
   const tideZone = 'M-100-136Q-60-126-40-136T10-132T100-138V0H-100Z';
@@ -66,7 +66,7 @@ function drawStrandedBoat(): Layer {
 }
 
 export default function drawBayOfFundy(): CardArt {
-  const highTideLine = `M-10 392${'q13-8 26 0t26 0'.repeat(10)}`;
+  const highTideLine = 'M-10 392H510';
   const tidePools = traceScattered({ seed: 3, count: 12, bounds: [0, 486, 500, 130] }, (x, y) =>
     traceRoundedOutline({ seed: x, x, y, radius: 54, radiusY: 5, roughness: 0.4 }),
   );
@@ -79,7 +79,7 @@ export default function drawBayOfFundy(): CardArt {
       fillPath('M0 462Q160 456 280 470T500 468V700H0Z', createGradient(['#D08E74', '#4A2634'])),
       fillPath(tidePools, '#C4DCEEAA'),
       fillPath(traceEllipse(200, 542, 100, 9) + traceEllipse(396, 554, 70, 8), '#3A1C2C66'),
-      fillPath(`${highTideLine}V480H-10Z`, createGradient(['#22B8D866', '#22B8D800'])),
+      fillPath(`${highTideLine}V440H-10Z`, createGradient(['#22B8D866', '#22B8D800'])),
       strokePath(highTideLine, '#FFFFFF', 3, { dashPattern: [9, 8] }),
     ],
     subject: [

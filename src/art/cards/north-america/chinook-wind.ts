@@ -1,19 +1,23 @@
 import {
   createAbsoluteGradient,
   createGradient,
+  createRandomGenerator,
   fillEllipse,
   fillPath,
   interpolatePoint,
   strokePath,
   traceCircle,
+  traceRect,
   traceRepeated,
   traceScattered,
   transformLayer,
   type Layer,
+  type Point,
 } from '@/art/drawing';
 import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
 import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { getBezierOffsetPoint } from '@/art/layers/organicPaths';
 import { drawSky } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 import { drawDots } from '@/art/layers/weather';
@@ -21,21 +25,29 @@ import { drawDots } from '@/art/layers/weather';
 import type { CardArt } from '../cardArt';
 
 function drawChinookArch(): Layer {
-  const bands = [
-    { y: 250, stops: ['#FF8A4A', '#FFD27A'] },
-    { y: 226, stops: ['#B83E5E', '#FF7A4A'] },
-    { y: 180, stops: ['#54285E', '#C0466A'] },
-    { y: 110, stops: ['#281A48', '#63306C'] },
+  const edge: Point[] = [
+    [-40, 236],
+    [220, 130],
+    [540, 220],
   ];
-  return bands.map(({ y, stops }) =>
+  const cloudSheet = 'M-40 0H540V220Q220 130-40 236Z';
+  const getRandom = createRandomGenerator(4);
+  const traceStreaks = (count: number, minRise: number, maxRise: number): string =>
+    traceRepeated(count, (index) => {
+      const fraction = index / count - 0.12;
+      const base = getBezierOffsetPoint(edge, fraction, -getRandom(minRise, maxRise));
+      return traceLeaf(base, getRandom(130, 220), fraction * 36 - 15, getRandom(8, 20));
+    });
+  return [
     fillPath(
-      `M0 0H500V${y + 14}C400 ${y - 96} 130 ${y - 110} 0 ${y}Z`,
-      createGradient([
-        [0.4, stops[0]],
-        [0.9, stops[1]],
-      ]),
+      cloudSheet,
+      createGradient(['#2C2850', [0.45, '#5E4670'], [0.8, '#C8707C'], '#F5A07C']),
     ),
-  );
+    fillPath(traceStreaks(14, 70, 170), '#2C285088'),
+    fillPath(traceStreaks(14, 30, 110), '#D8808877'),
+    fillPath(traceStreaks(14, 4, 40), '#FFA67ACC'),
+    fillPath(traceStreaks(12, -10, 6), '#FFDDA8'),
+  ];
 }
 
 function drawHorse(): Layer {
@@ -89,7 +101,7 @@ export default function drawChinookWind(): CardArt {
         roughness: 0.4,
       }),
     );
-  const grainElevator = 'M48 424V368L58 356V340L68 330L78 340V356L88 368V400H106L114 410V424Z';
+  const grainElevator = 'M44 424V368L54 356V340L66 330L78 340V356L88 368V400H106L114 410V424Z';
   const gusts =
     'M0 250Q90 226 180 246T330 232q24-14 6-26M10 450Q60 436 110 452M330 262Q400 250 490 262';
   return {
@@ -112,6 +124,10 @@ export default function drawChinookWind(): CardArt {
         rimColor: '#E85A40',
         shadowOffset: [12, 0],
       }),
+      fillPath(
+        traceRect(62, 342, 8, 8) + traceRect(54, 374, 26, 6) + traceRect(60, 404, 14, 20),
+        '#FFF0DC',
+      ),
       strokePath(gusts, '#FFFFFFAA', 3),
       fillEllipse(262, 558, 140, 9, '#3A1C2866'),
     ],

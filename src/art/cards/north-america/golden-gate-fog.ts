@@ -126,7 +126,7 @@ export default function drawGoldenGateFog(): CardArt {
         '#E4DCE8',
         '#C0C4DC00',
       ),
-      drawFogBand(500, 110, '#F5ECF0DD'),
+      fillRect(0, 450, 500, 250, createGradient(['#F5ECF000', [0.26, '#E4DEEC'], '#8CA0C8'])),
       drawBillows(
         { seed: 9, from: [-10, 548], to: [510, 510], radius: 50 },
         '#FFFFFF',

@@ -7,6 +7,7 @@ import {
   tracePolygon,
   traceRect,
   traceRepeated,
+  traceScattered,
   transformLayer,
   type Color,
   type Layer,
@@ -40,16 +41,25 @@ function traceButte([x, y]: Point, topWidth: number, baseWidth: number, baseY: n
   return tracePolygon(...leftSide.reverse(), ...rightSide);
 }
 
-function drawCanyonWalls(pathData: string, stops: StopInput[], rimColor: Color): Layer {
+function drawCanyonWalls(
+  pathData: string,
+  stops: StopInput[],
+  rimColor: Color,
+  offsetX = -6,
+): Layer {
   const strata = traceRepeated(20, (index) =>
     traceRect(0, 236 + index * 21, 500, 3 + (index % 3) * 3),
+  );
+  const ravines = traceScattered(
+    { seed: 7, count: 26, bounds: [0, 240, 500, 260] },
+    (x, y) => `M${x} ${y}l5 34 12 12 3 30 16 22h-52l10-24 2-36Z`,
   );
   return drawBacklitShape({
     pathData,
     fill: createGradient(stops),
     rimColor,
-    shadowOffset: [-20, 2],
-    markings: fillPath(strata, '#FFD9B026'),
+    shadowOffset: [offsetX, 4],
+    markings: [fillPath(strata, '#FFD9B026'), fillPath(ravines, '#34185030')],
   });
 }
 
@@ -68,12 +78,7 @@ function drawCondor(): Layer {
 
 export default function drawGrandCanyon(): CardArt {
   const river =
-    'M276 420C230 436 300 452 250 476C196 504 280 530 220 580L190 700H300L270 590C330 530 236 506 278 480C326 450 246 438 284 420Z';
-  const temple = drawCanyonWalls(
-    traceButte([186, 262], 22, 250, 440),
-    ['#B8567A', '#6A4088'],
-    '#FFAE78',
-  );
+    'M262 356C226 368 292 378 256 396C206 420 290 440 240 476C196 510 280 530 220 580L190 700H300L270 590C330 530 236 512 272 480C330 436 236 420 272 398C310 376 244 368 268 356Z';
   return {
     background: [
       drawSky([0, '#2A7C9E'], [0.2, '#A8CCC0'], [0.34, '#FFE0A0']),
@@ -88,25 +93,30 @@ export default function drawGrandCanyon(): CardArt {
         ]),
       ),
       drawCanyonWalls(
-        traceButte([320, 268], 50, 240, 400) + traceButte([40, 256], 90, 260, 400),
-        ['#CC849C', '#8F6CAC'],
-        '#FAC4A0',
+        traceButte([350, 262], 130, 250, 358) + traceButte([110, 256], 190, 330, 358),
+        ['#D890A0', '#9472B0'],
+        '#FAD0B0',
       ),
       fillPath(river, createGradient(['#D6FFF0', [0.3, '#2CC4C0'], '#14648A'])),
-      temple,
-      drawCanyonWalls(traceButte([446, 304], 70, 330, 530), ['#C24C48', '#582A66'], '#FF9A56'),
-      drawCanyonWalls(traceButte([10, 352], 190, 470, 700), ['#8E2E38', '#2C163E'], '#F5793A'),
-      fillPath(traceButte([520, 460], 190, 520, 720), createGradient(['#4E1E44', '#1E1230'])),
+      drawCanyonWalls(traceButte([60, 290], 190, 400, 424), ['#D86C6C', '#74488C'], '#FFC088'),
+      drawCanyonWalls(
+        traceButte([470, 304], 190, 410, 486),
+        ['#DC5C3E', '#9A3C58', '#4A2E68'],
+        '#FFB066',
+        3,
+      ),
+      drawCanyonWalls(traceButte([0, 388], 230, 520, 700), ['#A83630', '#2C163E'], '#F98A44'),
+      drawCanyonWalls(traceButte([520, 470], 230, 540, 720), ['#40183A', '#1E1230'], '#C8543E', 3),
     ],
     subject: drawCondor(),
     foreground: drawPerson({
-      x: 74,
-      y: 354,
+      x: 56,
+      y: 390,
       height: 54,
       pose: 'pointing',
       color: '#231632',
       coatColor: '#12A0B0',
     }),
-    silhouette: [drawCondor(), transformLayer({ x: -48, y: -150, scale: 1.6 }, temple)],
+    silhouette: [drawCondor(), fillPath(traceButte([250, 300], 170, 420, 540), '#000000')],
   };
 }

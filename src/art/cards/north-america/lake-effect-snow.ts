@@ -38,7 +38,7 @@ function drawSnowBand(): Layer {
     },
   ];
   return [
-    fillPath('M0 300L440 326L400 456H0Z', createGradient(['#4E5890', '#C4CCE8EE'])),
+    fillPath('M0 230L300 262L440 326L400 456H0Z', createGradient(['#4E5890', '#C4CCE8EE'])),
     drawRain({
       seed: 2,
       count: 70,

@@ -12,7 +12,7 @@ import {
 import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { drawFogBand } from '@/art/layers/fogBand';
 import { traceLeaf } from '@/art/layers/leavesAndGrass';
-import { getBezierPoint, traceTaperedCurve } from '@/art/layers/organicPaths';
+import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/organicPaths';
 import { drawPerson } from '@/art/layers/person';
 import { drawGlow, drawSky } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
@@ -36,16 +36,14 @@ function traceTrunks(seed: number, count: number, width: number, baseY: number):
 
 /** A drooping bough with hanging sprays of needles. */
 function traceBough(from: Point, to: Point): string {
-  const curve: Point[] = [from, [(from[0] + to[0]) / 2, from[1] - 16], to];
+  const curve: Point[] = [from, [(from[0] + to[0]) / 2, to[1] + 14], to];
   const sideSign = Math.sign(to[0] - from[0]);
-  const sprays = traceRepeated(14, (index) => {
-    const base = getBezierPoint(curve, index / 13);
-    return (
-      traceLeaf(base, 54 - index * 2, 90 - sideSign * (20 + index * 3), 10) +
-      traceLeaf(base, 26, 90 - sideSign * 112, 7)
-    );
+  const getRandom = createRandomGenerator(from[1]);
+  const sprays = traceRepeated(30, (index) => {
+    const base = getBezierOffsetPoint(curve, 0.16 + index / 35, getRandom(-9, 9));
+    return traceLeaf(base, getRandom(22, 56 - index * 0.7), 90 - sideSign * getRandom(-10, 84), 9);
   });
-  return sprays;
+  return traceTaperedCurve(curve, 9) + sprays;
 }
 
 function drawGiantRedwood(): Layer {
@@ -56,9 +54,11 @@ function drawGiantRedwood(): Layer {
       traceLeaf([x, y], getRandom(90, 190), 90 + (204 - x) * 0.05, 5),
     );
   const boughs =
-    traceBough([250, 70], [410, 96]) +
-    traceBough([156, 120], [20, 150]) +
-    traceBough([262, 176], [366, 204]);
+    traceBough([258, 30], [400, 60]) +
+    traceBough([262, 104], [390, 136]) +
+    traceBough([268, 186], [356, 210]) +
+    traceBough([150, 56], [24, 88]) +
+    traceBough([144, 146], [40, 174]);
   return [
     drawBacklitShape({
       pathData: trunk,

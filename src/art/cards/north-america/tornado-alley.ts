@@ -12,9 +12,9 @@ import {
   type Point,
 } from '@/art/drawing';
 import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawBillows } from '@/art/layers/billows';
 import { traceAngularOutline, traceRoundedOutline } from '@/art/layers/irregularOutline';
-import { drawSky } from '@/art/layers/sky';
+import { traceLobeChain } from '@/art/layers/lobeChain';
+import { drawGlow, drawSky } from '@/art/layers/sky';
 import { drawRain } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
@@ -112,6 +112,7 @@ export default function drawTornadoAlley(): CardArt {
   const cropRows = traceRepeated(17, (index) =>
     tracePolygon([index * 30, 508], [index * 110 - 640, 700], [index * 110 - 600, 700]),
   );
+  const dustSwirls = 'M140 446Q200 486 300 436M156 478Q210 506 276 472M176 420Q230 440 300 404';
   const lightning = 'M84 196L66 250L82 258L52 320L64 326L44 390M66 250L36 276';
   return {
     background: [
@@ -127,16 +128,16 @@ export default function drawTornadoAlley(): CardArt {
       strokePath(lightning, '#FFFFF0', 2.5),
       fillRect(0, 506, 500, 194, createGradient(['#F0B840', '#5A3A1C'])),
       fillPath(cropRows, '#6A401C55'),
-      drawBillows(
-        { seed: 3, from: [140, 486], to: [290, 478], radius: 36 },
-        '#B8986AAA',
-        '#6A4E3ADD',
-      ),
+      drawGlow({ x: 214, y: 476, radius: 150, radiusY: 100, color: '#6A4526', opacity: 1 }),
     ],
     subject: drawFunnel(),
     foreground: [
       drawSupercell(),
-      drawBillows({ seed: 6, from: [150, 508], to: [280, 506], radius: 20 }, '#D8B478', '#6A4A30'),
+      fillPath(
+        traceLobeChain(6, [140, 462, 16], [180, 502, 14], [240, 504, 14], [296, 456, 18]),
+        createGradient(['#B8925A00', '#8A6438CC', '#54381F']),
+      ),
+      strokePath(dustSwirls, '#F5DCA0AA', 2.5),
       fillPath(debris, '#2A2226'),
       drawBarn(),
       drawWindpump(),

@@ -25,7 +25,7 @@ import type { CardArt } from '../cardArt';
 function drawAntenna(placement: Transform): Layer {
   const pedestal =
     'M-70 0L-16-104H16L70 0M-70 0L34-68H-34L70 0M-22-104L-30-190M22-104L34-180M0-104V0';
-  const backStructure = 'M-160 0Q-110 92 0 96T160 0Z';
+  const backStructure = 'M160 0Q110 92 0 96T-160 0Z';
   const panelSeams = traceRepeated(16, (index) => {
     const [x, y] = getPolarPoint([0, 0], 1, index * 22.5);
     return traceCurve([0, 22], [x * 90, 22 + y * 34], [x * 160, y * 62]);

@@ -21,8 +21,7 @@ import {
 import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
 import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
-import { traceLobeChain } from '@/art/layers/lobeChain';
-import { drawSky } from '@/art/layers/sky';
+import { drawGlow, drawSky } from '@/art/layers/sky';
 import { drawHills, drawPines } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
@@ -105,9 +104,19 @@ function drawBison(): Layer {
 }
 
 export default function drawYellowstone(): CardArt {
-  const steam =
-    traceLobeChain(3, [190, 300, 20], [170, 210, 34], [220, 110, 52]) +
-    traceLobeChain(7, [330, 300, 18], [350, 220, 28], [420, 140, 44]);
+  const steam = [
+    [170, 236],
+    [262, 196],
+    [352, 226],
+  ].map(([x, y]) =>
+    transformLayer({ x, y, rotationDeg: 16 }, [
+      drawGlow({ x: 0, y: -20, radius: 66, radiusY: 140, color: '#FFFFFF', opacity: 0.95 }),
+      fillPath(
+        'M0 76C-36 30 24 0-8-50Q-26-90 6-130Q-8-90 10-54C40 4-18 30 0 76Z',
+        createGradient(['#FFFFFF22', '#FFFFFFCC', '#FFFFFF22']),
+      ),
+    ]),
+  );
   return {
     background: [
       drawSky([0, '#3A84C0'], [0.22, '#CFE8EA']),
@@ -115,7 +124,7 @@ export default function drawYellowstone(): CardArt {
       drawPines({ seed: 3, fromX: 0, toX: 500, y: 202, height: 56, count: 26, fill: '#2A5C5C' }),
       fillRect(0, 196, 500, 504, createGradient(['#E6D2B8', '#E0B88A', '#8A6450'])),
       drawPrismaticSpring(),
-      fillPath(steam, createGradient(['#FFFFFF55', '#FFFFFFBB', '#FFFFFF00'])),
+      steam,
       fillPath('M0 530Q200 516 500 544V700H0Z', createGradient(['#B8A040', '#3A3A22'])),
     ],
     subject: drawBison(),

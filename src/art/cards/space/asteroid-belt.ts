@@ -108,9 +108,9 @@ export default function drawAsteroidBelt(): CardArt {
       drawSun({ x: 84, y: 156, radius: 17 }),
       drawSparkles([[84, 156, 46]], '#FFFBEB'),
       fillCircle(206, 152, 5, '#F8764A'),
-      fillPath(traceBelt(2, 120, 4.5), '#A88C8C'),
+      fillPath(traceBelt(2, 90, 4.5), '#A88C8C'),
       drawBacklitShape({
-        pathData: traceBelt(6, 30, 17),
+        pathData: traceBelt(6, 22, 17),
         fill: '#5E4A68',
         rimColor: '#E8C0A0',
         shadowOffset: [3, 3],

@@ -44,27 +44,46 @@ function drawLensedDisc(): Layer {
       ]),
     ),
     strokePath(streaks, '#FFE8B855', 1.8),
+    drawAccretionDisc(),
+    fillCircle(
+      0,
+      -4,
+      156,
+      createRadialGradient([
+        [0.7, '#FFFFFF'],
+        [0.84, '#FFE08A88'],
+        [1, '#FFE08A00'],
+      ]),
+    ),
     fillCircle(0, 0, SHADOW_RADIUS, '#020108'),
     strokePath(traceCircle(0, 0, SHADOW_RADIUS - 8), '#FFC878', 1.8),
   ];
 }
 
+function drawAccretionDisc(): Layer {
+  return fillEllipse(
+    0,
+    4,
+    310,
+    62,
+    createRadialGradient([
+      [0.4, '#FFFFFF'],
+      [0.56, '#FFDC7A'],
+      [0.72, '#FF7A24'],
+      [0.88, '#B8241E'],
+      [1, '#54102800'],
+    ]),
+  );
+}
+
 function drawNearDisc(): Layer {
-  const visibleRegion = 'M-330-80H-112V4Q0 34 112 4V-80H330V100H-330Z';
+  const visibleRegion = 'M-330 4H-112Q0 34 112 4H330V100H-330Z';
   const orbits = traceRepeated(6, (index) => {
     const radius = 150 + index * 24;
     return `M${-radius} 4A${radius} ${radius * 0.19} 0 0 0 ${radius} 4`;
   });
-  const discGradient = createRadialGradient([
-    [0.4, '#FFFFFF'],
-    [0.56, '#FFDC7A'],
-    [0.72, '#FF7A24'],
-    [0.88, '#B8241ECC'],
-    [1, '#54102800'],
-  ]);
-  const disc = fillEllipse(0, 4, 310, 62, discGradient);
   return [
-    clipLayer(visibleRegion, disc),
+    clipLayer(visibleRegion, drawAccretionDisc()),
     strokePath(orbits, createGradient(['#FFF4D600', '#FFF4D666']), 1.6),
   ];
 }

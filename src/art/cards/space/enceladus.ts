@@ -11,6 +11,7 @@ import {
   transformLayer,
   type Layer,
   type Point,
+  type Transform,
 } from '@/art/drawing';
 import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { traceLeaf } from '@/art/layers/leavesAndGrass';
@@ -21,6 +22,7 @@ import { drawDots } from '@/art/layers/weather';
 import type { CardArt } from '../cardArt';
 
 const CENTER: Point = [250, 430];
+const TILT: Transform = { x: -138, y: 104, rotationDeg: -26, scale: 1.08 };
 const RADIUS = 150;
 const JET_ANGLES_DEG = [-122, -108, -95, -82, -68, -56];
 
@@ -44,8 +46,8 @@ function drawPlumes(): Layer {
   );
   return [
     haze,
-    fillPath(traceJets(260, 26), createGradient(['#CFF4FF00', '#CFF4FF99'])),
-    fillPath(traceJets(190, 8), createGradient(['#FFFFFF11', '#FFFFFF'])),
+    fillPath(traceJets(260, 60), createRadialGradient(['#CFF4FFCC', '#CFF4FF00'], [0.5, 1], 0.6)),
+    fillPath(traceJets(190, 5), createGradient(['#FFFFFF11', '#FFFFFF'])),
     drawDots({
       seed: 4,
       count: 110,
@@ -61,7 +63,7 @@ function drawIceMoon(): Layer {
   const tigerStripes = traceRepeated(
     4,
     (index) =>
-      `M${186 + index * 42} ${282 + Math.abs(index - 1.5) * 4}q-22 20-20 40t-16 34t-4 ${30 + (index % 2) * 16}`,
+      `M${172 - index * 17} ${300 + index * 20}l26 ${-6 + index * 3} 22 3 24-6 ${20 + index * 9} 2 22-7 ${18 + index * 20} ${2 - index * 2}`,
   );
   const fractures =
     'M100 420Q170 470 250 452T400 400M110 470Q200 510 290 480M300 420Q340 380 380 384M250 452Q280 500 270 560';
@@ -83,8 +85,8 @@ function drawIceMoon(): Layer {
       rimColor: '#FFFFFF',
       shadowOffset: [1, 4],
       markings: [
-        strokePath(tigerStripes, '#22B8D844', 16),
-        strokePath(tigerStripes, '#0E8CC0', 5),
+        strokePath(tigerStripes, '#22B8D833', 12),
+        strokePath(tigerStripes, '#1C9CCC', 3),
         strokePath(fractures, '#3A64A844', 2.4),
         fillPath(craters, '#2A468844', { stroke: '#DCEEFF66', strokeWidth: 2 }),
       ],
@@ -97,16 +99,19 @@ export default function drawEnceladus(): CardArt {
     background: [
       drawSky('#040A20', '#0A2450', '#050C24'),
       drawStars({ seed: 47, count: 70 }),
-      drawPlanet({ planet: 'saturn', x: 470, y: 330, radius: 120, tiltDeg: -20 }),
-      drawSky('#06143266', '#06143266'),
-      drawPlumes(),
+      drawPlanet({ planet: 'saturn', x: 392, y: 148, radius: 48, tiltDeg: 24 }),
+      drawGlow({ x: 270, y: 410, radius: 300, color: '#2C7CE0', opacity: 0.7 }),
+      transformLayer(TILT, drawPlumes()),
     ],
-    subject: drawIceMoon(),
+    subject: transformLayer(TILT, drawIceMoon()),
     foreground: drawSparkles([
       [170, 170, 10],
-      [300, 120, 13],
-      [350, 210, 8],
+      [230, 120, 13],
+      [90, 230, 8],
     ]),
-    silhouette: [fillCircle(...CENTER, RADIUS, '#000000'), fillPath(traceJets(220, 24), '#000000')],
+    silhouette: transformLayer(TILT, [
+      fillCircle(...CENTER, RADIUS, '#000000'),
+      fillPath(traceJets(200, 24), '#000000'),
+    ]),
   };
 }

@@ -94,7 +94,10 @@ export default function drawExoplanet(): CardArt {
       drawRockArch(),
     ],
     foreground: [
-      fillPath('M0 510L150 514L190 560L160 610L330 620L320 560L352 514L500 506V700H0Z', '#160E30'),
+      fillPath(
+        'M0 510L150 514L190 560L150 610L110 700H390L344 620L320 560L352 514L500 506V700H0Z',
+        '#160E30',
+      ),
       drawCrystals([66, 572], 90),
       drawCrystals([430, 570], 64),
     ],

@@ -56,14 +56,21 @@ function drawTails(): Layer {
   ];
 }
 
+function drawComa(): Layer {
+  const envelopes = [96, 76, 58].map((radius) =>
+    fillPath(
+      `M380 ${-radius * 1.5}C${-radius * 2.5} ${-radius * 1.7} ${-radius * 2.5} ${radius * 1.7} 380 ${radius * 1.5}Z`,
+      createGradient(['#D6FFF499', [0.4, '#CFF0FF33'], [0.9, '#CFF0FF00']], [0, 0], [1, 0]),
+    ),
+  );
+  return transformLayer({ x: HEAD[0] - 20, y: HEAD[1] + 22, rotationDeg: -46 }, envelopes);
+}
+
 function drawNucleus(): Layer {
   const outline =
     'M-70 4C-76-26-46-44-18-32Q0-26 16-36C48-52 80-26 74 6C70 38 36 46 10 34Q-4 28-20 36C-46 44-66 30-70 4Z';
-  const jets = [70, 96, 124]
-    .map((angleDeg, index) => traceLeaf([36 - index * 38, 24], 74, angleDeg, 14))
-    .join('');
-  return transformLayer({ x: HEAD[0], y: HEAD[1], rotationDeg: 24 }, [
-    fillPath(jets, createGradient(['#FFFFFF', '#CFFFF400'])),
+  return transformLayer({ x: HEAD[0], y: HEAD[1], rotationDeg: 24, scale: 0.72 }, [
+    drawGlow({ x: 0, y: 22, radius: 130, radiusY: 84, color: '#FFFFFF', opacity: 1 }),
     drawBacklitShape({
       pathData: outline,
       fill: createGradient(['#1A1C3C', '#626484']),
@@ -89,6 +96,7 @@ export default function drawHalleysComet(): CardArt {
       drawTails(),
       drawGlow({ x: 150, y: 446, radius: 200, color: '#5CF0D0', opacity: 0.9 }),
       drawGlow({ x: 150, y: 446, radius: 150, color: '#FFFFFF', opacity: 1 }),
+      drawComa(),
       drawGlobe({ x: 414, y: 500, radius: 32, center: [10, 25], lightAngleDeg: 130 }),
     ],
     subject: drawNucleus(),

@@ -9,6 +9,7 @@ import {
   traceScattered,
   transformLayer,
   type Layer,
+  type Transform,
 } from '@/art/drawing';
 import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { traceLeaf } from '@/art/layers/leavesAndGrass';
@@ -17,6 +18,8 @@ import { drawGlow, drawSky, drawSparkles, drawStars, drawSun } from '@/art/layer
 import type { CardArt } from '../cardArt';
 
 const RADIUS = 164;
+const PLACEMENT: Transform = { x: 254, y: 286, rotationDeg: -22 };
+const DARK_SPOTS = traceEllipse(-46, 10, 48, 26) + traceEllipse(66, 86, 17, 9);
 
 function drawIceGiant(): Layer {
   const disc = traceCircle(0, 0, RADIUS);
@@ -40,11 +43,10 @@ function drawIceGiant(): Layer {
     clipLayer(disc, [
       strokePath([-130, 62, 118].map(traceLatitude).join(''), '#1838B044', 24),
       strokePath([-96, -44, 30, 90].map(traceLatitude).join(''), '#BFF0FF26', 11),
-      fillPath(
-        traceEllipse(-46, 10, 48, 26) + traceEllipse(66, 86, 17, 9),
-        createRadialGradient(['#101E78', '#1E40B0']),
-        { stroke: '#2C5CD088', strokeWidth: 8 },
-      ),
+      fillPath(DARK_SPOTS, createRadialGradient(['#101E78', '#1E40B0']), {
+        stroke: '#2C5CD088',
+        strokeWidth: 8,
+      }),
       fillPath(cirrusStreaks, '#FFFFFFDD'),
       fillPath(
         disc,
@@ -73,11 +75,11 @@ function drawRingHalves(side: number): Layer {
 
 function drawTritonSurface(): Layer {
   const surface = traceCircle(120, 1240, 720);
+  const iceRidges =
+    'M-20 560L24 496L48 530L68 516L120 590L220 640L340 620L400 560L420 574L462 512L520 580V700H-20Z';
   const dimples = traceScattered({ seed: 4, count: 46, bounds: [0, 526, 500, 130] }, (x, y) =>
     traceEllipse(x, y, (y - 490) * 0.2, (y - 500) * 0.06),
   );
-  const geyserPlumes =
-    'M70 540L73 478Q110 468 180 478Q110 480 79 488L77 540ZM400 592L406 546Q440 542 490 556Q440 552 410 554L405 592Z';
   return [
     drawBacklitShape({
       pathData: surface,
@@ -89,7 +91,12 @@ function drawTritonSurface(): Layer {
       shadowOffset: [0, 3],
       markings: fillPath(dimples, '#54487C44'),
     }),
-    fillPath(geyserPlumes, createGradient(['#9A94C4AA', '#4A4070'])),
+    drawBacklitShape({
+      pathData: iceRidges,
+      fill: createGradient(['#54508C', '#1E1C48']),
+      rimColor: '#E6D6F0',
+      shadowOffset: [9, 3],
+    }),
   ];
 }
 
@@ -102,11 +109,11 @@ export default function drawNeptune(): CardArt {
       drawSun({ x: 52, y: 120, radius: 4 }),
       drawSparkles([[52, 120, 18]]),
     ],
-    subject: transformLayer({ x: 254, y: 286, rotationDeg: -22 }, [
-      drawRingHalves(-1),
-      drawIceGiant(),
-      drawRingHalves(1),
-    ]),
+    subject: transformLayer(PLACEMENT, [drawRingHalves(-1), drawIceGiant(), drawRingHalves(1)]),
     foreground: drawTritonSurface(),
+    silhouette: transformLayer(PLACEMENT, [
+      fillPath(traceCircle(0, 0, RADIUS) + DARK_SPOTS, '#000000', { fillRule: 'evenodd' }),
+      strokePath(traceEllipse(0, 0, 230, 69), '#000000', 9),
+    ]),
   };
 }

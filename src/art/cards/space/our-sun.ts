@@ -67,10 +67,11 @@ function drawPhotosphere(): Layer {
     );
   const traceSunspots = (scale: number): string =>
     [
-      [330, 420, 30],
-      [386, 446, 17],
-      [226, 482, 15],
-      [292, 446, 9],
+      [372, 392, 28],
+      [326, 404, 12],
+      [302, 398, 7],
+      [280, 416, 15],
+      [170, 500, 10],
     ]
       .map(([x, y, radius]) =>
         traceRoundedOutline({

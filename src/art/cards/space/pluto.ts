@@ -61,7 +61,8 @@ function drawDwarfPlanet(): Layer {
     shadowOffset: [3, 3],
     markings: [
       fillPath(mottling, '#96583833'),
-      fillPath(darkRegions, '#5A2420', { stroke: '#8A402C88', strokeWidth: 12 }),
+      strokePath(darkRegions, '#8A402C88', 14),
+      fillPath(darkRegions, '#5A2420'),
       fillPath(craters, '#6A342866', { stroke: '#F5DCB888', strokeWidth: 2 }),
       fillPath(HEART, createGradient(['#FFFCF0', '#F5DCC4'], [0.2, 0], [1, 0.6]), {
         stroke: '#FFEBD066',

@@ -2,18 +2,20 @@ import {
   createGradient,
   createRadialGradient,
   createRandomGenerator,
+  fillCircle,
   fillPath,
   getPolarPoint,
   setAlpha,
   strokePath,
+  traceCircle,
   traceEllipse,
   traceRepeated,
+  traceSparkle,
   transformLayer,
   type Color,
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { traceRoundedOutline } from '@/art/layers/irregularOutline';
 import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
 
@@ -34,23 +36,35 @@ function traceBlast(seed: number, count: number, length: number, width: number):
 }
 
 function drawEjectaShell(radius: number, innerColor: Color, edgeColor: Color): Layer {
-  const outline = traceRoundedOutline({
-    seed: radius,
-    x: CENTER[0],
-    y: CENTER[1],
-    radius,
-    vertexCount: 46,
-    roughness: 0.13,
+  const getRandom = createRandomGenerator(radius);
+  const filaments = traceRepeated(70, () => {
+    const angleDeg = getRandom(0, 360);
+    return traceLeaf(
+      getPolarPoint(CENTER, radius * getRandom(0.5, 0.8), angleDeg),
+      radius * getRandom(0.2, 0.5),
+      angleDeg,
+      getRandom(3, 13),
+    );
   });
-  return fillPath(
-    outline,
-    createRadialGradient([
-      [0.45, setAlpha(innerColor, 0)],
-      [0.78, setAlpha(innerColor, 0.7)],
-      [1, edgeColor],
-    ]),
-    { stroke: setAlpha(edgeColor, 0.6), strokeWidth: 2 },
-  );
+  return [
+    fillCircle(
+      ...CENTER,
+      radius * 1.1,
+      createRadialGradient([
+        [0.4, setAlpha(innerColor, 0)],
+        [0.7, setAlpha(innerColor, 0.8)],
+        [0.84, setAlpha(edgeColor, 0.7)],
+        [1, setAlpha(edgeColor, 0)],
+      ]),
+    ),
+    fillPath(
+      filaments,
+      createRadialGradient([
+        [0.4, setAlpha(innerColor, 0)],
+        [0.8, edgeColor],
+      ]),
+    ),
+  ];
 }
 
 function drawShockRing(): Layer {
@@ -89,7 +103,10 @@ export default function drawSupernova(): CardArt {
         createRadialGradient(['#FFF4C8', '#FFC87088', '#FF7A4A00']),
       ),
       drawGlow({ x: 250, y: 320, radius: 160, color: '#E0F8FF', opacity: 1 }),
-      fillPath(traceBlast(5, 14, 140, 13), '#FFFFFF'),
+      fillPath(
+        traceBlast(5, 9, 190, 4) + traceCircle(...CENTER, 34) + traceSparkle(...CENTER, 110),
+        '#FFFFFF',
+      ),
     ],
     foreground: [
       drawShockRing(),
