@@ -70,6 +70,7 @@ function drawFlowerpot(): Layer {
 function drawMouse(): Layer {
   const tail = 'M30 80C76 84 80 46 60 34';
   const head = 'M-38-18C-38-60 38-60 38-18Q32 8 0 20Q-32 8-38-18Z';
+  const forelegs = 'M-32 28Q-26 46-10 45M32 28Q26 46 10 45';
   const whiskers = 'M-12 8l-40-6M-12 12l-38 8M12 8l40-6M12 12l38 8';
   const tracePair = (x: number, y: number, radius: number): string =>
     traceCircle(-x, y, radius) + traceCircle(x, y, radius);
@@ -80,9 +81,10 @@ function drawMouse(): Layer {
       createGradient(['#CDAE94', '#8F705F']),
     ),
     fillEllipse(0, 54, 27, 34, '#FBEEDC'),
+    strokePath(forelegs, '#9A7A66', 11),
     fillPath(
       tracePair(37, -52, 17) +
-        tracePair(10, 38, 7) +
+        tracePair(5, 44, 6.5) +
         traceEllipse(-22, 88, 15, 6) +
         traceEllipse(22, 88, 15, 6),
       '#F5ABA5',
