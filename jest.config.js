@@ -17,6 +17,7 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   ...sharedConfig,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
+  fakeTimers: { enableGlobally: true },
   transform: { '\\.mjs$': 'babel-jest' },
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.ts'],
   transformIgnorePatterns: [

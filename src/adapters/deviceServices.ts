@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking } from 'react-native';
+
+import type { Services } from '@/services/services';
+
+import { createDeviceDisplayProvider } from './deviceDisplayProvider';
+import { createDeviceLocaleProvider } from './deviceLocaleProvider';
+import { deviceLocationProvider } from './deviceLocationProvider';
+import { createExpoNotifier } from './expoNotifier';
+import { systemClock } from './systemClock';
+
+/** Creates every service that the phone provides. */
+export function createDeviceServices(): Omit<Services, 'weatherProvider'> {
+  return {
+    clock: systemClock,
+    displayProvider: createDeviceDisplayProvider(),
+    keyValueStore: AsyncStorage,
+    localeProvider: createDeviceLocaleProvider(),
+    locationProvider: deviceLocationProvider,
+    notifier: createExpoNotifier(),
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}

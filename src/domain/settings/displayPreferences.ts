@@ -1,0 +1,7 @@
+/** The system's accessibility settings. */
+export interface DisplayPreferences {
+  /** 1 is the default text size. */
+  fontScale: number;
+  isStrongContrast: boolean;
+  isReducedMotion: boolean;
+}

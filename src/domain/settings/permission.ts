@@ -1,0 +1,2 @@
+/** `undetermined` means that the system can still show its permission prompt. */
+export type PermissionState = 'granted' | 'denied' | 'undetermined';

@@ -1,0 +1,3 @@
+export function CardDetailScreen(): null {
+  return null;
+}

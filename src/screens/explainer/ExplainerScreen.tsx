@@ -1,0 +1,3 @@
+export function ExplainerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FactScreen(): null {
+  return null;
+}

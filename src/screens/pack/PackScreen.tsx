@@ -1,0 +1,3 @@
+export function PackScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlaceSearchScreen(): null {
+  return null;
+}

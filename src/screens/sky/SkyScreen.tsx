@@ -1,0 +1,3 @@
+export function SkyScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TonightScreen(): null {
+  return null;
+}

@@ -1,0 +1,37 @@
+import type { DeviceLocale } from '@/domain/locale/locale';
+import type { DisplayPreferences } from '@/domain/settings/displayPreferences';
+import type { EpochMs } from '@/domain/time';
+
+import type { KeyValueStore } from './keyValueStore';
+import type { LocationProvider } from './locationProvider';
+import type { Notifier } from './notifier';
+import type { WeatherProvider } from './weatherProvider';
+
+/** The contract of `useSyncExternalStore`: `getState` returns one reference until a change. */
+export interface Observable<State> {
+  getState(): State;
+  subscribe(listener: () => void): () => void;
+}
+
+export interface Clock {
+  getTime(): EpochMs;
+  /** Calls `listener` at the start of each minute. Returns the unsubscribe function. */
+  subscribe(listener: () => void): () => void;
+}
+
+export type LocaleProvider = Observable<DeviceLocale>;
+
+export type DisplayProvider = Observable<DisplayPreferences>;
+
+/** Everything that the entry point injects. */
+export interface Services {
+  clock: Clock;
+  displayProvider: DisplayProvider;
+  keyValueStore: KeyValueStore;
+  localeProvider: LocaleProvider;
+  locationProvider: LocationProvider;
+  notifier: Notifier;
+  weatherProvider: WeatherProvider;
+  /** Opens the app's page in the system settings. */
+  openSystemSettings(): Promise<void>;
+}

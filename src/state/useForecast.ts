@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import { selectForecast, type ForecastCache } from '@/domain/weather/forecast';
+import { runDailyJob } from '@/usecases/runDailyJob';
+
+import { useObservable, useRuntime, useSession } from './RuntimeContext';
+import { usePlace } from './usePlace';
+
+/** Returns the cached forecast for the current place, whatever its age. */
+export function useForecast(): ForecastCache | null {
+  return selectForecast(useObservable(useRuntime().database.forecast), usePlace().id);
+}
+
+interface ForecastRefresh {
+  /** Whether the last request for the current place failed. Otherwise a missing forecast is loading. */
+  hasFailed: boolean;
+  /** Whether a refresh started by `refreshForecast` is in progress. */
+  isRefreshing: boolean;
+  /** Runs the daily job with a new forecast request. */
+  refreshForecast(): Promise<void>;
+}
+
+export function useForecastRefresh(): ForecastRefresh {
+  const runtime = useRuntime();
+  const place = usePlace();
+  const hasFailed = useSession((session) => session.failedForecastPlaceId === place.id);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshForecast(): Promise<void> {
+    setIsRefreshing(true);
+    await runDailyJob(runtime, 'userRefresh');
+    setIsRefreshing(false);
+  }
+
+  return { hasFailed, isRefreshing, refreshForecast };
+}

@@ -1,0 +1,55 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { resolveLocale, type DeviceLocale } from '@/domain/locale/locale';
+import type { Services } from '@/services/services';
+import { createDatabase, type Database } from '@/storage/database';
+import type { StorageError } from '@/storage/storageError';
+import { createTaskQueue, type TaskQueue } from '@/storage/taskQueue';
+import { createLocalizer, type Localizer } from '@/translations/localizer';
+
+/** State that lasts for one process and is not stored. */
+export interface SessionState {
+  isStorageLoaded: boolean;
+  /** The errors of the last attempt to load storage. */
+  loadErrors: StorageError[];
+  /** The daily job in progress and the place that it runs for. */
+  activeJob: { placeId: string | undefined; errors: Promise<unknown[]> } | null;
+  /** The place for which the last forecast request failed. */
+  failedForecastPlaceId: string | null;
+  /** The last operation that could not be saved; the user can run it again. */
+  failedOperation: (() => Promise<unknown>) | null;
+}
+
+/** The dependencies of every use case. The UI and background tasks of one process share it. */
+export interface Runtime {
+  services: Services;
+  database: Database;
+  session: StoreApi<SessionState>;
+  /** Serializes changes to the system's notification schedule. */
+  enqueueNotificationTask: TaskQueue;
+}
+
+export function createRuntime(services: Services): Runtime {
+  return {
+    services,
+    database: createDatabase(services.keyValueStore),
+    session: createStore<SessionState>(() => ({
+      isStorageLoaded: false,
+      loadErrors: [],
+      activeJob: null,
+      failedForecastPlaceId: null,
+      failedOperation: null,
+    })),
+    enqueueNotificationTask: createTaskQueue(),
+  };
+}
+
+const localizers = new WeakMap<DeviceLocale, Localizer>();
+
+/** Returns the localizer for the device's settings; the reference changes only with them. */
+export function getLocalizer({ services }: Runtime): Localizer {
+  const deviceLocale = services.localeProvider.getState();
+  const localizer = localizers.get(deviceLocale) ?? createLocalizer(resolveLocale(deviceLocale));
+  localizers.set(deviceLocale, localizer);
+  return localizer;
+}

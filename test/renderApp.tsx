@@ -1,0 +1,68 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { App } from '@/App';
+import { createRuntime } from '@/usecases/runtime';
+
+import { createFakeDevice, type DeviceOptions, type FakeDevice } from './fakeDevice';
+
+const appStateListeners = new Set<(state: string) => void>();
+
+/** Advances the fake timers and flushes the promises and renders that result. */
+export async function advanceTimers(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Starts a new process on `device` and renders the app. */
+export async function launchApp(device: FakeDevice) {
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  const runtime = createRuntime(device.services);
+  render(<App runtime={runtime} />);
+  await advanceTimers();
+  await advanceTimers();
+  return { device, runtime };
+}
+
+/** Renders the app on a new fake device. `url` is the link that launches it. */
+export async function renderApp({ url, ...options }: DeviceOptions & { url?: string } = {}) {
+  const device = await createFakeDevice(options);
+  device.services.notifier.launchUrl = url ?? null;
+  return launchApp(device);
+}
+
+export async function restartApp(device: FakeDevice) {
+  screen.unmount();
+  return launchApp(device);
+}
+
+export async function returnToForeground() {
+  await act(async () => appStateListeners.forEach((listener) => listener('active')));
+  await advanceTimers();
+}
+
+export async function setTime(device: FakeDevice, instant: string) {
+  await act(async () => device.setTime(instant));
+  await advanceTimers();
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTimers();
+}
+
+export const pressButton = (name: string | RegExp) => pressControl('button', name);
+
+export const openTab = (name: string) => pressControl('tab', name);
+
+export async function setSwitch(name: string, isOn: boolean) {
+  fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
+  await advanceTimers();
+}
+
+export async function typeSearchText(text: string) {
+  fireEvent.changeText(screen.getByRole('searchbox'), text);
+  await advanceTimers();
+}
