@@ -45,7 +45,7 @@ function getCardTemplateId(measurements: Measurements): string {
 }
 
 export function createSkyEvent(day: SkyDay, draft: EventDraft): SkyEvent {
-  const { kind, maximumAt, targets, viewing, centralPhase } = draft;
+  const { kind, maximumAt, targets, viewing } = draft;
   const times = viewing ?? {
     start: maximumAt,
     peak: maximumAt,
@@ -54,10 +54,15 @@ export function createSkyEvent(day: SkyDay, draft: EventDraft): SkyEvent {
   };
   const target = targets.at(0);
   const position = target ? getTargetPosition(target, day.place, times.peak) : ZENITH;
+  const centralPhase =
+    viewing && draft.centralPhase && intersectIntervals(viewing, draft.centralPhase);
   const measurements = {
     kind,
     ...draft.measurements,
     ...(viewing && { windowMinutes: Math.ceil((viewing.end - viewing.start) / MINUTE_MS) }),
+    ...(centralPhase && {
+      centralSeconds: Math.ceil((centralPhase.end - centralPhase.start) / 1000),
+    }),
     ...(viewing && target && { altitudeDeg: Math.max(1, Math.round(position.altitudeDeg)) }),
   };
 
@@ -71,7 +76,7 @@ export function createSkyEvent(day: SkyDay, draft: EventDraft): SkyEvent {
     end: times.end,
     maximumAt,
     eveningAt: viewing?.eveningAt,
-    centralPhase: viewing && centralPhase && intersectIntervals(viewing, centralPhase),
+    centralPhase,
     visibleHere: viewing !== undefined,
     visibleFrom: viewing
       ? undefined

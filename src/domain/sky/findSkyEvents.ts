@@ -1,10 +1,24 @@
 import { addDays, type IsoDate } from '../time';
 import { createEphemeris } from './ephemeris';
+import { findConstellation } from './finders/constellation';
+import { findDaylightChange } from './finders/daylightChange';
+import { findEarthApsis } from './finders/earthApsis';
+import { findElongations } from './finders/elongation';
 import { findFullMoon } from './finders/fullMoon';
 import { findGoldenHandle } from './finders/goldenHandle';
 import { findLunarEclipse } from './finders/lunarEclipse';
+import { findMeteorShowers } from './finders/meteorShower';
 import { findMoonConjunctions } from './finders/moonConjunction';
 import { findMoonPhases } from './finders/moonPhase';
+import { findOppositions } from './finders/opposition';
+import { findPlanetConjunctions } from './finders/planetConjunction';
+import { findPlanetParade } from './finders/planetParade';
+import { findPolarPeriod } from './finders/polarPeriod';
+import { findSeasonStart } from './finders/seasonStart';
+import { findSolarEclipse } from './finders/solarEclipse';
+import { findSunTimeExtremes } from './finders/sunTimeExtreme';
+import { findVenusBrightest } from './finders/venusBrightest';
+import { findEveningPlanets, findMorningPlanets } from './finders/weeklyPlanet';
 import { createSkyDay, type SkyDay, type SkyPlace } from './skyDay';
 import { SKY_EVENT_KINDS, type SkyEvent, type SkyEventKind } from './skyEvent';
 
@@ -15,6 +29,21 @@ const FINDERS: Record<SkyEventKind, (day: SkyDay) => SkyEvent[]> = {
   fullMoon: findFullMoon,
   lunarEclipse: findLunarEclipse,
   moonConjunction: findMoonConjunctions,
+  solarEclipse: findSolarEclipse,
+  meteorShower: findMeteorShowers,
+  eveningPlanet: findEveningPlanets,
+  morningPlanet: findMorningPlanets,
+  elongation: findElongations,
+  venusBrightest: findVenusBrightest,
+  opposition: findOppositions,
+  planetConjunction: findPlanetConjunctions,
+  planetParade: findPlanetParade,
+  seasonStart: findSeasonStart,
+  earthApsis: findEarthApsis,
+  sunTimeExtreme: findSunTimeExtremes,
+  daylightChange: findDaylightChange,
+  polarPeriod: findPolarPeriod,
+  constellation: findConstellation,
 };
 
 /**

@@ -11,11 +11,17 @@ import type { VisibilityRule } from './visibilityRules';
 /** When an event can be seen from a place. */
 export type Viewing = Pick<SkyEvent, 'start' | 'peak' | 'end' | 'eveningAt'>;
 
+/**
+ * Is greatest at the best moment. `clearanceDeg` is the height of the lowest target above its
+ * minimum altitude, and `darkness` is the value of `createDarknessTrack`.
+ */
+export type ScoreFunction = (time: EpochMs, clearanceDeg: number, darkness: number) => number;
+
 interface ViewingOptions {
   /** The default is the whole night. */
   range?: Interval;
-  /** Is greatest at the best moment. The default weighs altitude against twilight. */
-  getScore?: TimeFunction;
+  /** The default weighs altitude against twilight. */
+  getScore?: ScoreFunction;
 }
 
 interface Sample {
@@ -57,18 +63,11 @@ function createClearanceTrack(
   return (time) => getAltitudeDeg(time) - minAltitudeDeg;
 }
 
-function createDefaultScore(
-  clearanceTracks: TimeFunction[],
-  getDarkness: TimeFunction,
-): TimeFunction {
-  return (time) => {
-    let minClearanceDeg = ZENITH_ALTITUDE_DEG;
-    for (const getClearanceDeg of clearanceTracks) {
-      minClearanceDeg = Math.min(minClearanceDeg, getClearanceDeg(time));
-    }
-    return minClearanceDeg * getDarkness(time);
-  };
+function getMinClearanceDeg(clearanceTracks: TimeFunction[], time: EpochMs): number {
+  return Math.min(ZENITH_ALTITUDE_DEG, ...clearanceTracks.map((track) => track(time)));
 }
+
+const getDefaultScore: ScoreFunction = (_time, clearanceDeg, darkness) => clearanceDeg * darkness;
 
 /** Returns the earliest of the samples with the highest score. */
 function selectBestSample(samples: Sample[]): Sample | undefined {
@@ -80,22 +79,23 @@ export function findNightViewing(
   day: SkyDay,
   targets: SkyTarget[],
   rule: VisibilityRule,
-  options: ViewingOptions = {},
+  { range, getScore = getDefaultScore }: ViewingOptions = {},
 ): Viewing | undefined {
-  const clearanceTracks = targets.map((target) =>
-    createClearanceTrack(day, target, rule, options.range),
-  );
-  let windows = findDarkIntervals(day, rule.maxSunAltitudeDeg, options.range);
+  const clearanceTracks = targets.map((target) => createClearanceTrack(day, target, rule, range));
+  let windows = findDarkIntervals(day, rule.maxSunAltitudeDeg, range);
   for (const getClearanceDeg of clearanceTracks) {
     windows = windows.flatMap((window) =>
       findIntervals(window, (time) => getClearanceDeg(time) > 0),
     );
   }
 
-  const getScore =
-    options.getScore ?? createDefaultScore(clearanceTracks, createDarknessTrack(day, rule));
+  const getDarkness = createDarknessTrack(day, rule);
   const samples = windows.flatMap((window) =>
-    listSampleTimes(window, PEAK_STEP_MS).map((time) => ({ time, score: getScore(time), window })),
+    listSampleTimes(window, PEAK_STEP_MS).map((time) => ({
+      time,
+      score: getScore(time, getMinClearanceDeg(clearanceTracks, time), getDarkness(time)),
+      window,
+    })),
   );
   const best = selectBestSample(samples);
   if (!best) return undefined;

@@ -5,18 +5,24 @@ import { DAY_MS, MINUTE_MS, type EpochMs } from '../time';
 import type { Ephemeris } from './ephemeris';
 import type { SkyTarget } from './positions';
 
-/** The planets that are easily visible without a telescope. */
+/** The planets that are visible without a telescope, from the easiest to the hardest to find. */
 export const BRIGHT_PLANETS = [
-  Body.Mercury,
   Body.Venus,
-  Body.Mars,
   Body.Jupiter,
+  Body.Mars,
   Body.Saturn,
+  Body.Mercury,
 ] as const;
 
 export type BrightPlanet = (typeof BRIGHT_PLANETS)[number];
 
 const MIN_ELONGATION_DEG = 15;
+
+export function listPairs(planets: readonly Body[]): [Body, Body][] {
+  return planets.flatMap((first, index) =>
+    planets.slice(index + 1).map((second): [Body, Body] => [first, second]),
+  );
+}
 
 /** Whether one of `targets` is too close to the Sun to be seen from anywhere. */
 export function isInSolarGlare(ephemeris: Ephemeris, targets: SkyTarget[], time: EpochMs): boolean {

@@ -16,6 +16,21 @@ export const SKY_EVENT_KINDS = [
   'fullMoon',
   'lunarEclipse',
   'moonConjunction',
+  'solarEclipse',
+  'meteorShower',
+  'eveningPlanet',
+  'morningPlanet',
+  'elongation',
+  'venusBrightest',
+  'opposition',
+  'planetConjunction',
+  'planetParade',
+  'seasonStart',
+  'earthApsis',
+  'sunTimeExtreme',
+  'daylightChange',
+  'polarPeriod',
+  'constellation',
 ] as const;
 
 export type SkyEventKind = (typeof SKY_EVENT_KINDS)[number];

@@ -1,11 +1,11 @@
 import { AngleBetween, Body } from 'astronomy-engine';
 
-import type { EpochMs } from '../../time';
+import { HOUR_MS, type EpochMs } from '../../time';
 import { createSkyEvent } from '../createSkyEvent';
 import { findMoonCrossing, measureMoon } from '../moon';
-import { findNightViewing } from '../nightViewing';
+import { findNightViewing, type ScoreFunction } from '../nightViewing';
 import { roundTo } from '../numeric';
-import { isInSolarGlare } from '../planets';
+import { BRIGHT_PLANETS, isInSolarGlare } from '../planets';
 import { getTopocentricVector, isBody, type SkyTarget } from '../positions';
 import { getNearestInstants, type SkyDay } from '../skyDay';
 import type { SkyEvent } from '../skyEvent';
@@ -18,9 +18,20 @@ interface Companion {
 }
 
 const COMPANIONS: Companion[] = [
+  ...BRIGHT_PLANETS.map((planet) => ({ name: planet, target: planet, maxSeparationDeg: 6 })),
   // The Moon passes up to 9.5° from the Pleiades during the 18.6-year cycle of its nodes.
   { name: 'Pleiades', target: { raDeg: 56.87, decDeg: 24.11 }, maxSeparationDeg: 10 },
 ];
+
+const SUFFICIENT_ALTITUDE_DEG = 15;
+const HALF_SCORE_OFFSET_MS = 6 * HOUR_MS;
+
+/** Once the pair is high enough, the best moment is the nearest to the conjunction. */
+function createScoreFunction(maximumAt: EpochMs): ScoreFunction {
+  return (time, clearanceDeg, darkness) =>
+    (Math.min(clearanceDeg, SUFFICIENT_ALTITUDE_DEG) * darkness) /
+    (1 + Math.abs(time - maximumAt) / HALF_SCORE_OFFSET_MS);
+}
 
 /** Parallax displaces the Moon by up to 1° from its geocentric position. */
 function getLocalSeparationDeg({ place }: SkyDay, target: SkyTarget, time: EpochMs): number {
@@ -44,7 +55,9 @@ export function findMoonConjunctions(day: SkyDay): SkyEvent[] {
     const minSeparationDeg = ephemeris.getSeparationDeg(Body.Moon, target, maximumAt);
     if (minSeparationDeg > maxSeparationDeg) return [];
 
-    const viewing = findNightViewing(day, targets, PLANET_RULE);
+    const viewing = findNightViewing(day, targets, PLANET_RULE, {
+      getScore: createScoreFunction(maximumAt),
+    });
     const separationDeg = viewing
       ? getLocalSeparationDeg(day, target, viewing.peak)
       : minSeparationDeg;
