@@ -48,5 +48,5 @@ export const FIXED_PROFILES = {
     period: createPeriod(WMO_CODES.thunderstorm, 1.5),
   },
   gale: { minTempC: 7, maxTempC: 12, dewPointC: 3, cloudCover: 75, windKmh: 64 },
-  heat: { minTempC: 23, maxTempC: 36, dewPointC: 12, cloudCover: 0, windKmh: 9 },
+  heat: { minTempC: 19, maxTempC: 36, dewPointC: 12, cloudCover: 0, windKmh: 9 },
 } satisfies Record<string, DayProfile>;

@@ -1,4 +1,5 @@
 import type { LocalizedFields } from '../locale/locale';
+import type { SeasonId } from '../season/season';
 
 export const THEMES = [
   'your-place',
@@ -40,7 +41,8 @@ export interface CardTemplate
   /** Ids of `RecordField` entries. */
   recordFields: string[];
   artRef: string;
-  seasonId: string | null;
+  /** The card's page in every edition of the season book. */
+  seasonId: SeasonId | null;
   /** Listed on its season page but excluded from the completion share. */
   isSeasonBonus?: boolean;
   safetyTopic?: SafetyTopic;
