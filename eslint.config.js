@@ -15,7 +15,7 @@ const ALLOWED_IMPORTS = {
   components: ['hooks', 'art', ...LEAF_DIRECTORIES],
   widgets: ['art', ...LEAF_DIRECTORIES],
   hooks: LEAF_DIRECTORIES,
-  art: LEAF_DIRECTORIES,
+  art: ['hooks', ...LEAF_DIRECTORIES],
   styles: ['domain'],
   translations: ['domain', 'data'],
   domain: ['data'],

@@ -6,11 +6,15 @@ import { createRuntime } from '@/usecases/runtime';
 
 import { createFakeDevice, type DeviceOptions, type FakeDevice } from './fakeDevice';
 
+const FRAME_MS = 17;
+
 const appStateListeners = new Set<(state: string) => void>();
 
 /** Advances the fake timers and flushes the promises and renders that result. */
-export async function advanceTimers(durationMs = 0) {
+export async function advanceTimers(durationMs = FRAME_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  // Content that mounts after a screen's first frame needs a second frame.
+  await act(() => jest.advanceTimersByTimeAsync(FRAME_MS));
 }
 
 /** Starts a new process on `device` and renders the app. */

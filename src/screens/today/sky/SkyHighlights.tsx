@@ -1,0 +1,3 @@
+export function SkyHighlights(): null {
+  return null;
+}
