@@ -6,7 +6,7 @@ import { isSamePlace, roundCoordinates } from '@/domain/place/place';
 import cityNames from './cityNames.json';
 import { estimateRadiusKm, findDistricts } from './districts';
 import regionNames from './regionNames.json';
-import type { GeoNamesRecord } from './selectRecords';
+import type { GeoNamesRecord } from './readRecords';
 
 /** GeoNames' alternate names carry no language, so these tables supply the display names. */
 type NameTable = Partial<Record<string, Partial<LocalizedName>>>;

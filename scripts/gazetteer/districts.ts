@@ -1,6 +1,6 @@
 import { getDistanceKm, roundCoordinates } from '@/domain/place/place';
 
-import type { GeoNamesRecord } from './selectRecords';
+import type { GeoNamesRecord } from './readRecords';
 
 const DISTRICT_FEATURE_CODE = 'PPLX';
 const URBAN_POPULATION_PER_SQUARE_KM = 4000;

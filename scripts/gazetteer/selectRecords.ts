@@ -1,17 +1,4 @@
-/** The columns of a GeoNames record that the gazetteer uses. */
-export interface GeoNamesRecord {
-  name: string;
-  latitude: number;
-  longitude: number;
-  featureCode: string;
-  countryCode: string;
-  admin1Code?: string;
-  admin2Code?: string;
-  admin3Code?: string;
-  admin4Code?: string;
-  population: number;
-  timezone: string;
-}
+import type { GeoNamesRecord } from './readRecords';
 
 /** Historical, abandoned and destroyed places. */
 const UNINHABITED_FEATURE_CODES = ['PPLH', 'PPLCH', 'PPLQ', 'PPLW'];
