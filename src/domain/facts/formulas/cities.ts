@@ -3,6 +3,7 @@ import referenceCities from '@/data/referenceCities.json';
 import type { Measurements } from '../../cards/condition';
 import type { LocalizedFields } from '../../locale/locale';
 import { getDistanceKm, type Coordinates } from '../../place/place';
+import { isNearPole } from './globe';
 import { roundToMultiple, type FormulaInput } from './liveFormula';
 
 type City = Coordinates & LocalizedFields<'city'>;
@@ -10,6 +11,7 @@ type City = Coordinates & LocalizedFields<'city'>;
 /** Well-known cities, spread over all latitudes and longitudes. Coordinates are from GeoNames. */
 const CITIES: City[] = referenceCities;
 
+const DISTANCE_STEP_KM = 10;
 const MAX_TWIN_DIFFERENCE_DEG = 1.5;
 const MIN_TWIN_DISTANCE_KM = 2000;
 
@@ -26,8 +28,8 @@ function findCitiesBeyond(origin: Coordinates, minDistanceKm: number): City[] {
 }
 
 function describeCity(city: City, origin: Coordinates): Measurements {
-  const distanceKm = getDistanceKm(origin, city);
-  const cityDistanceKm = roundToMultiple(distanceKm, distanceKm < 1000 ? 10 : 100);
+  const distanceKm = Math.max(DISTANCE_STEP_KM, getDistanceKm(origin, city));
+  const cityDistanceKm = roundToMultiple(distanceKm, DISTANCE_STEP_KM);
   return { cityEn: city.cityEn, cityDe: city.cityDe, cityDistanceKm };
 }
 
@@ -45,7 +47,7 @@ export function computeLatitudeTwin({ place }: FormulaInput): Measurements | nul
 }
 
 export function computeMeridianTwin({ place }: FormulaInput): Measurements | null {
-  return describeTwin(place, 'lonRounded');
+  return isNearPole(place.latRounded) ? null : describeTwin(place, 'lonRounded');
 }
 
 /** Returns the city nearest to the antipode of `place`, and its distance from the antipode. */

@@ -1,10 +1,11 @@
 import { Body, SearchAltitude } from 'astronomy-engine';
 
 import type { Measurements } from '../../cards/condition';
+import { getDayLengthRangeMs } from '../../sky/daylight';
 import { createObserver } from '../../sky/positions';
 import { addDays, DAY_MS, MINUTE_MS } from '../../time';
 import type { FormulaInput } from './liveFormula';
-import { findDaylight, measureSolsticeDifference, type Daylight } from './solarDay';
+import { findDaylight, type Daylight } from './solarDay';
 
 const CIVIL_DUSK_ALTITUDE_DEG = -6;
 
@@ -37,10 +38,10 @@ export function computeDaylightChange({ place, date }: FormulaInput): Measuremen
     : { changeMinutes, changeEn: 'shorter', changeDe: 'kürzer' };
 }
 
-export function computeDaylightRange({ place, date }: FormulaInput): Measurements | null {
-  const rangeMinutes = measureSolsticeDifference(place, date, getDaylightMinutes);
-  if (rangeMinutes === null || rangeMinutes < MIN_DURATION_MINUTES) return null;
-  return { rangeMinutes: Math.round(rangeMinutes) };
+export function computeDaylightRange({ place }: FormulaInput): Measurements | null {
+  const { min, max } = getDayLengthRangeMs(place);
+  const rangeMinutes = Math.round((max - min) / MINUTE_MS);
+  return rangeMinutes < MIN_DURATION_MINUTES ? null : { rangeMinutes };
 }
 
 /** Returns the time from sunset to the end of civil twilight, or `null` if it does not end. */

@@ -14,7 +14,7 @@ const MIN_SEPARATION_DEG = 1;
 /** Below this altitude, haze and terrain hide a celestial pole. */
 const MIN_POLE_ALTITUDE_DEG = 5;
 
-function isNearPole(latitudeDeg: number): boolean {
+export function isNearPole(latitudeDeg: number): boolean {
   return 90 - Math.abs(latitudeDeg) < MIN_SEPARATION_DEG;
 }
 
@@ -26,7 +26,7 @@ export function computeSpinSpeed({ place }: FormulaInput): Measurements | null {
 
 export function computeLatitudeCircle({ place }: FormulaInput): Measurements | null {
   if (isNearPole(place.latRounded)) return null;
-  return { circleLengthKm: roundToMultiple(getParallelLengthKm(place), 100) };
+  return { circleLengthKm: roundToMultiple(getParallelLengthKm(place), 10) };
 }
 
 export function computePoleDistance({ place }: FormulaInput): Measurements | null {

@@ -31,7 +31,7 @@ export function computeOrbitDistance({ date }: FormulaInput): Measurements | nul
   const dayCount = countDaysBetween(`${getYear(date)}-01-01`, date);
   if (dayCount === 0) return null;
   const distanceKm = dayCount * SECONDS_PER_DAY * MEAN_ORBIT_SPEED_KM_PER_SECOND;
-  return { orbitDistanceKm: Number(distanceKm.toPrecision(2)) };
+  return { orbitDistanceKm: Number(distanceKm.toPrecision(3)) };
 }
 
 export function computeMoonDistance(input: FormulaInput): Measurements {

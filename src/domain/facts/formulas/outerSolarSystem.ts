@@ -1,5 +1,7 @@
+import { Body, PlanetOrbitalPeriod } from 'astronomy-engine';
+
 import type { Measurements } from '../../cards/condition';
-import { countDaysBetween, type IsoDate } from '../../time';
+import { countDaysBetween } from '../../time';
 import { roundToMultiple, type FormulaInput } from './liveFormula';
 
 const DAYS_PER_YEAR = 365.25;
@@ -13,11 +15,6 @@ const HELIOPAUSE_CROSSING_DATE = '2012-08-25';
 
 const HALLEY_PERIHELION_DATE = '2061-07-28';
 const PLUTO_DISCOVERY_DATE = '1930-02-18';
-const PLUTO_PERIOD_YEARS = 248;
-
-function countYearsBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return countDaysBetween(startDate, endDate) / DAYS_PER_YEAR;
-}
 
 /** Returns the distance from the Sun by linear extrapolation from `VOYAGER_EPOCH`. */
 export function computeVoyagerDistance({ date }: FormulaInput): Measurements | null {
@@ -29,13 +26,13 @@ export function computeVoyagerDistance({ date }: FormulaInput): Measurements | n
 
 /** Returns the years until the next perihelion; the text needs at least 2. */
 export function computeHalleyCountdown({ date }: FormulaInput): Measurements | null {
-  const remainingYears = Math.round(countYearsBetween(date, HALLEY_PERIHELION_DATE));
+  const remainingYears = Math.round(countDaysBetween(date, HALLEY_PERIHELION_DATE) / DAYS_PER_YEAR);
   return remainingYears >= 2 ? { remainingYears } : null;
 }
 
 /** Returns the elapsed share of Pluto's first orbital period since its discovery. */
 export function computePlutoYearShare({ date }: FormulaInput): Measurements | null {
-  const elapsedYears = countYearsBetween(PLUTO_DISCOVERY_DATE, date);
-  const plutoYearPercent = Math.round((elapsedYears / PLUTO_PERIOD_YEARS) * 100);
+  const elapsedDays = countDaysBetween(PLUTO_DISCOVERY_DATE, date);
+  const plutoYearPercent = Math.round((elapsedDays / PlanetOrbitalPeriod(Body.Pluto)) * 100);
   return plutoYearPercent < 100 ? { plutoYearPercent } : null;
 }

@@ -2,7 +2,7 @@ import { Body, SearchHourAngle, SearchRiseSet } from 'astronomy-engine';
 
 import type { Place } from '../../place/place';
 import { createObserver } from '../../sky/positions';
-import { getInstant, getYear, type EpochMs, type IsoDate } from '../../time';
+import { getInstant, type EpochMs, type IsoDate } from '../../time';
 
 export interface Daylight {
   sunrise: EpochMs;
@@ -27,18 +27,4 @@ export function findDaylight(place: Place, date: IsoDate): Daylight | null {
   const sunrise = SearchRiseSet(Body.Sun, observer, +1, new Date(noon), -0.5);
   const sunset = SearchRiseSet(Body.Sun, observer, -1, new Date(noon), 0.5);
   return sunrise && sunset && { sunrise: sunrise.date.getTime(), sunset: sunset.date.getTime() };
-}
-
-/**
- * Returns the absolute difference of `measureDaylight` between the solstices in the year of `date`.
- * The 21st is within a day of each solstice, which changes the Sun's declination by under 0.02°.
- */
-export function measureSolsticeDifference(
-  place: Place,
-  date: IsoDate,
-  measureDaylight: (daylight: Daylight) => number,
-): number | null {
-  const june = findDaylight(place, `${getYear(date)}-06-21`);
-  const december = findDaylight(place, `${getYear(date)}-12-21`);
-  return june && december && Math.abs(measureDaylight(june) - measureDaylight(december));
 }

@@ -38,7 +38,7 @@ export function computeOverheadSunDistance({ place, date }: FormulaInput): Measu
   if (noon === null) return null;
   const declinationDeg = Equator(Body.Sun, new Date(noon), createObserver(place), true, true).dec;
   const northwardOffsetKm = getMeridianArcKm(declinationDeg) - getMeridianArcKm(place.latRounded);
-  const overheadDistanceKm = roundToMultiple(Math.abs(northwardOffsetKm), 100);
+  const overheadDistanceKm = roundToMultiple(Math.abs(northwardOffsetKm), 10);
   if (overheadDistanceKm === 0) return null;
   return { overheadDistanceKm, ...describeDirection(northwardOffsetKm) };
 }

@@ -1,0 +1,187 @@
+import { BERLIN, buildOwnedCard, DENVER, SYDNEY, TROMSO } from '../../../test/builders';
+import { getCard } from '../cards/catalogue';
+import { addDays, countDaysBetween } from '../time';
+import { FACTS, getFact } from './factCatalogue';
+import { LIVE_FORMULAS } from './liveFormulas';
+import { selectDailyFact } from './selectDailyFact';
+
+const DATE = '2027-01-10';
+const PLAIN_WEATHER = { condition: 'partlyCloudy', minTempC: 5, maxTempC: 12 };
+const SNOW_WEATHER = { condition: 'snow', minTempC: -6, maxTempC: -1, meanCloudPercent: 100 };
+const FULL_MOON = { type: 'fullMoon', cardTemplateId: 'wolf-moon', measurements: {} };
+
+const ALL_CARDS_OWNED = Object.fromEntries(
+  FACTS.map(({ cardId }) => [cardId, buildOwnedCard({ templateId: cardId })]),
+);
+
+const buildShownDates = (facts, date) => Object.fromEntries(facts.map(({ id }) => [id, date]));
+const findTaggedFacts = (tagId) => FACTS.filter(({ tags }) => tags.includes(tagId));
+
+function selectFact(overrides = {}) {
+  return selectDailyFact({
+    place: BERLIN,
+    date: DATE,
+    weather: PLAIN_WEATHER,
+    skyEvents: [],
+    ownedCards: {},
+    factShownDates: {},
+    ...overrides,
+  });
+}
+
+/** Selects and collects a fact on each day; `getOverrides` receives the index of the day. */
+function replayDays(dayCount, getOverrides = (_dayIndex) => ({})) {
+  const ownedCards = {};
+  const factShownDates = {};
+  return Array.from({ length: dayCount }, (_, dayIndex) => {
+    const date = addDays(DATE, dayIndex);
+    const overrides = getOverrides(dayIndex);
+    const dailyFact = selectFact({ date, ownedCards, factShownDates, ...overrides });
+    const { id, cardId } = getFact(dailyFact.factId);
+    const daysSinceShown = factShownDates[id]
+      ? countDaysBetween(factShownDates[id], date)
+      : Infinity;
+    factShownDates[id] = date;
+    ownedCards[cardId] = ALL_CARDS_OWNED[cardId];
+    return { ...overrides, ...dailyFact, cardId, daysSinceShown };
+  });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('preference', () => {
+  it('selects a snow fact on a snow day', () => {
+    const { factId, reason, matchedTag } = selectFact({ weather: SNOW_WEATHER });
+
+    expect({ reason, matchedTag }).toEqual({ reason: 'weather', matchedTag: 'snow' });
+    expect(getFact(factId).tags).toContain('snow');
+  });
+
+  it('selects an ice fact on a snow day once the snow facts are used', () => {
+    const factShownDates = buildShownDates(findTaggedFacts('snow'), '2027-01-01');
+
+    expect(selectFact({ weather: SNOW_WEATHER, factShownDates }).matchedTag).toBe('ice');
+  });
+
+  it('prefers the sky to the weather', () => {
+    expect(selectFact({ weather: SNOW_WEATHER, skyEvents: [FULL_MOON] })).toMatchObject({
+      reason: 'sky',
+      matchedTag: 'full-moon',
+    });
+  });
+
+  it('treats a supermoon as a full moon', () => {
+    const supermoon = { ...FULL_MOON, type: 'supermoon', cardTemplateId: 'supermoon' };
+
+    expect(selectFact({ skyEvents: [supermoon] }).matchedTag).toBe('full-moon');
+  });
+
+  it('ignores a routine sky event', () => {
+    const eveningPlanet = { type: 'planet', cardTemplateId: 'evening-mars', measurements: {} };
+
+    expect(selectFact({ skyEvents: [eveningPlanet] }).reason).toBe('newCard');
+  });
+
+  it('selects a fact without a forecast', () => {
+    expect(selectFact({ weather: null }).factId).toBe('spin-speed-here');
+  });
+
+  it('prefers a card that is not yet found to the place', () => {
+    const { factId, reason } = selectFact({ ownedCards: { ...ALL_CARDS_OWNED, pluto: undefined } });
+
+    expect({ factId, reason }).toEqual({ factId: 'pluto-venetia', reason: 'newCard' });
+  });
+
+  it('prefers the place once every card is found', () => {
+    expect(selectFact({ place: SYDNEY, ownedCards: ALL_CARDS_OWNED })).toMatchObject({
+      reason: 'place',
+      matchedTag: 'southern-hemisphere',
+    });
+  });
+
+  it('selects the least recently shown fact when all were shown recently', () => {
+    const factShownDates = { ...buildShownDates(FACTS, '2027-01-05'), 'titan-wings': '2027-01-04' };
+
+    expect(selectFact({ ownedCards: ALL_CARDS_OWNED, factShownDates })).toEqual({
+      factId: 'titan-wings',
+      reason: 'leastRecent',
+      liveValues: {},
+    });
+  });
+});
+
+describe('history', () => {
+  it.each([
+    [300, 'newCard'],
+    [301, 'sky'],
+  ])(
+    'with every Moon fact shown %d days ago, a full moon gives the reason %s',
+    (dayCount, reason) => {
+      const factShownDates = buildShownDates(
+        findTaggedFacts('full-moon'),
+        addDays(DATE, -dayCount),
+      );
+
+      expect(selectFact({ skyEvents: [FULL_MOON], factShownDates }).reason).toBe(reason);
+    },
+  );
+
+  it('keeps the fact of the date after a move and recomputes its values', () => {
+    const factShownDates = { 'spin-speed-here': DATE };
+
+    expect(selectFact({ place: DENVER, weather: SNOW_WEATHER, factShownDates })).toMatchObject({
+      factId: 'spin-speed-here',
+      liveValues: { place: 'Denver', spinSpeedKmh: 1284 },
+    });
+  });
+
+  it('drops the weather reason of a kept fact when the weather no longer matches', () => {
+    expect(selectFact({ factShownDates: { 'pluto-snowy-peaks': DATE } })).toEqual({
+      factId: 'pluto-snowy-peaks',
+      reason: 'newCard',
+      liveValues: {},
+    });
+  });
+
+  it('replaces the fact of the date if it is untrue at the new place', () => {
+    const factShownDates = { 'pole-star-height-north': DATE };
+
+    expect(selectFact({ place: SYDNEY, factShownDates }).factId).toBe('voyager-1-distance');
+  });
+
+  it('ignores a shown date in the future', () => {
+    const factShownDates = { 'spin-speed-here': '2031-01-01' };
+
+    expect(selectFact({ factShownDates }).factId).toBe('spin-speed-here');
+  });
+
+  it('ignores a shown fact that is not in the catalogue', () => {
+    expect(selectFact({ factShownDates: { unknown: DATE } }).factId).toBe('spin-speed-here');
+  });
+
+  it('does not evaluate the formula of a fact that is not selected', () => {
+    const formulaSpy = jest.spyOn(LIVE_FORMULAS, 'dayLength');
+
+    selectFact();
+
+    expect(formulaSpy).not.toHaveBeenCalled();
+  });
+});
+
+describe('days without notable sky or weather', () => {
+  const days = replayDays(90);
+
+  it('start with the spin speed and Voyager 1', () => {
+    expect([days[0].factId, days[1].factId]).toEqual(['spin-speed-here', 'voyager-1-distance']);
+  });
+
+  it('change the theme on each of the first 30 days', () => {
+    const themes = days.slice(0, 30).map(({ cardId }) => getCard(cardId).theme);
+
+    expect(themes.filter((theme, index) => theme === themes[index - 1])).toEqual([]);
+  });
+
+  it.each(['full-moon', 'snow', 'rain'])('use no %s fact', (tagId) => {
+    expect(days.flatMap(({ factId }) => getFact(factId).tags)).not.toContain(tagId);
+  });
+});
