@@ -45,6 +45,12 @@ describe('facts', () => {
     expect(findIds(FACTS, ({ liveFormula }) => !validValues.includes(liveFormula))).toEqual([]);
   });
 
+  it('include at least 16 that are reserved for the full moon alone', () => {
+    const moonFacts = FACTS.filter((fact) => getReservingTags(fact).join() === 'full-moon');
+
+    expect(moonFacts.length).toBeGreaterThanOrEqual(16);
+  });
+
   it('name a source', () => {
     expect(findIds(FACTS, ({ source }) => !source.name)).toEqual([]);
   });

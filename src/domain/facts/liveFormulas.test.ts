@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BERLIN, buildPlace, DENVER, KIRITIMATI, SYDNEY, TROMSO } from '../../../test/builders';
 import { addDays } from '../time';

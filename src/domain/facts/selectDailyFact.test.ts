@@ -5,6 +5,31 @@ import { FACTS, getFact } from './factCatalogue';
 import { LIVE_FORMULAS } from './liveFormulas';
 import { selectDailyFact } from './selectDailyFact';
 
+// The year tests need a full-size catalogue. Generated themes make them independent of the tags
+// that the Earth, Europe and North America facts have; `npm run replay-year` uses the real ones.
+jest.mock('@/data/cards/earth.json', () => mockThemeCards('earth'));
+jest.mock('@/data/cards/europe.json', () => mockThemeCards('europe'));
+jest.mock('@/data/cards/north-america.json', () => mockThemeCards('north-america'));
+jest.mock('@/data/facts/earth.json', () => mockThemeFacts('earth'));
+jest.mock('@/data/facts/europe.json', () => mockThemeFacts('europe'));
+jest.mock('@/data/facts/north-america.json', () => mockThemeFacts('north-america'));
+
+function mockThemeCards(theme) {
+  return Array.from({ length: 20 }, (_, index) => ({ id: `${theme}-${index}`, theme }));
+}
+
+function mockThemeFacts(theme) {
+  const weatherTags = ['snow', 'ice', 'snow', 'rain'];
+  return mockThemeCards(theme).flatMap(({ id: cardId }, cardIndex) =>
+    [[], [], [weatherTags[cardIndex % weatherTags.length]]].map((tags, index) => ({
+      id: `${cardId}-${index}`,
+      cardId,
+      tags,
+      liveFormula: null,
+    })),
+  );
+}
+
 const DATE = '2027-01-10';
 const PLAIN_WEATHER = { condition: 'partlyCloudy', minTempC: 5, maxTempC: 12 };
 const SNOW_WEATHER = { condition: 'snow', minTempC: -6, maxTempC: -1, meanCloudPercent: 100 };
@@ -183,5 +208,47 @@ describe('days without notable sky or weather', () => {
 
   it.each(['full-moon', 'snow', 'rain'])('use no %s fact', (tagId) => {
     expect(days.flatMap(({ factId }) => getFact(factId).tags)).not.toContain(tagId);
+  });
+});
+
+describe.each([BERLIN, SYDNEY, TROMSO])('a year in $label', (place) => {
+  const otherWeather = [
+    PLAIN_WEATHER,
+    { condition: 'rain' },
+    { meanCloudPercent: 10 },
+    PLAIN_WEATHER,
+    { meanCloudPercent: 95, maxWindKmh: 40 },
+    { thunderHours: 1, maxTempC: 31 },
+    { fogHours: 3 },
+  ];
+  const isSnowDay = (dayIndex) => (dayIndex < 60 || dayIndex >= 305) && dayIndex % 3 === 0;
+  const days = replayDays(365, (dayIndex) => ({
+    place,
+    weather: isSnowDay(dayIndex) ? SNOW_WEATHER : otherWeather[dayIndex % otherWeather.length],
+    skyEvents: dayIndex % 30 === 1 ? [FULL_MOON] : [],
+  }));
+
+  it('shows at least 300 different facts', () => {
+    expect(new Set(days.map(({ factId }) => factId)).size).toBeGreaterThanOrEqual(300);
+  });
+
+  it('repeats no fact within 300 days', () => {
+    expect(days.filter(({ daysSinceShown }) => daysSinceShown <= 300)).toEqual([]);
+  });
+
+  it('finds at least 100 cards', () => {
+    expect(new Set(days.map(({ cardId }) => cardId)).size).toBeGreaterThanOrEqual(100);
+  });
+
+  it('has a snow or ice fact on each of 40 snow days', () => {
+    const snowDays = days.filter(({ weather }) => weather === SNOW_WEATHER);
+
+    expect(snowDays.filter(({ matchedTag }) => ['snow', 'ice'].includes(matchedTag))).toHaveLength(
+      40,
+    );
+  });
+
+  it('has a Moon fact at each of 13 full moons', () => {
+    expect(days.filter(({ matchedTag }) => matchedTag === 'full-moon')).toHaveLength(13);
   });
 });
