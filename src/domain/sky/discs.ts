@@ -18,6 +18,16 @@ export function getAngularRadiusDeg(radiusKm: number, distanceKm: number): numbe
   return Math.asin(radiusKm / distanceKm) * RAD2DEG;
 }
 
+/** Returns the separation at which the partial phase begins and ends. */
+export function getOuterContactDeg({ radiusDeg, coverRadiusDeg }: DiscPair): number {
+  return radiusDeg + coverRadiusDeg;
+}
+
+/** Returns the separation at which the total or annular phase begins and ends. */
+export function getInnerContactDeg({ radiusDeg, coverRadiusDeg }: DiscPair): number {
+  return Math.abs(radiusDeg - coverRadiusDeg);
+}
+
 /** Returns the area of the circle with `radius` that lies beyond the two circles' common chord. */
 function getSegmentArea(radius: number, otherRadius: number, separation: number): number {
   const cosine = (separation ** 2 + radius ** 2 - otherRadius ** 2) / (2 * separation * radius);
@@ -28,7 +38,7 @@ function getSegmentArea(radius: number, otherRadius: number, separation: number)
 
 /** Returns the covered fraction of the disc's diameter, which is 1 or more in totality. */
 export function getEclipseMagnitude(discs: DiscPair): number {
-  return (discs.radiusDeg + discs.coverRadiusDeg - discs.separationDeg) / (2 * discs.radiusDeg);
+  return (getOuterContactDeg(discs) - discs.separationDeg) / (2 * discs.radiusDeg);
 }
 
 /** Returns the covered share of an eclipsed disc's area: 100 in totality, otherwise 1 to 99. */

@@ -1,11 +1,14 @@
 import {
   AngleBetween,
   Body,
+  C_AUDAY,
   Ecliptic,
+  HelioVector,
   KM_PER_AU,
+  MakeTime,
   RotateVector,
   Rotation_EQJ_EQD,
-  type Vector,
+  Vector,
 } from 'astronomy-engine';
 
 import type { EpochMs } from '../time';
@@ -28,8 +31,15 @@ interface CacheEntry {
   longitudeDeg: number;
 }
 
+/** Assumes the light time of 1 AU: within 0.4″ of `GeoVector`, without its three iterations. */
+function getSunJ2000Vector(time: EpochMs): Vector {
+  const astroTime = MakeTime(new Date(time));
+  const earth = HelioVector(Body.Earth, astroTime.AddDays(-1 / C_AUDAY));
+  return new Vector(-earth.x, -earth.y, -earth.z, astroTime);
+}
+
 function computeEntry(target: SkyTarget, time: EpochMs): CacheEntry {
-  const j2000Vector = getJ2000Vector(target, time);
+  const j2000Vector = target === Body.Sun ? getSunJ2000Vector(time) : getJ2000Vector(target, time);
   return {
     vector: RotateVector(Rotation_EQJ_EQD(j2000Vector.t), j2000Vector),
     longitudeDeg: Ecliptic(j2000Vector).elon,

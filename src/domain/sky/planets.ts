@@ -3,6 +3,7 @@ import { Body, C_AUDAY } from 'astronomy-engine';
 import type { Measurements } from '../cards/condition';
 import { DAY_MS, MINUTE_MS, type EpochMs } from '../time';
 import type { Ephemeris } from './ephemeris';
+import { roundTo } from './numeric';
 import type { SkyTarget } from './positions';
 
 /** The planets that are visible without a telescope, from the easiest to the hardest to find. */
@@ -37,6 +38,6 @@ export function measurePlanet(ephemeris: Ephemeris, planet: Body, time: EpochMs)
     planet,
     planetDistanceKm: Number(ephemeris.getDistanceKm(planet, time).toPrecision(3)),
     lightTravelMinutes: Math.round(lightTravelMs / MINUTE_MS),
-    elongationDeg: Math.round(ephemeris.getSeparationDeg(planet, Body.Sun, time)),
+    elongationDeg: roundTo(ephemeris.getSeparationDeg(planet, Body.Sun, time), 1),
   };
 }

@@ -4,10 +4,14 @@ import { DAY_MS, type EpochMs } from '../time';
 import type { Interval, TimeFunction } from './intervals';
 import { wrapDegrees } from './numeric';
 
-/** Returns the zero of `getValue`, to the second, if its sign differs at `start` and `end`. */
+/** Halves the number of positions that a search for a phase of the Moon needs, compared to 1 s. */
+const ANGLE_TOLERANCE_SECONDS = 20;
+
+/** Returns the zero of `getValue` if its sign differs at `start` and `end`. */
 export function findZeroCrossing(
   getValue: TimeFunction,
   { start, end }: Interval,
+  toleranceSeconds = 1,
 ): EpochMs | undefined {
   const isNegativeAtStart = getValue(start) < 0;
   const isNegativeAtEnd = getValue(end) < 0;
@@ -19,6 +23,7 @@ export function findZeroCrossing(
     ({ date }) => sign * getValue(date.getTime()),
     MakeTime(new Date(start)),
     MakeTime(new Date(end)),
+    { dt_tolerance_seconds: toleranceSeconds },
   )?.date.getTime();
 }
 
@@ -30,7 +35,7 @@ export function findAngleCrossing(
   const getWrappedAngleDeg: TimeFunction = (time) => wrapDegrees(getAngleDeg(time));
   // The sign also changes at the discontinuity at ±180°.
   if (Math.abs(getWrappedAngleDeg(interval.start)) > 90) return undefined;
-  return findZeroCrossing(getWrappedAngleDeg, interval);
+  return findZeroCrossing(getWrappedAngleDeg, interval, ANGLE_TOLERANCE_SECONDS);
 }
 
 /** A pre-check: whether `getValue` has a maximum within about half a day of the interval. */

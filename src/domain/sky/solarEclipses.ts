@@ -11,6 +11,8 @@ import { HOUR_MS, MINUTE_MS, type EpochMs } from '../time';
 import {
   EARTH_RADIUS_KM,
   getAngularRadiusDeg,
+  getInnerContactDeg,
+  getOuterContactDeg,
   MOON_RADIUS_KM,
   SUN_RADIUS_KM,
   type DiscPair,
@@ -52,14 +54,6 @@ export function getSolarDiscs(place: Coordinates, time: EpochMs): DiscPair {
     coverRadiusDeg: getAngularRadiusDeg(MOON_RADIUS_KM, moon.Length() * KM_PER_AU),
     separationDeg: AngleBetween(sun, moon),
   };
-}
-
-function getOuterContactDeg({ radiusDeg, coverRadiusDeg }: DiscPair): number {
-  return radiusDeg + coverRadiusDeg;
-}
-
-function getInnerContactDeg({ radiusDeg, coverRadiusDeg }: DiscPair): number {
-  return Math.abs(radiusDeg - coverRadiusDeg);
 }
 
 export function getSolarEclipseKind(discs: DiscPair): EclipseKind {
