@@ -5,11 +5,14 @@ import type { Services } from '@/services/services';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
 import { createMemoryNotifier } from './memoryNotifier';
 
+export const DEV_APP_LINK_URL = 'https://example.com/skyfolio';
+
 const BERLIN_COORDINATES = { latRounded: 52.52, lonRounded: 13.41 };
 
 /** An in-memory device in Berlin with every permission granted, for the browser, scripts and tests. */
 export function createStandInServices(): Omit<Services, 'clock' | 'weatherProvider'> {
   return {
+    appLinkUrl: DEV_APP_LINK_URL,
     displayProvider: createStore(() => ({
       fontScale: 1,
       isStrongContrast: false,
@@ -30,6 +33,7 @@ export function createStandInServices(): Omit<Services, 'clock' | 'weatherProvid
       watchHeading: () => () => {},
     },
     notifier: createMemoryNotifier(),
+    shareService: { shareImage: async () => {} },
     openSystemSettings: async () => {},
   };
 }

@@ -6,11 +6,12 @@ import type { Services } from '@/services/services';
 import { createDeviceDisplayProvider } from './deviceDisplayProvider';
 import { createDeviceLocaleProvider } from './deviceLocaleProvider';
 import { deviceLocationProvider } from './deviceLocationProvider';
+import { createDeviceShareService } from './deviceShareService';
 import { createExpoNotifier } from './expoNotifier';
 import { systemClock } from './systemClock';
 
 /** Creates every service that the phone provides. */
-export function createDeviceServices(): Omit<Services, 'weatherProvider'> {
+export function createDeviceServices(): Omit<Services, 'appLinkUrl' | 'weatherProvider'> {
   return {
     clock: systemClock,
     displayProvider: createDeviceDisplayProvider(),
@@ -18,6 +19,7 @@ export function createDeviceServices(): Omit<Services, 'weatherProvider'> {
     localeProvider: createDeviceLocaleProvider(),
     locationProvider: deviceLocationProvider,
     notifier: createExpoNotifier(),
+    shareService: createDeviceShareService(),
     openSystemSettings: () => Linking.openSettings(),
   };
 }

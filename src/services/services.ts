@@ -5,6 +5,7 @@ import type { EpochMs } from '@/domain/time';
 import type { KeyValueStore } from './keyValueStore';
 import type { LocationProvider } from './locationProvider';
 import type { Notifier } from './notifier';
+import type { ShareService } from './shareService';
 import type { WeatherProvider } from './weatherProvider';
 
 /** The contract of `useSyncExternalStore`: `getState` returns one reference until a change. */
@@ -25,12 +26,15 @@ export type DisplayProvider = Observable<DisplayPreferences>;
 
 /** Everything that the entry point injects. */
 export interface Services {
+  /** The address at which the receiver of a shared card can get the app. */
+  appLinkUrl: string;
   clock: Clock;
   displayProvider: DisplayProvider;
   keyValueStore: KeyValueStore;
   localeProvider: LocaleProvider;
   locationProvider: LocationProvider;
   notifier: Notifier;
+  shareService: ShareService;
   weatherProvider: WeatherProvider;
   /** Opens the app's page in the system settings. */
   openSystemSettings(): Promise<void>;
