@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import { useTheme } from '@/hooks/useTheme';
@@ -37,7 +37,7 @@ function RowContent(props: RowContentProps & { accessory: ReactNode }): ReactEle
   );
   return (
     <View style={styles.content}>
-      <View style={styles.row}>
+      <View style={[styles.row, !accessory && styles.topAligned]}>
         <View style={[styles.iconTile, { backgroundColor: colors[background] }]}>
           <Icon name={icon} color={colors[foreground]} />
         </View>
@@ -47,6 +47,10 @@ function RowContent(props: RowContentProps & { accessory: ReactNode }): ReactEle
       {isLargeText && texts}
     </View>
   );
+}
+
+export function InfoRow(content: RowContentProps): ReactElement {
+  return <RowContent {...content} accessory={null} />;
 }
 
 interface LinkRowProps extends RowContentProps {
@@ -83,21 +87,28 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <RowContent
-      {...content}
-      accessory={
-        <Switch
-          aria-label={content.title}
-          value={isOn}
-          disabled={isDisabled}
-          hitSlop={spacing.md}
-          onValueChange={onChange}
-          thumbColor="#FFFFFF"
-          trackColor={{ false: colors.silhouette, true: colors.primaryGraphic }}
-          ios_backgroundColor={colors.silhouette}
-        />
-      }
-    />
+    // The whole row is the touch target; screen readers and keyboards use the switch itself.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+    >
+      <RowContent
+        {...content}
+        accessory={
+          <Switch
+            aria-label={content.title}
+            value={isOn}
+            disabled={isDisabled}
+            onValueChange={onChange}
+            thumbColor="#FFFFFF"
+            trackColor={{ false: colors.silhouette, true: colors.primaryGraphic }}
+            ios_backgroundColor={colors.silhouette}
+          />
+        }
+      />
+    </Pressable>
   );
 }
 
@@ -116,5 +127,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.button,
   },
+  topAligned: { alignItems: 'flex-start' },
   texts: { flex: 1 },
 });
