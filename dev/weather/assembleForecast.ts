@@ -33,7 +33,7 @@ const RISE_DIRECTION = 1;
 const SET_DIRECTION = -1;
 
 /** Returns the start of each hour of `date`; there are 23 or 25 when the clocks change. */
-function listHourTimes(date: IsoDate, timezone: string): EpochMs[] {
+export function listHourTimes(date: IsoDate, timezone: string): EpochMs[] {
   const startTime = getInstant(date, 0, timezone);
   const hourCount = (getInstant(addDays(date, 1), 0, timezone) - startTime) / HOUR_MS;
   return Array.from({ length: hourCount }, (_, index) => startTime + index * HOUR_MS);
