@@ -16,22 +16,21 @@ interface SearchIndex {
   regionKeys: string[];
 }
 
-/** A qualifier is a country, a county, or a region that may be followed by its country. */
+/** Removes the county from "Essex County, New Jersey". */
+function removeCounty(regionName: string): string {
+  return regionName.slice(regionName.indexOf(',') + 1);
+}
+
+/** A qualifier is a county, a region and a country in that order, or the last one or two of them. */
 function joinQualifiers({ regionName, countryName, countryCode }: Region): string {
-  const countryAlias = countryName.alias ?? '';
-  return [
-    '',
-    regionName.en + countryName.en,
-    regionName.de + countryName.de,
-    countryAlias && regionName.en + countryAlias,
-    (regionName.alias ?? '') + countryAlias,
-    countryName.en,
-    countryName.de,
-    countryAlias,
-    countryCode,
-  ]
-    .join('|')
-    .replaceAll(',', '|');
+  const countryAlias = countryName.alias ?? countryName.en;
+  const qualifiers = [
+    [regionName.en, countryName.en],
+    [regionName.de, countryName.de],
+    [regionName.en, countryAlias],
+    [regionName.alias ?? '', countryAlias],
+  ].flatMap(([region, country]) => [region + country, removeCounty(region) + country, country]);
+  return ['', countryCode, ...new Set(qualifiers)].join('|');
 }
 
 const getSearchIndex = cachePerGazetteer((cities): SearchIndex => {
