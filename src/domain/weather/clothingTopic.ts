@@ -22,7 +22,7 @@ export type ClothingTopic =
 const FROST_LIMIT_C = 3;
 const COLD_RAIN_LIMIT_C = 5;
 const COOL_LIMIT_C = 13;
-const MILD_LIMIT_C = 19;
+const MILD_LIMIT_C = 20;
 
 const MIN_WARMING_C = 8;
 const BREEZE_KMH = 29;

@@ -7,7 +7,7 @@ import { DAY_MS, getLocalDate, HOUR_MS, type EpochMs } from '../time';
 import type { DailyWeather, Forecast } from './forecast';
 
 /** The apparent altitude of the Sun's center when its upper limb touches the horizon. */
-export const MIN_DAYLIGHT_ALTITUDE_DEG = -0.27;
+const MIN_DAYLIGHT_ALTITUDE_DEG = -0.27;
 
 /** Providers model refraction differently, so their polar periods can start a day or two earlier. */
 const POLAR_TOLERANCE_MS = 2 * HOUR_MS;
@@ -30,6 +30,10 @@ export function getPolarPeriod(day: DailyWeather, place: Place): PolarPeriod | n
   const { dayLengthMs } = getSunPath(skyDay, skyDay.night.start);
   if (dayLengthMs <= POLAR_TOLERANCE_MS) return 'polarNight';
   return dayLengthMs >= DAY_MS - POLAR_TOLERANCE_MS ? 'polarDay' : null;
+}
+
+export function hasDaylight(day: DailyWeather, place: Place): boolean {
+  return getPolarPeriod(day, place) !== 'polarNight';
 }
 
 /** Returns the next sunrise or sunset within 24 hours of `now`, or the reason why there is none. */
