@@ -32,6 +32,7 @@ export function Touchable({
   role = 'button',
   pressedScale = 0.96,
   onPress,
+  onPressIn,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
@@ -50,7 +51,10 @@ export function Touchable({
       role={role}
       aria-label={label}
       onPress={() => onPress()}
-      onPressIn={() => animatePress(1)}
+      onPressIn={(event) => {
+        animatePress(1);
+        onPressIn?.(event);
+      }}
       onPressOut={() => animatePress(0)}
       style={[
         style,
