@@ -7,6 +7,9 @@ export const CARD_HEIGHT_RATIO = 7 / 5;
 /** A card's corner radius divided by its width. */
 export const CARD_RADIUS_RATIO = 0.072;
 
+/** The width of a card's frame divided by the card's width. */
+export const CARD_FRAME_RATIO = 0.028;
+
 /** For dark surfaces only. */
 export const RARITY_COLORS: Record<Rarity, string> = {
   common: '#CBD5E1',

@@ -1,6 +1,11 @@
 import type { Tier } from '@/domain/album/tier';
 import { getRarityLevel, type CardTemplate, type Rarity } from '@/domain/cards/cardTemplate';
-import { CARD_RADIUS_RATIO, RARITY_COLORS, TIER_STYLES } from '@/styles/cardStyles';
+import {
+  CARD_FRAME_RATIO,
+  CARD_RADIUS_RATIO,
+  RARITY_COLORS,
+  TIER_STYLES,
+} from '@/styles/cardStyles';
 
 import { CARD_HEIGHT, CARD_WIDTH } from '../cards/cardArt';
 import {
@@ -19,7 +24,7 @@ import {
 } from '../drawing';
 import { getIllustration } from './illustrationCache';
 
-const FRAME_WIDTH = 14;
+const FRAME_WIDTH = Math.round(CARD_WIDTH * CARD_FRAME_RATIO);
 const CORNER_RADIUS = Math.round(CARD_WIDTH * CARD_RADIUS_RATIO);
 
 /** Positions and sizes in view box units. */

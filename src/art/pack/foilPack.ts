@@ -94,6 +94,7 @@ function drawBody(): Layer {
     clipLayer(BODY_OUTLINE, drawLandscape()),
     transformLayer({ x: PACK_WIDTH / 2, y: 318 }, drawEmblem()),
     fillPath(BODY_OUTLINE, foilHighlights),
+    strokePath(`M20 ${SEAL_Y}H482`, '#FFFFFFD9', 4, { dashPattern: [10, 15] }),
   ];
 }
 

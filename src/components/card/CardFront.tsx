@@ -4,9 +4,9 @@ import { StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native';
 import { CARD_HEIGHT, CARD_WIDTH } from '@/art/cards/cardArt';
 import { DrawingView } from '@/art/DrawingView';
 import { drawCardFace, type FaceLayout } from '@/art/pack/cardFace';
+import type { FirstFind } from '@/domain/album/firstFind';
 import type { Tier } from '@/domain/album/tier';
 import { getRarityLevel, type CardTemplate } from '@/domain/cards/cardTemplate';
-import type { IsoDate } from '@/domain/time';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
 import { RARITY_COLORS, TIER_STYLES } from '@/styles/cardStyles';
@@ -32,8 +32,7 @@ export interface CardFrontProps {
   card: CardTemplate;
   tier: Tier;
   width: number;
-  /** Where and when the card was first found. */
-  found?: { placeLabel: string; date: IsoDate };
+  found?: FirstFind;
 }
 
 /** `scale` is the number of points per view box unit. */

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { CardThumbnail } from '@/components/card/CardThumbnail';
+import { describeCard } from '@/components/card/describeCard';
+import { DetailScreen } from '@/components/DetailScreen';
+import { EmptyState } from '@/components/EmptyState';
+import { Icon } from '@/components/Icon';
+import { layoutStyles } from '@/components/layoutStyles';
+import { SafetyNotice } from '@/components/SafetyNotice';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { TouchableSurface } from '@/components/Surface';
+import type { AwardedCard } from '@/domain/pack/awardedCards';
+import { isQuietPack, PACK_READY_HOUR, type DailyPack } from '@/domain/pack/dailyPack';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useTheme } from '@/hooks/useTheme';
+import { spacing } from '@/styles/tokens';
+
+import { PackSubtitle } from './PackSubtitle';
+import { useAwardTexts } from './useAwardTexts';
+
+const THUMBNAIL_WIDTH = 100;
+
+function AwardRow({ award }: { award: AwardedCard }): ReactElement {
+  const { card, tier, slot } = award;
+  const localizer = useLocalizer();
+  const { colors } = useTheme();
+  const { isLargeText } = useDisplay();
+  const navigation = useNavigation();
+  const { headline, reason, safetyTopic } = useAwardTexts(award);
+  return (
+    <>
+      <TouchableSurface
+        label={[describeCard(localizer, card, tier), headline, reason].join('\n')}
+        onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
+        style={[styles.award, !isLargeText && styles.row]}
+      >
+        <CardThumbnail card={card} tier={tier} width={THUMBNAIL_WIDTH} />
+        <View style={[styles.texts, !isLargeText && layoutStyles.fill]}>
+          <AppText variant="label" color="primary">
+            {localizer.t(`pack.slots.${slot}`)}
+          </AppText>
+          <AppText variant="heading" maxFontScale={1.4}>
+            {headline}
+          </AppText>
+          <AppText variant="detail" color="textSecondary" maxFontScale={1.7}>
+            {reason}
+          </AppText>
+        </View>
+        {!isLargeText && <Icon name="chevron-forward" size={18} color={colors.textMuted} />}
+      </TouchableSurface>
+      <SafetyNotice topic={safetyTopic} />
+    </>
+  );
+}
+
+interface PackSummaryProps {
+  pack: DailyPack;
+  awards: AwardedCard[];
+  onDone(): void;
+  onClose(): void;
+}
+
+/** The cards of a pack whose reveal is complete. */
+export function PackSummary({ pack, awards, onDone, onClose }: PackSummaryProps): ReactElement {
+  const { t, formatHourOfDay } = useLocalizer();
+  return (
+    <DetailScreen
+      title={t('pack.title')}
+      dismissKind="close"
+      onDismiss={onClose}
+      footer={<Button label={t('common.done')} onPress={onDone} />}
+    >
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <PackSubtitle pack={pack} />
+        {isQuietPack(pack) && (
+          <EmptyState
+            expression="sleepy"
+            badgeIcon="moon"
+            tone="info"
+            title={t('pack.quiet.title')}
+            message={t('pack.quiet.message')}
+          />
+        )}
+        {awards.map((award) => (
+          <AwardRow key={award.slot} award={award} />
+        ))}
+        <AppText variant="detail" color="textMuted" align="center">
+          {t('pack.nextPack', { time: formatHourOfDay(PACK_READY_HOUR) })}
+        </AppText>
+      </ScreenScrollView>
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+  award: { gap: spacing.md, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { gap: spacing.xs },
+});

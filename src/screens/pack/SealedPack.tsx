@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { DetailScreen } from '@/components/DetailScreen';
+import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { isQuietPack, type DailyPack } from '@/domain/pack/dailyPack';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useForecastRefresh } from '@/state/useForecast';
+import { useOpenPack } from '@/state/usePack';
+import { usePlace } from '@/state/usePlace';
+import { TIER_STYLES } from '@/styles/cardStyles';
+import { spacing } from '@/styles/tokens';
+
+import { PackSubtitle } from './PackSubtitle';
+import { SliceablePack } from './SliceablePack';
+import { usePackLayout } from './usePackLayout';
+
+const NOTICE_HEIGHT = 120;
+
+function AwaitingForecastNotice(): ReactElement {
+  const { t } = useLocalizer();
+  const { isRefreshing, refreshForecast } = useForecastRefresh();
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-offline"
+      text={t('pack.sealed.awaitingForecast')}
+      action={{
+        label: t(isRefreshing ? 'pack.sealed.fetchingForecast' : 'common.retry'),
+        onPress: refreshForecast,
+      }}
+    />
+  );
+}
+
+interface SealedPackProps {
+  pack: DailyPack;
+  onUnwrapped(): void;
+  onClose(): void;
+}
+
+export function SealedPack({ pack, onUnwrapped, onClose }: SealedPackProps): ReactElement {
+  const { t } = useLocalizer();
+  const openPack = useOpenPack();
+  const isAwaitingForecast = usePlace().id === pack.placeId && pack.isAwaitingForecast;
+  const isQuiet = isQuietPack(pack) && !isAwaitingForecast;
+  const { packWidth } = usePackLayout(isAwaitingForecast || isQuiet ? NOTICE_HEIGHT : 0);
+  const isOpened = pack.state === 'opened';
+  const textStyle = useAnimatedStyle(() => ({ opacity: withTiming(isOpened ? 0 : 1) }));
+
+  return (
+    <DetailScreen
+      title={t('pack.title')}
+      dismissKind="close"
+      onDismiss={onClose}
+      footer={
+        <Button
+          variant="secondary"
+          label={t('pack.sealed.open')}
+          disabled={isOpened}
+          onPress={openPack}
+        />
+      }
+    >
+      <ScreenScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <Animated.View style={textStyle}>
+          <PackSubtitle pack={pack} />
+        </Animated.View>
+        <SliceablePack pack={pack} width={packWidth} onCut={openPack} onUnwrapped={onUnwrapped} />
+        <Animated.View style={[styles.messages, textStyle]}>
+          <View style={styles.hint}>
+            <AppText weight="medium" align="center" maxFontScale={1.5} style={styles.hintText}>
+              {t('pack.sealed.hint')}
+            </AppText>
+            <Icon name="arrow-forward" size={18} color={TIER_STYLES.gold.accentColor} />
+          </View>
+          {isAwaitingForecast && <AwaitingForecastNotice />}
+          {isQuiet && <Notice tone="info" icon="moon" text={t('pack.sealed.quiet')} />}
+        </Animated.View>
+      </ScreenScrollView>
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0, paddingBottom: spacing.sm },
+  messages: { gap: spacing.lg, marginTop: spacing.md, marginBottom: 'auto' },
+  hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  hintText: { flexShrink: 1 },
+});
