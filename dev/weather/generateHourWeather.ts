@@ -1,7 +1,7 @@
+import { roundTo } from '@/domain/sky/numeric';
 import { addDays, getLocalDate, getLocalHour, type EpochMs, type IsoDate } from '@/domain/time';
 import { isFogCode, isPrecipitationCode, isRainCode } from '@/domain/weather/codeGroups';
 import type { HourlyWeather } from '@/domain/weather/forecast';
-import { roundToOneDecimal } from '@/domain/weather/statistics';
 import { getWindChillC } from '@/domain/weather/windChill';
 
 import { WMO_CODES, type DayProfile, type WeatherPeriod } from './dayProfile';
@@ -79,13 +79,13 @@ export function generateHourWeather(
   const profile = blendProfiles(getProfile(date), adjacentProfile, localHour);
   const { minTempC, maxTempC, windKmh, period } = profile;
 
-  const temp = roundToOneDecimal(minTempC + (maxTempC - minTempC) * getWarmthFraction(localHour));
-  const dewPoint = roundToOneDecimal(Math.min(temp, profile.dewPointC));
+  const temp = roundTo(minTempC + (maxTempC - minTempC) * getWarmthFraction(localHour), 1);
+  const dewPoint = roundTo(Math.min(temp, profile.dewPointC), 1);
   const isInPeriod = period && period.startHour <= localHour && localHour < period.endHour;
   return {
     time,
     temp,
-    feelsLike: roundToOneDecimal(getWindChillC(temp, windKmh)),
+    feelsLike: roundTo(getWindChillC(temp, windKmh), 1),
     dewPoint,
     humidity: getHumidity(temp, dewPoint),
     windKmh,

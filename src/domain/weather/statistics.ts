@@ -33,8 +33,3 @@ export function getMean(samples: Sample[]): Sample {
 export function getDifference(minuend: Sample, subtrahend: Sample): Sample {
   return minuend === undefined || subtrahend === undefined ? undefined : minuend - subtrahend;
 }
-
-export function roundToOneDecimal(value: number): number {
-  // Adding 0 converts -0 to 0.
-  return Math.round(value * 10) / 10 + 0;
-}

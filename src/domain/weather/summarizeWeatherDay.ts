@@ -1,5 +1,6 @@
 import type { Measurements } from '../cards/condition';
 import type { Place } from '../place/place';
+import { roundTo } from '../sky/numeric';
 import type { IsoDate } from '../time';
 import { getWeatherCondition } from './conditions';
 import { getDayHours } from './daySummary/dayHours';
@@ -17,13 +18,12 @@ import {
 } from './daySummary/measurePrecipitation';
 import { measureClouds, measureFog, measureSunshine } from './daySummary/measureSky';
 import type { Forecast } from './forecast';
-import { roundToOneDecimal } from './statistics';
 
 function roundKnownValues(measurements: Measurements): Measurements {
   return Object.fromEntries(
     Object.entries(measurements)
       .filter(([, value]) => value !== undefined)
-      .map(([name, value]) => [name, typeof value === 'number' ? roundToOneDecimal(value) : value]),
+      .map(([name, value]) => [name, typeof value === 'number' ? roundTo(value, 1) : value]),
   );
 }
 
