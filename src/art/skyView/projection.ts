@@ -1,0 +1,115 @@
+import { convertToRadians } from '@/domain/place/place';
+import { wrapDegrees } from '@/domain/sky/numeric';
+import type { HorizontalPosition } from '@/domain/sky/positions';
+
+import type { Point } from '../drawing';
+
+export interface Viewport {
+  width: number;
+  height: number;
+  horizonY: number;
+}
+
+export interface SkyProjection extends Viewport {
+  /** The direction at the horizontal center. */
+  azimuthDeg: number;
+  /** View box units per radian at the center of the horizon. */
+  scale: number;
+  /** A constellation above this altitude is too distorted to draw. */
+  maxFigureAltitudeDeg: number;
+  projectPosition(position: HorizontalPosition): Point;
+}
+
+const PANORAMA_MAX_FIGURE_ALTITUDE_DEG = 70;
+
+const AZIMUTH_STEP_DEG = 5;
+
+/** The limit of `scale` as a fraction of the width, for a field of view of at least 75°. */
+const MAX_RELATIVE_SCALE = 0.74;
+
+/** The band below the horizon, which holds the compass points. */
+export const GROUND_HEIGHT = 30;
+
+export function createViewport(width: number, height: number): Viewport {
+  return { width, height, horizonY: height - GROUND_HEIGHT };
+}
+
+/** The stereographic projection about a point on the horizon. It preserves shapes. */
+export function createStereographicProjection(
+  viewport: Viewport,
+  azimuthDeg: number,
+  scale: number,
+): SkyProjection {
+  function projectPosition(position: HorizontalPosition): Point {
+    const altitude = convertToRadians(position.altitudeDeg);
+    const offset = convertToRadians(position.azimuthDeg - azimuthDeg);
+    const divisor = Math.max(Number.EPSILON, 1 + Math.cos(altitude) * Math.cos(offset));
+    return [
+      viewport.width / 2 + (2 * scale * Math.cos(altitude) * Math.sin(offset)) / divisor,
+      viewport.horizonY - (2 * scale * Math.sin(altitude)) / divisor,
+    ];
+  }
+  return { ...viewport, azimuthDeg, scale, maxFigureAltitudeDeg: 90, projectPosition };
+}
+
+/** Braun's cylindrical projection, whose views can be joined. The zenith is 2 × `scale` high. */
+export function createPanoramaProjection(
+  viewport: Viewport,
+  azimuthDeg: number,
+  scale: number,
+): SkyProjection {
+  return {
+    ...viewport,
+    azimuthDeg,
+    scale,
+    maxFigureAltitudeDeg: PANORAMA_MAX_FIGURE_ALTITUDE_DEG,
+    projectPosition: (position) => [
+      viewport.width / 2 + scale * convertToRadians(wrapDegrees(position.azimuthDeg - azimuthDeg)),
+      viewport.horizonY - 2 * scale * Math.tan(convertToRadians(position.altitudeDeg) / 2),
+    ],
+  };
+}
+
+export interface Framing {
+  targets: HorizontalPosition[];
+  /** The direction of a view without targets. */
+  defaultAzimuthDeg: number;
+  /** The minimum distances from a target to the side edges and to the top edge. */
+  sideMargin: number;
+  topMargin: number;
+}
+
+/** Returns the stereographic view that shows all targets at the largest scale. */
+export function fitProjection(viewport: Viewport, framing: Framing): SkyProjection {
+  const defaultTarget = { azimuthDeg: framing.defaultAzimuthDeg, altitudeDeg: 45 };
+  const targets = framing.targets.length > 0 ? framing.targets : [defaultTarget];
+  const halfWidth = viewport.width / 2;
+
+  function getMaxScale(azimuthDeg: number): number {
+    const { projectPosition } = createStereographicProjection(viewport, azimuthDeg, 1);
+    const scales = targets
+      .map(projectPosition)
+      .flatMap(([x, y]) => [
+        (halfWidth - framing.sideMargin) / Math.abs(x - halfWidth),
+        (viewport.horizonY - framing.topMargin) / Math.abs(viewport.horizonY - y),
+      ]);
+    return Math.min(...scales);
+  }
+
+  const azimuthsDeg = Array.from(
+    { length: 360 / AZIMUTH_STEP_DEG },
+    (_, index) => targets[0].azimuthDeg + index * AZIMUTH_STEP_DEG,
+  );
+  const scales = azimuthsDeg.map(getMaxScale);
+  const bestScale = Math.max(...scales);
+  return createStereographicProjection(
+    viewport,
+    azimuthsDeg[scales.indexOf(bestScale)] % 360,
+    Math.min(bestScale, MAX_RELATIVE_SCALE * viewport.width),
+  );
+}
+
+/** Whether `point` is within `margin` of the viewport. */
+export function isInViewport({ width, height }: Viewport, [x, y]: Point, margin = 0): boolean {
+  return x >= -margin && x <= width + margin && y >= -margin && y <= height + margin;
+}

@@ -1,0 +1,47 @@
+import { createEphemeris } from '../sky/ephemeris';
+import { createIntervalAround, listSampleTimes } from '../sky/intervals';
+import { getSunPosition, getTargetPosition, type HorizontalPosition } from '../sky/positions';
+import { createSkyDay, type SkyPlace } from '../sky/skyDay';
+import type { SkyEvent } from '../sky/skyEvent';
+import { getSunPath } from '../sky/daylight';
+import { DAY_MS, MINUTE_MS, type EpochMs } from '../time';
+import { isCalendarEvent } from './eventList';
+import { computeSkyScene, type SkyScene } from './skyScene';
+import { isAboveHorizon } from './starField';
+
+export interface EventScene {
+  scene: SkyScene;
+  time: EpochMs;
+  /** The positions that the view must contain. */
+  targets: HorizontalPosition[];
+}
+
+const SUN_PATH_STEP_MS = 20 * MINUTE_MS;
+
+function computeNoonScene(event: SkyEvent, place: SkyPlace): EventScene {
+  const day = createSkyDay(place, event.packDate, createEphemeris());
+  const time = getSunPath(day, day.night.start).transitAt;
+  const sunPath = listSampleTimes(createIntervalAround(time, DAY_MS / 2), SUN_PATH_STEP_MS).map(
+    (sampleTime) => getSunPosition(place, sampleTime),
+  );
+  const scene = { ...computeSkyScene(place, time), sunPath: sunPath.filter(isAboveHorizon) };
+  return { scene, time, targets: [scene.lightSource].filter(isAboveHorizon) };
+}
+
+/**
+ * Returns the sky at the peak of `event`, from `visibleFrom` if the event is not visible at `place`.
+ * For a calendar event it returns the sky at solar noon, with the Sun's path on that date.
+ */
+export function computeEventScene(event: SkyEvent, place: SkyPlace): EventScene {
+  if (isCalendarEvent(event)) return computeNoonScene(event, place);
+
+  const { peak: time, bodies, skyCoordinates } = event;
+  const viewpoint = event.visibleFrom ?? place;
+  const scene = computeSkyScene(viewpoint, time, bodies);
+  const fixedTargets = skyCoordinates ? [getTargetPosition(skyCoordinates, viewpoint, time)] : [];
+  return {
+    scene: event.kind === 'meteorShower' ? { ...scene, radiant: fixedTargets[0] } : scene,
+    time,
+    targets: [...scene.bodies.filter(({ body }) => bodies.includes(body)), ...fixedTargets],
+  };
+}
