@@ -34,6 +34,8 @@ export function FlipFace(props: FlipFaceProps): ReactElement {
       opacity: Math.abs(halfTurns) < 0.5 ? 1 : 0,
       transform: [
         { perspective: PERSPECTIVE },
+        // The card recedes as it turns, so a scroll view does not clip its near edge.
+        { scale: 1 - 0.1 * Math.abs(Math.sin(halfTurns * Math.PI)) },
         { rotateX: `${-(tilt?.y.get() ?? 0) * MAX_TILT_DEG}deg` },
         { rotateY: `${halfTurns * 180 + (tilt?.x.get() ?? 0) * MAX_TILT_DEG}deg` },
       ],

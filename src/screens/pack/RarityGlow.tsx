@@ -15,7 +15,7 @@ import { useLoopProgress } from '@/hooks/useLoopProgress';
 import { useTheme } from '@/hooks/useTheme';
 import { CARD_RADIUS_RATIO, RARITY_COLORS } from '@/styles/cardStyles';
 
-import { easeInOut, getProgress } from './timeline';
+import { easeInOut, getProgress, getPulse } from './timeline';
 import type { RevealAnimation } from './useRevealAnimation';
 
 /** The ray counts of the discs behind a card; successive discs rotate in opposite directions. */

@@ -50,8 +50,7 @@ export function TurningCard(props: TurningCardProps): ReactElement {
     return {
       transform: [
         { rotate: `${shake * maxShakeDeg}deg` },
-        // Receding during the flip keeps the near edge inside the scroll view, which clips it.
-        { scale: 1 - 0.04 * (tension + getPulse(flip.get())) + 0.05 * (bounce - recoil) },
+        { scale: 1 - 0.04 * tension + 0.05 * (bounce - recoil) },
       ],
     };
   });
