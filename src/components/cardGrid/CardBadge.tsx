@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { radii, spacing } from '@/styles/tokens';
+import { radii } from '@/styles/tokens';
 
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -11,8 +11,8 @@ import type { CardMark } from './gridTypes';
 /** A badge lies on card art, so its colors do not follow the theme. Each pair exceeds 7:1. */
 const FOREGROUND_COLOR = '#0B1020';
 
-const MARK_STYLES: Record<CardMark, { icon: IconName; backgroundColor: string }> = {
-  new: { icon: 'sparkles', backgroundColor: '#FCD34D' },
+const MARK_STYLES: Record<CardMark, { icon?: IconName; backgroundColor: string }> = {
+  new: { backgroundColor: '#FCD34D' },
   counted: { icon: 'checkmark-sharp', backgroundColor: '#6EE7B7' },
   findAgain: { icon: 'refresh', backgroundColor: '#BAE6FD' },
   notCounted: { icon: 'albums', backgroundColor: '#FFFFFF' },
@@ -24,7 +24,7 @@ export function CardBadge({ mark }: { mark: CardMark }): ReactElement {
   const { icon, backgroundColor } = MARK_STYLES[mark];
   return (
     <View aria-hidden style={[styles.badge, { backgroundColor }]}>
-      <Icon name={icon} size={12} color={FOREGROUND_COLOR} />
+      {icon && <Icon name={icon} size={12} color={FOREGROUND_COLOR} />}
       {mark !== 'counted' && (
         <AppText variant="caption" size={11} weight="bold" maxFontScale={1.2} style={styles.text}>
           {t(`album.badges.${mark}`)}
@@ -39,12 +39,12 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 6,
     right: 6,
-    minHeight: 20,
+    minHeight: 18,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 3,
     borderRadius: radii.round,
     boxShadow: '0 1px 3px rgba(2, 6, 23, 0.35)',
   },
-  text: { marginHorizontal: 2, color: FOREGROUND_COLOR },
+  text: { marginHorizontal: 3, color: FOREGROUND_COLOR },
 });

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
+import { OptionSheet } from '@/components/OptionSheet';
 import { filterCards, type AlbumFilter } from '@/domain/album/albumFilter';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useOwnedCards } from '@/state/useAlbum';
 
 import { Chip } from './Chip';
 import { listFilterOptions, type Criterion } from './filterOptions';
-import { OptionSheet } from './OptionSheet';
 
 interface FilterChipProps {
   criterion: Criterion;

@@ -22,7 +22,7 @@ export function NoResults({ query, onReset }: NoResultsProps): ReactElement {
   const cause = getCause(query);
   return (
     <EmptyState
-      expression="sad"
+      expression="curious"
       tone="info"
       badgeIcon={cause === 'search' ? 'search' : 'funnel'}
       title={t('album.noResults.title')}

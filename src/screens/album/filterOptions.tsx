@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { THEME_ICONS } from '@/components/card/themeIcons';
 import { Icon, type IconName } from '@/components/Icon';
+import type { Option } from '@/components/OptionSheet';
 import type { AlbumFilter } from '@/domain/album/albumFilter';
 import { TIERS, type Tier } from '@/domain/album/tier';
 import { RARITIES, THEMES } from '@/domain/cards/cardTemplate';
@@ -11,7 +12,6 @@ import { useTheme } from '@/hooks/useTheme';
 import { TIER_STYLES } from '@/styles/cardStyles';
 import type { Translate } from '@/translations/translate';
 
-import type { Option } from './OptionSheet';
 import { RarityDiamonds } from './RarityDiamonds';
 
 export type Criterion = keyof AlbumFilter;

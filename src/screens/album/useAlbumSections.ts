@@ -20,8 +20,11 @@ export function useAlbumSections({ filter, searchText }: AlbumQuery): GridSectio
   const { t, formatContent } = useLocalizer();
   const ownedCards = useOwnedCards();
   const searchCards = useMemo(
-    () => createCardSearch((card) => formatContent(card, 'title')),
-    [formatContent],
+    () =>
+      createCardSearch(
+        (card) => `${formatContent(card, 'title')} ${t(`card.themes.${card.theme}`)}`,
+      ),
+    [formatContent, t],
   );
 
   return useMemo(() => {

@@ -1,15 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { playHaptic } from '@/components/haptics';
-import { Icon } from '@/components/Icon';
-import { layoutStyles } from '@/components/layoutStyles';
-import { Sheet, useCloseSheet } from '@/components/Sheet';
-import { Touchable } from '@/components/Touchable';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing } from '@/styles/tokens';
+
+import { AppText } from './AppText';
+import { playHaptic } from './haptics';
+import { Icon } from './Icon';
+import { layoutStyles } from './layoutStyles';
+import { Sheet, useCloseSheet } from './Sheet';
+import { Touchable } from './Touchable';
 
 export interface Option<Value> {
   value: Value;
