@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon, type IconName } from '@/components/Icon';
+import { layoutStyles } from '@/components/layoutStyles';
+import type { ReadingTopic } from '@/domain/explainers/readingFormat';
+import type { Reading } from '@/domain/explainers/readings';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { metricColors, spacing } from '@/styles/tokens';
+import type { Localizer } from '@/translations/localizer';
+
+const CLOUD_COLOR = '#7C8BA1';
+
+const TOPIC_ICONS: Record<ReadingTopic, { name: IconName; color: string }> = {
+  temperature: { name: 'thermometer', color: metricColors.temperature },
+  precipitation: { name: 'rainy', color: metricColors.precipitation },
+  snow: { name: 'snow', color: metricColors.precipitation },
+  thunder: { name: 'thunderstorm', color: metricColors.night },
+  cloud: { name: 'cloud', color: CLOUD_COLOR },
+  wind: { name: 'navigate', color: metricColors.wind },
+  humidity: { name: 'water', color: metricColors.humidity },
+  sun: { name: 'sunny', color: metricColors.sun },
+  moon: { name: 'moon', color: metricColors.night },
+  planet: { name: 'planet', color: metricColors.night },
+};
+
+function formatReading({ value, unit }: Reading, { t, formatQuantity }: Localizer): string {
+  if (unit !== 'nightsAhead') return formatQuantity(value, unit);
+  return value === 0 ? t('explainer.tonight') : t('explainer.daysAhead', { count: value });
+}
+
+export function ReadingRow({ reading }: { reading: Reading }): ReactElement {
+  const localizer = useLocalizer();
+  const { isLargeText } = useDisplay();
+  const label = localizer.t(`explainer.readings.${reading.id}`);
+  const value = formatReading(reading, localizer);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={!isLargeText && styles.row}
+    >
+      <Icon {...TOPIC_ICONS[reading.topic]} />
+      <AppText
+        variant="detail"
+        color="textSecondary"
+        maxFontScale={1.8}
+        style={!isLargeText && layoutStyles.fill}
+      >
+        {label}
+      </AppText>
+      <AppText weight="bold" maxFontScale={1.6}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+});
