@@ -19,7 +19,7 @@ export type ClothingTopic =
   | 'warm';
 
 /** Upper limits of the apparent temperature. */
-const FROST_LIMIT_C = 3;
+const FROST_LIMIT_C = 4;
 const COLD_RAIN_LIMIT_C = 5;
 const COOL_LIMIT_C = 13;
 const MILD_LIMIT_C = 20;

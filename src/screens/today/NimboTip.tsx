@@ -22,7 +22,7 @@ export function NimboTip({ advice }: { advice: Advice }): ReactElement {
       aria-label={`${t('mascot.says')}: ${message}`}
       style={!isLargeText && styles.row}
     >
-      <Nimbo size={80} outfit={advice.outfit} expression={advice.expression} />
+      <Nimbo size={78} outfit={advice.outfit} expression={advice.expression} />
       <View style={[styles.texts, !isLargeText && layoutStyles.fill]}>
         <AppText variant="label" color="primary">
           {t('mascot.says')}
@@ -37,10 +37,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
+    gap: 5,
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
-    paddingLeft: 5,
+    paddingLeft: spacing.xs,
   },
   texts: { gap: 2, paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

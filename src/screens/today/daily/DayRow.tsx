@@ -21,7 +21,8 @@ import { describeChance, describeHighAndLow, joinClauses } from '../weatherSente
 import { NEW_CARD_MARK_SIZE, NewCardMark } from './NewCardMark';
 import { RangeBar, type TemperatureRange } from './RangeBar';
 
-/** Column widths at the default text size. */
+/** Widths at the default text size. */
+const MIN_ONE_LINE_WIDTH = 300;
 const NAME_WIDTH = 44;
 const CHANCE_WIDTH = 44;
 const TEMPERATURE_WIDTH = 31;
@@ -42,7 +43,7 @@ export const DayRow = memo(function DayRow(props: DayRowProps): ReactElement {
   const localizer = useLocalizer();
   const { t, formatDate, formatTemperature } = localizer;
   const { fontScale, isLargeText } = useDisplay();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrow(MIN_ONE_LINE_WIDTH);
   const styles = useStyles();
   const isDay = hasDaylight(day, usePlace());
   const todayText = isToday && t('today.days.today');

@@ -7,7 +7,7 @@ import type { ForecastCache } from '@/domain/weather/forecast';
 import { getSunStatus, isDaylight } from '@/domain/weather/sunTimes';
 import type { InstantWeather } from '@/domain/weather/weatherAt';
 import { getWeatherScene } from '@/domain/weather/weatherScene';
-import { useContentWidth } from '@/hooks/useDisplay';
+import { useContentWidth, useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useNow, useToday } from '@/state/useNow';
 import { usePlace } from '@/state/usePlace';
@@ -35,10 +35,12 @@ export function FeaturedCard({ forecast, weather }: FeaturedCardProps): ReactEle
   const now = useNow();
   const today = useToday();
   const width = useContentWidth();
+  const { isLargeText } = useDisplay();
   const openExplainer = useOpenExplainer();
   const [textHeight, setTextHeight] = useState(DEFAULT_TEXT_HEIGHT);
   const scene = useMemo(() => getWeatherScene(forecast, place, now), [forecast, place, now]);
   const metrics = listCurrentMetrics(weather, getSunStatus(forecast, place, now), place, localizer);
+  const whyButton = <WhyButton onPress={() => openExplainer(weather)} />;
 
   return (
     <Surface style={styles.card}>
@@ -50,7 +52,7 @@ export function FeaturedCard({ forecast, weather }: FeaturedCardProps): ReactEle
         >
           <View style={styles.buttons}>
             <RefreshButton fetchedAt={forecast.fetchedAt} isCurrent={weather.isCurrent} />
-            <WhyButton onPress={() => openExplainer(weather)} />
+            {!isLargeText && whyButton}
           </View>
           <CurrentConditions
             weather={weather}
@@ -58,6 +60,7 @@ export function FeaturedCard({ forecast, weather }: FeaturedCardProps): ReactEle
             isDay={isDaylight(place, now)}
             onPress={() => openExplainer(weather)}
           />
+          {isLargeText && <View style={styles.buttons}>{whyButton}</View>}
         </View>
       </View>
       <MetricRow metrics={metrics} onSelect={openExplainer} />
@@ -76,7 +79,6 @@ const styles = StyleSheet.create({
   texts: { paddingTop: spacing.xs, paddingHorizontal: 14 },
   buttons: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.xs,
   },

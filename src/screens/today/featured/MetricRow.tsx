@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   gridCell: { flexBasis: '45%', flexGrow: 1 },
-  label: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

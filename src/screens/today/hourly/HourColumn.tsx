@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { WeatherSymbolView } from '@/art/symbols/WeatherSymbolView';
 import { AppText } from '@/components/AppText';
-import type { Place } from '@/domain/place/place';
 import { getLocalDate, getLocalHour } from '@/domain/time';
 import type { HourlyWeather } from '@/domain/weather/forecast';
-import { isDaylight } from '@/domain/weather/sunTimes';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { spacing } from '@/styles/tokens';
@@ -21,7 +19,8 @@ const LABEL_GAP = 7;
 
 interface HourColumnProps {
   hour: HourlyWeather;
-  place: Place;
+  timezone: string;
+  isDay: boolean;
   width: number;
   /** The y coordinate of this hour's point on the curve. */
   pointY: number;
@@ -29,12 +28,11 @@ interface HourColumnProps {
 }
 
 /** One hour. It leaves `CURVE_HEIGHT` free above its last line for the curve behind it. */
-export function HourColumn({ hour, place, width, pointY, isNow }: HourColumnProps): ReactElement {
+export function HourColumn(props: HourColumnProps): ReactElement {
+  const { hour, timezone, isDay, width, pointY, isNow } = props;
   const localizer = useLocalizer();
   const { t, formatDate, formatHour, formatTemperature, formatTime } = localizer;
   const { isLargeText } = useDisplay();
-  const { timezone } = place;
-  const isDay = isDaylight(place, hour.time);
   const isMidnight = getLocalHour(hour.time, timezone) < 1;
   const nowText = isNow && t('today.hours.now');
   const highlightedText =

@@ -6,6 +6,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { drawTemperatureCurve } from '@/art/charts/temperatureCurve';
 import { DrawingView } from '@/art/DrawingView';
 import type { HourlyWeather } from '@/domain/weather/forecast';
+import { isDaylight } from '@/domain/weather/sunTimes';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
@@ -22,13 +23,15 @@ interface HourStripProps {
   hours: HourlyWeather[];
   /** Whether the first of `hours` is labelled "Now". */
   startsNow?: boolean;
+  /** Replaces the daylight at the start of the first hour, for an hour that is in progress. */
+  isFirstHourDay?: boolean;
   /** The index of the hour that is scrolled into view first. */
   initialIndex?: number;
 }
 
 /** A scrolling row of hours over their temperature curve. */
 export const HourStrip = memo(function HourStrip(props: HourStripProps): ReactElement {
-  const { hours, startsNow = false, initialIndex = 0 } = props;
+  const { hours, startsNow = false, isFirstHourDay, initialIndex = 0 } = props;
   const localizer = useLocalizer();
   const { colors } = useTheme();
   const { fontScale } = useDisplay();
@@ -67,7 +70,8 @@ export const HourStrip = memo(function HourStrip(props: HourStripProps): ReactEl
         <HourColumn
           key={hour.time}
           hour={hour}
-          place={place}
+          timezone={place.timezone}
+          isDay={(index === 0 ? isFirstHourDay : undefined) ?? isDaylight(place, hour.time)}
           width={columnWidth}
           pointY={pointYs[index]}
           isNow={startsNow && index === 0}

@@ -1,9 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 
 import type { ForecastCache } from '@/domain/weather/forecast';
+import { isDaylight } from '@/domain/weather/sunTimes';
 import { findHour, getUpcomingHours } from '@/domain/weather/weatherAt';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useNow } from '@/state/useNow';
+import { usePlace } from '@/state/usePlace';
 
 import { ForecastCard } from '../ForecastCard';
 import { HourStrip } from './HourStrip';
@@ -18,7 +20,9 @@ interface HourlyCardProps {
 
 export function HourlyCard({ forecast, isCurrent }: HourlyCardProps): ReactElement | null {
   const { t } = useLocalizer();
-  const startTime = findHour(forecast, useNow())?.time;
+  const place = usePlace();
+  const now = useNow();
+  const startTime = findHour(forecast, now)?.time;
   const hours = useMemo(() => {
     if (startTime === undefined) return null;
     const { temp, code } = forecast.current;
@@ -29,7 +33,7 @@ export function HourlyCard({ forecast, isCurrent }: HourlyCardProps): ReactEleme
   return (
     hours && (
       <ForecastCard title={t('today.hours.title', { count: hours.length })}>
-        <HourStrip hours={hours} startsNow={isCurrent} />
+        <HourStrip hours={hours} startsNow={isCurrent} isFirstHourDay={isDaylight(place, now)} />
       </ForecastCard>
     )
   );
