@@ -8,7 +8,7 @@ const ALLOWED_IMPORTS = {
   navigation: ['screens', 'state', 'hooks', 'components', 'art', 'services', ...LEAF_DIRECTORIES],
   screens: ['navigation', 'state', 'hooks', 'components', 'art', ...LEAF_DIRECTORIES],
   state: ['usecases', 'storage', 'services', 'hooks', ...LEAF_DIRECTORIES],
-  usecases: ['storage', 'services', ...LEAF_DIRECTORIES],
+  usecases: ['storage', 'services', 'widgets', ...LEAF_DIRECTORIES],
   adapters: ['services', 'widgets', 'art', ...LEAF_DIRECTORIES],
   storage: ['services', 'domain'],
   services: ['domain'],
@@ -67,7 +67,12 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/domain/**/*.ts', 'src/translations/**/*.ts', 'src/usecases/**/*.ts'],
+    files: [
+      'src/domain/**/*.ts',
+      'src/translations/**/*.ts',
+      'src/usecases/**/*.ts',
+      'src/widgets/timeline/**/*.ts',
+    ],
     rules: {
       'no-restricted-imports': [
         'error',

@@ -34,6 +34,8 @@ export function createStandInServices(): Omit<Services, 'clock' | 'weatherProvid
     },
     notifier: createMemoryNotifier(),
     shareService: { shareImage: async () => {} },
+    widgetPublisher: { publishTimeline: async () => {} },
     openSystemSettings: async () => {},
+    yieldToEventLoop: async () => {},
   };
 }

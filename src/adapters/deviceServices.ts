@@ -9,6 +9,8 @@ import { deviceLocationProvider } from './deviceLocationProvider';
 import { createDeviceShareService } from './deviceShareService';
 import { createExpoNotifier } from './expoNotifier';
 import { systemClock } from './systemClock';
+import { widgetHost } from './widgetHost';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** Creates every service that the phone provides. */
 export function createDeviceServices(): Omit<Services, 'appLinkUrl' | 'weatherProvider'> {
@@ -20,6 +22,8 @@ export function createDeviceServices(): Omit<Services, 'appLinkUrl' | 'weatherPr
     locationProvider: deviceLocationProvider,
     notifier: createExpoNotifier(),
     shareService: createDeviceShareService(),
+    widgetPublisher: widgetHost,
     openSystemSettings: () => Linking.openSettings(),
+    yieldToEventLoop,
   };
 }

@@ -7,6 +7,7 @@ import type { LocationProvider } from './locationProvider';
 import type { Notifier } from './notifier';
 import type { ShareService } from './shareService';
 import type { WeatherProvider } from './weatherProvider';
+import type { WidgetPublisher } from './widgetPublisher';
 
 /** The contract of `useSyncExternalStore`: `getState` returns one reference until a change. */
 export interface Observable<State> {
@@ -36,6 +37,9 @@ export interface Services {
   notifier: Notifier;
   shareService: ShareService;
   weatherProvider: WeatherProvider;
+  widgetPublisher: WidgetPublisher;
   /** Opens the app's page in the system settings. */
   openSystemSettings(): Promise<void>;
+  /** Resolves after pending frames and touches are handled. It divides a long computation. */
+  yieldToEventLoop(): Promise<void>;
 }

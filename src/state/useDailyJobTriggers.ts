@@ -30,6 +30,7 @@ export function useDailyJobTriggers(runtime: Runtime): void {
       subscribeToHourChange(runtime, () => void runDailyJob(runtime, 'hourChange')),
       runtime.database.settings.subscribe(() => void republishState(runtime)),
       runtime.services.localeProvider.subscribe(() => void republishState(runtime)),
+      runtime.services.displayProvider.subscribe(() => void republishState(runtime)),
     ];
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }, [runtime]);

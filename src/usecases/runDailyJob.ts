@@ -2,6 +2,7 @@ import { StorageError } from '@/storage/storageError';
 
 import { loadStorage } from './loadStorage';
 import { prepareDailyPack } from './prepareDailyPack';
+import { publishWidgetSnapshot } from './publishWidgetSnapshot';
 import { refreshForecast } from './refreshForecast';
 import { resolvePlace } from './resolvePlace';
 import type { Runtime } from './runtime';
@@ -16,7 +17,7 @@ export type JobTrigger = 'foreground' | 'userRefresh' | 'hourChange' | 'placeCha
 type JobStep = (runtime: Runtime) => Promise<void>;
 
 /** The steps that copy the stored state to the operating system. */
-const PUBLISH_STEPS: JobStep[] = [syncReminders];
+const PUBLISH_STEPS: JobStep[] = [syncReminders, publishWidgetSnapshot];
 
 /** Runs every step, also after one has failed, and returns the errors. */
 async function runSteps(runtime: Runtime, steps: JobStep[]): Promise<unknown[]> {
