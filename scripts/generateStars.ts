@@ -7,6 +7,7 @@ import path from 'node:path';
 
 import type { Feature, Geometry, MultiLineString, Point, Position } from 'geojson';
 
+import { roundTo } from '@/domain/sky/numeric';
 import {
   CONSTELLATION_IDS,
   FAINTEST_MAGNITUDE,
@@ -14,7 +15,6 @@ import {
   type StarCatalogue,
   type StarName,
 } from '@/domain/skyView/starCatalogue';
-import { roundTo } from '@/domain/sky/numeric';
 
 const OUTPUT_PATH = path.join(__dirname, '../src/data/generated/stars.json');
 

@@ -50,7 +50,7 @@ function formatRelativeDate(
   return dayCount === 1 ? t('sky.tomorrow') : formatDate(date, style);
 }
 
-/** Returns "Today 19:00" or "Fri 22 Jan 19:00". */
+/** Returns "Today, 19:00" or "Fri 22 Jan, 19:00". */
 export function formatMoment(
   localizer: Localizer,
   time: EpochMs,
@@ -97,9 +97,15 @@ export function formatEventTiming(
   { today, timezone }: LocalCalendar,
   dateStyle: DateStyle = 'weekdayDayMonthShort',
 ): string {
-  const date = formatRelativeDate(localizer, getEventDate(event, timezone), today, dateStyle);
-  if (isCalendarEvent(event)) return date;
-  return `${date} · ${formatEventRegion(localizer, event) ?? formatInterval(localizer, event, timezone)}`;
+  const { t, formatTime } = localizer;
+  const eventDate = getEventDate(event, timezone);
+  const dateText = formatRelativeDate(localizer, eventDate, today, dateStyle);
+  if (isCalendarEvent(event)) return dateText;
+  if (!event.visibleHere) return `${dateText} · ${formatEventRegion(localizer, event)}`;
+  if (eventDate < today && getLocalDate(event.end, timezone) === today) {
+    return `${t('sky.today')} · ${t('sky.until', { time: formatTime(event.end, timezone) })}`;
+  }
+  return `${dateText} · ${formatInterval(localizer, event, timezone)}`;
 }
 
 export function formatDirection({ t }: Localizer, azimuthDeg: number): string {

@@ -14,6 +14,7 @@ import {
   traceRepeated,
   traceSparkle,
   transformLayer,
+  type Color,
   type Drawing,
   type Point,
 } from '../drawing';
@@ -28,6 +29,10 @@ const BEAM_HALF_ANGLE_DEG = 20;
 
 const QUADRANT_ORIGIN: Point = [16, 110];
 const QUADRANT_RADIUS = 94;
+
+function getFaceColor(colors: ThemeColors): Color {
+  return setAlpha(colors.silhouette, 0.3);
+}
 
 function traceSector(center: Point, radius: number, startDeg: number, endDeg: number): string {
   return `${traceArc(center, radius, startDeg, endDeg)}L${formatPoint(center)}Z`;
@@ -53,7 +58,7 @@ export function drawCompass(azimuthDeg: number, colors: ThemeColors): Drawing {
     -90 + BEAM_HALF_ANGLE_DEG,
   );
   const layers = [
-    fillCircle(x, y, COMPASS_RADIUS, colors.inset),
+    fillCircle(x, y, COMPASS_RADIUS, getFaceColor(colors)),
     strokePath(ticks, colors.textMuted, 1),
     transformLayer({ x, y, rotationDeg: azimuthDeg }, [
       fillPath(beam, setAlpha(colors.primaryGraphic, 0.35)),
@@ -71,7 +76,7 @@ export function drawAltitudeDial(altitudeDeg: number, colors: ThemeColors): Draw
     traceTick(QUADRANT_ORIGIN, QUADRANT_RADIUS, 5, -(index + 1) * FIST_DEG),
   );
   const layers = [
-    fillPath(traceSector(QUADRANT_ORIGIN, QUADRANT_RADIUS, -90, 0), colors.inset),
+    fillPath(traceSector(QUADRANT_ORIGIN, QUADRANT_RADIUS, -90, 0), getFaceColor(colors)),
     fillPath(
       traceSector(QUADRANT_ORIGIN, QUADRANT_RADIUS, -altitudeDeg, 0),
       setAlpha(colors.primaryGraphic, 0.35),

@@ -22,9 +22,9 @@ import type { BodyDisc } from './skyView';
 const PENUMBRA_RATIO = 1.75;
 
 const EARTH_SHADOW_PAINT = createRadialGradient([
-  [0, '#4A0F08F0'],
-  [0.75 / PENUMBRA_RATIO, '#8C2A10E6'],
-  [0.97 / PENUMBRA_RATIO, '#8A3A1ED9'],
+  [0, '#5A1006D9'],
+  [0.75 / PENUMBRA_RATIO, '#96260AC7'],
+  [0.97 / PENUMBRA_RATIO, '#7E3014C7'],
   [1.06 / PENUMBRA_RATIO, '#2B223073'],
   [1, '#2B223000'],
 ]);

@@ -1,6 +1,7 @@
 import { clamp } from '@/domain/sky/numeric';
 
 import {
+  clipLayer,
   createGradient,
   fillPath,
   fillRect,
@@ -8,6 +9,7 @@ import {
   setAlpha,
   strokePath,
   traceCircle,
+  traceRect,
   type Circle,
   type Drawing,
   type Layer,
@@ -17,7 +19,7 @@ import { drawGlow } from '../layers/sky';
 import { drawBody } from './drawBody';
 import { drawDistantHills, drawGround } from './drawLandscape';
 import { drawStarField } from './drawStarField';
-import { getSkyPalette, type SkyPalette } from './palette';
+import { getSkyPalette, MIDDLE_COLOR_OFFSET, type SkyPalette } from './palette';
 import { isInViewport } from './projection';
 import type { SkyView } from './skyView';
 
@@ -31,6 +33,9 @@ const GLOW_RATIO = 4.5;
 
 const TOP_FADE_HEIGHT = 18;
 
+/** The sky extends below the lowest point of the uneven ground. */
+const GROUND_OVERLAP = 4;
+
 const METEORS = [
   { directionDeg: 12, distance: 150, radius: 1.1 },
   { directionDeg: 52, distance: 135, radius: 1.6 },
@@ -41,13 +46,13 @@ const METEORS = [
 ];
 
 function drawAtmosphere({ scene, projection }: SkyView, palette: SkyPalette): Layer {
-  const { width, height, horizonY, scale } = projection;
+  const { width, horizonY, scale } = projection;
   const { azimuthDeg, altitudeDeg } = scene.lightSource;
-  const horizonOffset = horizonY / height;
+  const height = horizonY + GROUND_OVERLAP;
   const gradient = createGradient([
     [TOP_FADE_HEIGHT / height, palette.zenith],
-    [0.58 * horizonOffset, palette.middle],
-    [horizonOffset, palette.horizon],
+    [MIDDLE_COLOR_OFFSET, palette.middle],
+    [1, palette.horizon],
   ]);
   const sky = fillRect(0, 0, width, height, gradient);
   const opacity = 0.95 * clamp(1 - Math.abs(altitudeDeg / TWILIGHT_RANGE_DEG) ** 2, 0, 1);
@@ -82,13 +87,13 @@ function drawSunPath({ scene, projection }: SkyView): Layer {
 /** The top edge is the palette's zenith color, so a panel of that color continues the sky. */
 export function drawSkyView(view: SkyView): Drawing {
   const { scene, projection, discs } = view;
-  const { width, height } = projection;
+  const { width, height, horizonY } = projection;
   const palette = getSkyPalette(scene.lightSource.altitudeDeg);
   const topFade = createGradient([palette.zenith, setAlpha(palette.zenith, 0)]);
   const visibleDiscs = discs.filter(({ center, radius }) =>
     isInViewport(projection, center, GLOW_RATIO * radius),
   );
-  const layers = [
+  const sky = clipLayer(traceRect(0, 0, width, horizonY + GROUND_OVERLAP), [
     drawAtmosphere(view, palette),
     drawStarField(view),
     drawShower(view),
@@ -96,7 +101,6 @@ export function drawSkyView(view: SkyView): Drawing {
     drawDistantHills(view, palette),
     visibleDiscs.map(drawBody),
     fillRect(0, 0, width, TOP_FADE_HEIGHT, topFade),
-    drawGround(view),
-  ];
-  return { width, height, layers };
+  ]);
+  return { width, height, layers: [sky, drawGround(view)] };
 }

@@ -1,5 +1,5 @@
 import { clamp } from '@/domain/sky/numeric';
-import type { Star } from '@/domain/skyView/starField';
+import type { Constellation, Star } from '@/domain/skyView/starField';
 
 import {
   createRadialGradient,
@@ -11,8 +11,8 @@ import {
   type Layer,
   type Point,
 } from '../drawing';
-import { isInViewport } from './projection';
-import { getDistance, type SkyView } from './skyView';
+import { isInViewport, type SkyProjection } from './projection';
+import { getDistance, isCoveredByDisc, type SkyView } from './skyView';
 
 const MILKY_WAY_PAINT = createRadialGradient(['#C7D2FE24', '#C7D2FE14', '#C7D2FE00']);
 const MILKY_WAY_RADIUS_DEG = 17;
@@ -34,6 +34,11 @@ function getStarRadius({ magnitude }: Star, scale: number): number {
   return Math.max(0.5, 2.1 - 0.37 * magnitude) * clamp(Math.sqrt(scale / 150), 0.7, 1.2);
 }
 
+/** A wide view omits faint stars, which would crowd it. */
+function getFaintestMagnitude(scale: number): number {
+  return 3.7 + scale / 160;
+}
+
 function drawMilkyWay({ scene, projection }: SkyView): Layer {
   return scene.milkyWay.map(({ altitudeDeg, azimuthDeg, brightness }) => {
     const center = projection.projectPosition({ altitudeDeg, azimuthDeg });
@@ -46,8 +51,8 @@ function drawMilkyWay({ scene, projection }: SkyView): Layer {
   });
 }
 
-function drawConstellations({ constellations, projection }: SkyView): Layer {
-  /** A longer segment crosses the seam of a panorama or lies behind the observer. */
+function traceFigures(constellations: Constellation[], projection: SkyProjection): string {
+  // A longer segment crosses the seam of a panorama or lies behind the observer.
   const maxLength = 1.5 * projection.scale;
 
   function traceSegment(from: Point, to: Point): string {
@@ -59,7 +64,24 @@ function drawConstellations({ constellations, projection }: SkyView): Layer {
     .flatMap(({ lines }) => lines)
     .map((line) => line.map(projection.projectPosition))
     .flatMap((points) => points.slice(1).map((point, index) => traceSegment(points[index], point)));
-  return strokePath(segments.join(''), '#93B4F552', 0.8);
+  return segments.join('');
+}
+
+function drawConstellations({ scene, constellations, projection }: SkyView): Layer {
+  const subjects = constellations.filter(({ id }) => id === scene.subjectConstellationId);
+  return [
+    strokePath(traceFigures(constellations, projection), '#93B4F561', 0.8),
+    strokePath(traceFigures(subjects, projection), '#FDE68A', 1.4),
+  ].filter(({ pathData }) => pathData !== '');
+}
+
+/** The cluster's stars are too faint and too close together to stand out by themselves. */
+function drawPleiadesHalo({ scene, projection }: SkyView): Layer {
+  return scene.namedStars
+    .filter(({ name }) => name === 'Pleiades')
+    .map(projection.projectPosition)
+    .filter((center) => isInViewport(projection, center, HALO_RADIUS))
+    .map((center) => fillPath(traceCircle(...center, HALO_RADIUS), HALO_PAINT));
 }
 
 /** Stars of one color are merged into one path. None shows through the Moon's unlit side. */
@@ -67,9 +89,10 @@ function drawStars({ scene, projection, discs }: SkyView): Layer {
   const halos: Layer[] = [];
   const pathsByColor = new Map<Color, string>();
   for (const star of scene.stars) {
+    if (star.magnitude > getFaintestMagnitude(projection.scale)) continue;
     const center = projection.projectPosition(star);
     if (!isInViewport(projection, center, HALO_RADIUS)) continue;
-    if (discs.some((disc) => getDistance(disc.center, center) < disc.radius)) continue;
+    if (isCoveredByDisc(discs, center)) continue;
     const color = getStarColor(star);
     const pathData = traceCircle(...center, getStarRadius(star, projection.scale));
     pathsByColor.set(color, (pathsByColor.get(color) ?? '') + pathData);
@@ -81,5 +104,5 @@ function drawStars({ scene, projection, discs }: SkyView): Layer {
 }
 
 export function drawStarField(view: SkyView): Layer {
-  return [drawMilkyWay(view), drawConstellations(view), drawStars(view)];
+  return [drawMilkyWay(view), drawConstellations(view), drawPleiadesHalo(view), drawStars(view)];
 }

@@ -22,6 +22,8 @@ export interface SkyProjection extends Viewport {
 
 const PANORAMA_MAX_FIGURE_ALTITUDE_DEG = 70;
 
+const CHART_FIELD_OF_VIEW_DEG = 320;
+
 const AZIMUTH_STEP_DEG = 5;
 
 /** The limit of `scale` as a fraction of the width, for a field of view of at least 75°. */
@@ -70,19 +72,33 @@ export function createPanoramaProjection(
   };
 }
 
-export interface Framing {
-  targets: HorizontalPosition[];
-  /** The direction of a view without targets. */
-  defaultAzimuthDeg: number;
-  /** The minimum distances from a target to the side edges and to the top edge. */
-  sideMargin: number;
-  topMargin: number;
+/** A chart of nearly the whole sky, on which the Sun's paths of different dates are comparable. */
+export function createEquirectangularProjection(
+  viewport: Viewport,
+  azimuthDeg: number,
+  zenithY: number,
+): SkyProjection {
+  const { width, horizonY } = viewport;
+  const scale = width / convertToRadians(CHART_FIELD_OF_VIEW_DEG);
+  const panorama = createPanoramaProjection(viewport, azimuthDeg, scale);
+  return {
+    ...panorama,
+    projectPosition: (position) => [
+      panorama.projectPosition(position)[0],
+      horizonY - ((horizonY - zenithY) * position.altitudeDeg) / 90,
+    ],
+  };
 }
 
-/** Returns the stereographic view that shows all targets at the largest scale. */
-export function fitProjection(viewport: Viewport, framing: Framing): SkyProjection {
-  const defaultTarget = { azimuthDeg: framing.defaultAzimuthDeg, altitudeDeg: 45 };
-  const targets = framing.targets.length > 0 ? framing.targets : [defaultTarget];
+/**
+ * Returns the stereographic view that shows `targets`, at least one, at the largest scale that keeps
+ * them inside `margins`.
+ */
+export function fitProjection(
+  viewport: Viewport,
+  targets: HorizontalPosition[],
+  margins: { side: number; top: number },
+): SkyProjection {
   const halfWidth = viewport.width / 2;
 
   function getMaxScale(azimuthDeg: number): number {
@@ -90,8 +106,8 @@ export function fitProjection(viewport: Viewport, framing: Framing): SkyProjecti
     const scales = targets
       .map(projectPosition)
       .flatMap(([x, y]) => [
-        (halfWidth - framing.sideMargin) / Math.abs(x - halfWidth),
-        (viewport.horizonY - framing.topMargin) / Math.abs(viewport.horizonY - y),
+        (halfWidth - margins.side) / Math.abs(x - halfWidth),
+        (viewport.horizonY - margins.top) / Math.abs(viewport.horizonY - y),
       ]);
     return Math.min(...scales);
   }

@@ -4,9 +4,9 @@ import type { Translate } from '@/translations/translate';
 import type { Bounds, Circle, Color } from '../drawing';
 import { RADIANT_RADIUS } from './drawSkyView';
 import { getCircleBounds, layOutLabels, type LabelRequest } from './labelLayout';
-import { BODY_COLORS } from './palette';
+import { BODY_COLORS, MIDDLE_COLOR_OFFSET } from './palette';
 import { isInViewport } from './projection';
-import type { SkyView } from './skyView';
+import { isCoveredByDisc, type SkyView } from './skyView';
 
 interface LabelContent {
   text: string;
@@ -38,7 +38,10 @@ const GLYPH_WIDTH_EM = 0.55;
 const PADDING_EM = 0.9;
 const LINE_HEIGHT_EM = 1.45;
 
-const BRIGHT_SKY_SUN_ALTITUDE_DEG = -14;
+/** Above these Sun altitudes, the lower and the upper part of the sky are bright. */
+const BRIGHT_LOWER_SKY_DEG = -15;
+const BRIGHT_UPPER_SKY_DEG = -7.5;
+
 const MIN_CONSTELLATION_ALTITUDE_DEG = 10;
 const STAR_RADIUS = 3;
 
@@ -79,7 +82,9 @@ function listMinorContents(view: SkyView, t: Translate): LabelContent[] {
     color: '#E2E8F0',
     anchor: [...projectPosition(star), STAR_RADIUS],
   }));
-  return [...constellationContents, ...starContents];
+  return [...constellationContents, ...starContents].filter(
+    ({ anchor: [x, y] }) => !isCoveredByDisc(view.discs, [x, y]),
+  );
 }
 
 function listCompassContents({ projection }: SkyView, t: Translate): LabelContent[] {
@@ -130,9 +135,16 @@ export function listSkyLabels(view: SkyView, options: LabelOptions): SkyLabel[] 
   );
   const compassLabels = layOutLabels(compassRequests, [0, horizonY, width, height - horizonY], []);
 
-  const needsBacking = scene.lightSource.altitudeDeg > BRIGHT_SKY_SUN_ALTITUDE_DEG;
+  function isSkyBright([, y, , labelHeight]: Bounds): boolean {
+    const isLow = y + labelHeight > MIDDLE_COLOR_OFFSET * horizonY;
+    return scene.lightSource.altitudeDeg > (isLow ? BRIGHT_LOWER_SKY_DEG : BRIGHT_UPPER_SKY_DEG);
+  }
+
   return [
-    ...[...majorLabels, ...minorLabels].map((label) => ({ ...label, needsBacking })),
+    ...[...majorLabels, ...minorLabels].map((label) => ({
+      ...label,
+      needsBacking: isSkyBright(label.bounds),
+    })),
     ...compassLabels.map((label) => ({ ...label, needsBacking: false })),
   ];
 }

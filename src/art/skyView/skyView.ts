@@ -31,6 +31,10 @@ export function getDistance(from: Point, to: Point): number {
   return Math.hypot(to[0] - from[0], to[1] - from[1]);
 }
 
+export function isCoveredByDisc(discs: BodyDisc[], point: Point): boolean {
+  return discs.some(({ center, radius }) => getDistance(center, point) < radius);
+}
+
 /** Clockwise from the +x axis, as in `getPolarPoint`. */
 function getDirectionDeg(from: Point, to: Point): number {
   return (Math.atan2(to[1] - from[1], to[0] - from[0]) * 180) / Math.PI;

@@ -13,7 +13,7 @@ import { SkyLabels } from './SkyLabels';
 interface SkyPictureProps {
   /** Compared by reference. */
   view: SkyView;
-  maxMinorLabelCount: number;
+  maxMinorLabelCount?: number;
   /** The height of the area at the top that is kept free of labels. */
   topInset?: number;
 }

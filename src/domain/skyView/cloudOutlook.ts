@@ -1,4 +1,4 @@
-import { includesTime, type Interval } from '../sky/intervals';
+import type { Interval } from '../sky/intervals';
 import type { SkyEvent } from '../sky/skyEvent';
 import { addDays, getLocalDate, HOUR_MS, type IsoDate } from '../time';
 import { FORECAST_DAY_COUNT, type Forecast } from '../weather/forecast';
@@ -23,17 +23,14 @@ export function classifyCloudCover(cloudCover: number): CloudOutlook {
   return Math.round(cloudCover) <= FAIR_MAX_CLOUD_COVER ? 'fair' : 'poor';
 }
 
-/** Returns the hours that overlap `window`, or none unless the forecast covers all of it. */
+/** Returns the hours that overlap `window`, or none if it ends after the forecast. */
 export function listCloudHours(forecast: HourlyForecast | null, window: Interval): CloudHour[] {
   const hours = (forecast?.hourly ?? [])
     .filter(
       ({ time }) => time + HOUR_MS > window.start && (time < window.end || time === window.start),
     )
     .map(({ time, cloudCover }) => ({ start: time, end: time + HOUR_MS, cloudCover }));
-  const isCovered =
-    hours.some((hour) => includesTime(hour, window.start)) &&
-    hours.some(({ end }) => end >= window.end);
-  return isCovered ? hours : [];
+  return hours.some(({ end }) => end >= window.end) ? hours : [];
 }
 
 export function dependsOnClouds(event: SkyEvent): boolean {

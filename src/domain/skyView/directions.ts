@@ -37,9 +37,9 @@ export function getAltitudeBand(altitudeDeg: number): AltitudeBand {
   return ALTITUDE_BANDS[Math.round(Math.max(0, altitudeDeg) / FIST_DEG)] ?? 'zenith';
 }
 
-/** Returns the direction of the equator, in which the Moon and planets usually culminate. */
-export function getEquatorAzimuthDeg(place: Coordinates): number {
-  return isSouthernHemisphere(place) ? 0 : 180;
+/** Returns the center of a view without a subject: halfway up, towards the equator. */
+export function getDefaultTarget(place: Coordinates): HorizontalPosition {
+  return { azimuthDeg: isSouthernHemisphere(place) ? 0 : 180, altitudeDeg: 45 };
 }
 
 /** Returns the direction of `to` for an observer who faces `from`: 0 is up and 90 is right. */

@@ -1,22 +1,31 @@
+import { getSunPath } from '../sky/daylight';
 import { createEphemeris } from '../sky/ephemeris';
 import { createIntervalAround, listSampleTimes } from '../sky/intervals';
 import { getSunPosition, getTargetPosition, type HorizontalPosition } from '../sky/positions';
 import { createSkyDay, type SkyPlace } from '../sky/skyDay';
 import type { SkyEvent } from '../sky/skyEvent';
-import { getSunPath } from '../sky/daylight';
 import { DAY_MS, MINUTE_MS, type EpochMs } from '../time';
+import { getDefaultTarget } from './directions';
 import { isCalendarEvent } from './eventList';
 import { computeSkyScene, type SkyScene } from './skyScene';
+import type { ConstellationId } from './starCatalogue';
 import { isAboveHorizon } from './starField';
 
 export interface EventScene {
   scene: SkyScene;
   time: EpochMs;
-  /** The positions that the view must contain. */
+  /** The positions, at least one, that the view must contain. */
   targets: HorizontalPosition[];
 }
 
 const SUN_PATH_STEP_MS = 20 * MINUTE_MS;
+
+const CONSTELLATION_IDS_BY_NAME: Partial<Record<string, ConstellationId>> = {
+  Orion: 'Ori',
+  Leo: 'Leo',
+  Cygnus: 'Cyg',
+  Pegasus: 'Peg',
+};
 
 function computeNoonScene(event: SkyEvent, place: SkyPlace): EventScene {
   const day = createSkyDay(place, event.packDate, createEphemeris());
@@ -25,7 +34,7 @@ function computeNoonScene(event: SkyEvent, place: SkyPlace): EventScene {
     (sampleTime) => getSunPosition(place, sampleTime),
   );
   const scene = { ...computeSkyScene(place, time), sunPath: sunPath.filter(isAboveHorizon) };
-  return { scene, time, targets: [scene.lightSource].filter(isAboveHorizon) };
+  return { scene, time, targets: [scene.lightSource] };
 }
 
 /**
@@ -37,11 +46,19 @@ export function computeEventScene(event: SkyEvent, place: SkyPlace): EventScene 
 
   const { peak: time, bodies, skyCoordinates } = event;
   const viewpoint = event.visibleFrom ?? place;
-  const scene = computeSkyScene(viewpoint, time, bodies);
-  const fixedTargets = skyCoordinates ? [getTargetPosition(skyCoordinates, viewpoint, time)] : [];
+  const fixedSubjects = skyCoordinates ? [skyCoordinates] : [];
+  const scene = computeSkyScene(viewpoint, time, [...bodies, ...fixedSubjects]);
+  const targets = [
+    ...scene.bodies.filter(({ body }) => bodies.includes(body)),
+    ...fixedSubjects.map((subject) => getTargetPosition(subject, viewpoint, time)),
+  ];
   return {
-    scene: event.kind === 'meteorShower' ? { ...scene, radiant: fixedTargets[0] } : scene,
+    scene: {
+      ...scene,
+      radiant: event.kind === 'meteorShower' ? targets[0] : undefined,
+      subjectConstellationId: CONSTELLATION_IDS_BY_NAME[String(event.measurements.constellation)],
+    },
     time,
-    targets: [...scene.bodies.filter(({ body }) => bodies.includes(body)), ...fixedTargets],
+    targets: targets.length > 0 ? targets : [getDefaultTarget(viewpoint)],
   };
 }

@@ -1,7 +1,9 @@
 import { Body } from 'astronomy-engine';
 
+import type { Coordinates } from '../place/place';
 import type { HorizontalPosition } from '../sky/positions';
 import type { SkyEvent } from '../sky/skyEvent';
+import { getDefaultTarget } from './directions';
 import type { Night } from './night';
 import type { Planet } from './skyBodies';
 import { getLitFraction, type SkyScene } from './skyScene';
@@ -45,10 +47,10 @@ function findFeaturedConstellation({ constellations }: SkyScene): Constellation 
   return constellations.find(({ center }) => center.altitudeDeg >= MIN_CONSTELLATION_ALTITUDE_DEG);
 }
 
-/** Returns the positions that a view of `scene` should contain to show its headline. */
-export function listFeaturedTargets(scene: SkyScene): HorizontalPosition[] {
+/** Returns the positions, at least one, that a view of `scene` must contain to show its headline. */
+export function listFeaturedTargets(scene: SkyScene, place: Coordinates): HorizontalPosition[] {
   const sun = scene.bodies.find(({ body }) => body === Body.Sun);
   if (sun) return [sun];
-  const constellation = findFeaturedConstellation(scene);
-  return scene.bodies.length === 0 && constellation ? [constellation.center] : scene.bodies;
+  if (scene.bodies.length > 0) return scene.bodies;
+  return [findFeaturedConstellation(scene)?.center ?? getDefaultTarget(place)];
 }

@@ -4,7 +4,7 @@ import type { Coordinates } from '../place/place';
 import { getEclipseMagnitude } from '../sky/discs';
 import { clamp, wrapDegrees } from '../sky/numeric';
 import { BRIGHT_PLANETS } from '../sky/planets';
-import type { HorizontalPosition } from '../sky/positions';
+import { isBody, type HorizontalPosition, type SkyTarget } from '../sky/positions';
 import { PLANET_RULE } from '../sky/visibilityRules';
 import type { EpochMs } from '../time';
 import {
@@ -16,6 +16,7 @@ import {
   type SkyBody,
   type SunAppearance,
 } from './skyBodies';
+import type { ConstellationId } from './starCatalogue';
 import { computeStarField, isAboveHorizon, type StarField } from './starField';
 
 /** What an observer sees in a cloudless sky at one instant. */
@@ -26,6 +27,8 @@ export interface SkyScene extends StarField {
   bodies: SkyBody[];
   /** The radiant of a meteor shower. */
   radiant?: HorizontalPosition;
+  /** The constellation that an event is about. */
+  subjectConstellationId?: ConstellationId;
   /** The Sun's positions during the day. */
   sunPath?: HorizontalPosition[];
 }
@@ -40,6 +43,7 @@ const MIN_MOON_PHASE_DEG = 12;
 
 const SUNSET_LIMITING_MAGNITUDE = -2;
 const DARK_SKY_LIMITING_MAGNITUDE = 6;
+const STAR_SUBJECT_LIMITING_MAGNITUDE = 4.4;
 const FULL_MOON_MAGNITUDE_LOSS = 1.6;
 const MAGNITUDES_PER_SUN_DEGREE = 0.55;
 
@@ -70,19 +74,23 @@ function getLightSource({ altitudeDeg, azimuthDeg, eclipse }: SunAppearance): Ho
   };
 }
 
-/** `requiredBodies` are included whatever their altitude and the brightness of the sky. */
+/** `subjects` are included whatever their altitude and the brightness of the sky. */
 export function computeSkyScene(
   place: Coordinates,
   time: EpochMs,
-  requiredBodies: readonly Body[] = [],
+  subjects: readonly SkyTarget[] = [],
 ): SkyScene {
   const sun = computeSunAppearance(place, time);
   const moon = computeMoonAppearance(place, time);
   const lightSource = getLightSource(sun);
-  const planetNames: Planet[] = requiredBodies.includes(Body.Uranus)
+  const planetNames: Planet[] = subjects.includes(Body.Uranus)
     ? [...BRIGHT_PLANETS, Body.Uranus]
     : [...BRIGHT_PLANETS];
   const planets = planetNames.map((planet) => computePlanetAppearance(planet, place, time));
+  const limitingMagnitude = Math.max(
+    getLimitingMagnitude(lightSource.altitudeDeg, moon),
+    subjects.every(isBody) ? -Infinity : STAR_SUBJECT_LIMITING_MAGNITUDE,
+  );
 
   function isBrightEnough({ body }: SkyBody): boolean {
     if (body === Body.Sun) return true;
@@ -93,9 +101,8 @@ export function computeSkyScene(
   return {
     lightSource,
     bodies: [sun, moon, ...planets].filter(
-      (item) =>
-        requiredBodies.includes(item.body) || (isAboveHorizon(item) && isBrightEnough(item)),
+      (item) => subjects.includes(item.body) || (isAboveHorizon(item) && isBrightEnough(item)),
     ),
-    ...computeStarField(place, time, getLimitingMagnitude(lightSource.altitudeDeg, moon)),
+    ...computeStarField(place, time, limitingMagnitude),
   };
 }

@@ -20,7 +20,7 @@ export const NAMED_STAR_HIPPARCOS_NUMBERS = {
 export type StarName = keyof typeof NAMED_STAR_HIPPARCOS_NUMBERS;
 
 /** A fainter star is included only as a vertex of a constellation. */
-export const FAINTEST_MAGNITUDE = 4.5;
+export const FAINTEST_MAGNITUDE = 5;
 
 export interface StarCatalogue {
   /** For the equinox J2000, brightest first. `colorIndex` is B−V. */

@@ -29,7 +29,7 @@ function Dial(props: PropsWithChildren<{ title: string; detail: string }>): Reac
       style={[styles.dial, !isLargeText && layoutStyles.fill]}
     >
       {children}
-      <AppText weight="bold" align="center" maxFontScale={1.75} style={styles.title}>
+      <AppText weight="bold" align="center" maxFontScale={1.6} style={styles.title}>
         {title}
       </AppText>
       <AppText variant="caption" color="textMuted" align="center">
@@ -72,11 +72,11 @@ export function DirectionDials({ event }: { event: SkyEvent }): ReactElement {
         </Dial>
       </View>
       {hasHeading && (
-        <AppText variant="detail" color="textMuted">
+        <AppText variant="detail" color="textMuted" maxFontScale={1.75}>
           {t('sky.detail.headingHint')}
         </AppText>
       )}
-      <AppText variant="detail" color="textMuted">
+      <AppText variant="detail" color="textMuted" maxFontScale={1.75}>
         {t('sky.detail.fistHint')}
       </AppText>
     </View>

@@ -40,8 +40,8 @@ export function EventDetails({ event, onBack }: EventDetailsProps): ReactElement
           {event.visibleHere && event.hasDirection && <DirectionDials event={event} />}
           {event.visibleHere && !isCalendarEvent(event) && <EventTimes event={event} />}
           <EventClouds event={event} />
-          <ViewingAdvice event={event} />
           <EventNumbers event={event} />
+          <ViewingAdvice event={event} />
           <RelatedCard event={event} />
         </>
       )}

@@ -12,6 +12,7 @@ import { GROUND_COLOR } from '@/art/skyView/palette';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { layoutStyles } from '@/components/layoutStyles';
+import { clamp } from '@/domain/sky/numeric';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -47,7 +48,7 @@ export function HeroScreen(props: HeroScreenProps): ReactElement {
   const window = useWindowDimensions();
   const topInset = insets.top + TITLE_BAR_HEIGHT;
   const height = Math.round(
-    insets.top + Math.max(MIN_HERO_HEIGHT, window.height * HERO_HEIGHT_FRACTION),
+    insets.top + clamp(window.height * HERO_HEIGHT_FRACTION, MIN_HERO_HEIGHT, window.width),
   );
 
   const scrollY = useSharedValue(0);

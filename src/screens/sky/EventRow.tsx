@@ -27,7 +27,7 @@ import {
 import { NewCardMark } from './NewCardMark';
 import { ReminderBell } from './ReminderBell';
 
-const HIGHLIGHT_COLORS = ['#1E1B63', '#0B3579'] as const;
+const HIGHLIGHT_COLORS = ['#2B1D73', '#0E1745'] as const;
 
 interface EventRowProps extends LocalCalendar {
   event: SkyEvent;

@@ -13,7 +13,6 @@ import { SkyPicture } from '@/components/sky/SkyPicture';
 import { Touchable } from '@/components/Touchable';
 import type { Place } from '@/domain/place/place';
 import type { SkyEvent } from '@/domain/sky/skyEvent';
-import { getEquatorAzimuthDeg } from '@/domain/skyView/directions';
 import { listFeaturedTargets, selectHeadline } from '@/domain/skyView/headline';
 import { computeSkyScene } from '@/domain/skyView/skyScene';
 import type { EpochMs } from '@/domain/time';
@@ -30,6 +29,7 @@ import { describeClouds, describeDarkness, NightSummary } from './NightSummary';
 
 const PICTURE_ASPECT_RATIO = 2;
 const MOON_RADIUS = 11;
+const TARGET_MARGINS = { side: 34, top: 32 };
 
 /** The combined height of the header and the summary at the default text size. */
 const TEXT_HEIGHT = 110;
@@ -40,15 +40,8 @@ export function estimateTonightCardHeight(width: number): number {
 
 function createFeaturedView(place: Place, time: EpochMs, width: number): SkyView {
   const scene = computeSkyScene(place, time);
-  const projection = fitProjection(
-    createViewport(width, Math.round(width / PICTURE_ASPECT_RATIO)),
-    {
-      targets: listFeaturedTargets(scene),
-      defaultAzimuthDeg: getEquatorAzimuthDeg(place),
-      sideMargin: 34,
-      topMargin: 32,
-    },
-  );
+  const viewport = createViewport(width, Math.round(width / PICTURE_ASPECT_RATIO));
+  const projection = fitProjection(viewport, listFeaturedTargets(scene, place), TARGET_MARGINS);
   return createSkyView(scene, projection, MOON_RADIUS);
 }
 

@@ -9,7 +9,6 @@ import { layoutStyles } from '@/components/layoutStyles';
 import { Notice } from '@/components/Notice';
 import { SafetyNotice } from '@/components/SafetyNotice';
 import { clamp, wrapDegrees } from '@/domain/sky/numeric';
-import { getEquatorAzimuthDeg } from '@/domain/skyView/directions';
 import { listFeaturedTargets } from '@/domain/skyView/headline';
 import { listNightHours } from '@/domain/skyView/night';
 import type { SkyBody } from '@/domain/skyView/skyBodies';
@@ -28,7 +27,9 @@ import { TurnControls } from './TurnControls';
 
 /** The title bar and the three rows of controls, at the default text size. */
 const CONTROLS_HEIGHT = 246;
-const NOTICE_HEIGHT = 74;
+
+/** The height of the notices below the controls. */
+const NOTICE_HEIGHTS = { ordinary: 0, whiteNight: 74, polarNight: 56, polarDay: 186 };
 
 const MIN_PANORAMA_HEIGHT = 280;
 const MAX_PANORAMA_HEIGHT = 860;
@@ -53,7 +54,7 @@ export function SkyExplorer(): ReactElement {
   const { isReducedMotion } = useDisplay();
   const place = usePlace();
   const { night, now, featuredHour } = useNight();
-  const size = usePanoramaSize(CONTROLS_HEIGHT + (night.kind === 'ordinary' ? 0 : NOTICE_HEIGHT));
+  const size = usePanoramaSize(CONTROLS_HEIGHT + NOTICE_HEIGHTS[night.kind]);
 
   const [requestedHour, setRequestedHour] = useState<HourChoice>(featuredHour ?? 'now');
   const hours: HourChoice[] = ['now', ...listNightHours(night, now, place.timezone)];
@@ -61,8 +62,7 @@ export function SkyExplorer(): ReactElement {
   const time = useDeferredValue(selectedHour === 'now' ? now : selectedHour);
   const scene = useMemo(() => computeSkyScene(place, time), [place, time]);
 
-  const initialAzimuthDeg =
-    listFeaturedTargets(scene).at(0)?.azimuthDeg ?? getEquatorAzimuthDeg(place);
+  const initialAzimuthDeg = listFeaturedTargets(scene, place)[0].azimuthDeg;
   const azimuthDeg = useSharedValue(initialAzimuthDeg);
   const [selectedBody, setSelectedBody] = useState<SkyBody | null>(null);
 

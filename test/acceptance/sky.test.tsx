@@ -1,0 +1,265 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
+
+import { buildOwnedCard, DENVER, TROMSO } from '../builders';
+import { createFakeDevice } from '../fakeDevice';
+import {
+  advanceTimers,
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  setTime,
+} from '../renderApp';
+
+const GEMINIDS_ID = 'meteorShower-geminids-2026-12-14';
+const GEMINIDS_URL = `skyfolio://event/2026-12-14/${GEMINIDS_ID}`;
+const GEMINIDS_MORNING = '2026-12-14T09:00+01:00';
+const SUPERMOON_URL = 'skyfolio://event/2027-01-22/fullMoon-2027-01-22';
+
+/** Long enough for one timer for each listed date. */
+const COMPUTATION_MS = 100;
+
+async function openUrl(url, options) {
+  const app = await renderApp({ url, ...options });
+  await advanceTimers(COMPUTATION_MS);
+  return { ...app, notifier: app.device.services.notifier };
+}
+
+const openSkyTab = (options) => openUrl('skyfolio://sky', { time: GEMINIDS_MORNING, ...options });
+
+const toggleGeminidsBell = () => pressControl('switch', 'Reminder for Geminids');
+
+/** Without a layout, the virtualized list mounts only its first rows. */
+async function mountAllRows() {
+  const list = screen.UNSAFE_getByType(ScrollView);
+  fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 4000 } } });
+  fireEvent(list, 'contentSizeChange', 390, 4000);
+  for (let batchIndex = 0; batchIndex < 4; batchIndex++) await advanceTimers(COMPUTATION_MS);
+}
+
+describe('Sky tab', () => {
+  it('lists an eclipse below the horizon as not visible, with no bell and no card', async () => {
+    const { runtime } = await openSkyTab({ place: DENVER, time: '2028-12-31T12:00-07:00' });
+
+    expect(
+      screen.getByRole('button', {
+        name: /^Total Lunar Eclipse, Today · in .*Asia, Not visible here$/,
+      }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByRole('switch', { name: /Eclipse/ })).toBeNull();
+    const [pack] = runtime.database.packHistory.getState().packs;
+    expect(pack.slots.map(({ templateId }) => templateId)).not.toContain('total-lunar-eclipse');
+  });
+
+  it('schedules a reminder 3 hours before the peak of a shower and cancels it', async () => {
+    const { notifier, runtime } = await openSkyTab();
+
+    await toggleGeminidsBell();
+
+    const [{ peak }] = runtime.database.reminders.getState();
+    expect(peak - notifier.scheduled.get(GEMINIDS_ID).fireAt).toBe(3 * 3_600_000);
+    expect(
+      screen.getByRole('button', { name: /^Geminids, .*Reminder \d\d:\d\d/ }),
+    ).toBeOnTheScreen();
+
+    await toggleGeminidsBell();
+
+    expect(notifier.scheduled.size).toBe(0);
+  });
+
+  it('offers the system settings when notifications are denied', async () => {
+    const device = await createFakeDevice({ time: GEMINIDS_MORNING });
+    device.services.notifier.promptResult = 'denied';
+    device.services.notifier.launchUrl = 'skyfolio://sky';
+    const openSystemSettings = jest.spyOn(device.services, 'openSystemSettings');
+    await launchApp(device);
+    await advanceTimers(COMPUTATION_MS);
+
+    await toggleGeminidsBell();
+    await pressButton('Open system settings');
+
+    expect(openSystemSettings).toHaveBeenCalledTimes(1);
+    expect(screen.getByRole('switch', { name: 'Reminder for Geminids' })).not.toBeChecked();
+  });
+
+  it('lists the Quadrantids of the next year on 20 December, offline', async () => {
+    await openSkyTab({ time: '2026-12-20T09:00+01:00', weatherMode: 'offline' });
+
+    await mountAllRows();
+
+    expect(screen.getByRole('button', { name: /^Quadrantids, Sun 3 Jan/ })).toBeOnTheScreen();
+    expect(screen.queryByText(/^Clouds: /)).toBeNull();
+  });
+
+  it('marks a visible event whose card is not in the album', async () => {
+    await openSkyTab();
+
+    expect(
+      screen.getByRole('button', {
+        name: /^Geminids, .*Visible, Clouds: good, Highlight, Likely to bring a new card$/,
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps an event without its bell after its peak, past midnight', async () => {
+    const { device } = await openSkyTab();
+
+    await setTime(device, '2026-12-15T05:30+01:00');
+
+    expect(screen.getByRole('button', { name: /^Geminids, Today · until 06:/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('switch', { name: 'Reminder for Geminids' })).toBeNull();
+  });
+
+  it('scrolls to the top on a second press of the tab', async () => {
+    await openSkyTab();
+    const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+
+    await openTab('Sky');
+
+    expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: true });
+  });
+
+  it('describes polar day in words', async () => {
+    await openSkyTab({ place: TROMSO, time: '2027-06-21T12:00+02:00' });
+
+    expect(
+      screen.getByRole('button', {
+        name: /The Sun stays up all night. Polar day: Never gets dark/,
+      }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('notification tap', () => {
+  it('opens the event while the app runs', async () => {
+    const { notifier } = await openSkyTab();
+    await toggleGeminidsBell();
+
+    await act(async () => notifier.emitTap(notifier.scheduled.get(GEMINIDS_ID).url));
+    await advanceTimers();
+
+    expect(screen.getByRole('heading', { name: 'Geminids' })).toBeOnTheScreen();
+  });
+
+  it('opens the event from a cold start', async () => {
+    const { device, notifier } = await openUrl(GEMINIDS_URL, { time: GEMINIDS_MORNING });
+    await pressControl('switch', 'Remind me');
+
+    notifier.launchUrl = notifier.scheduled.get(GEMINIDS_ID).url;
+    await restartApp(device);
+
+    expect(screen.getByRole('heading', { name: 'Geminids' })).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: 'Reminder set' })).toBeChecked();
+  });
+});
+
+describe('Event detail', () => {
+  it('says where to look, with the evening time, the numbers and the pack date', async () => {
+    await openUrl(SUPERMOON_URL);
+
+    expect(screen.getByRole('img', { name: /^Look south, / })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('img', { name: 'Six fists high, 56° above the horizon' }),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^In the evening: 22:00. In the south-east/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Distance to the Moon: 357,600\skm$/)).toBeOnTheScreen();
+    expect(screen.getByText('Cloud outlook from 14 Jan')).toBeOnTheScreen();
+    expect(screen.getByText('Open your pack on 22 January to find its card.')).toBeOnTheScreen();
+  });
+
+  it('says that a shorter lead is used and that the reminder is silent', async () => {
+    await openUrl(SUPERMOON_URL, { time: '2027-01-22T22:30+01:00' });
+
+    await pressControl('switch', 'Remind me');
+
+    expect(
+      screen.getByText(
+        'Today, 23:45 (1 hour before). It is too late for “3 hours before”. It is silent at night.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('links to a card that is in the album', async () => {
+    await openUrl(SUPERMOON_URL, { ownedCards: [buildOwnedCard({ templateId: 'supermoon' })] });
+
+    await pressButton(/^In your album: Supermoon/);
+
+    expect(screen.getByRole('button', { name: /^Share/ })).toBeOnTheScreen();
+  });
+
+  it('shows the eye-safety line for a solar eclipse', async () => {
+    await openUrl('skyfolio://event/2027-08-02/solarEclipse-2027-08-02', {
+      time: '2027-08-01T09:00+02:00',
+    });
+
+    expect(screen.getByText(/^Never look straight at the Sun/)).toBeOnTheScreen();
+  });
+
+  it('turns the compass against the heading, by the shorter way across north', async () => {
+    const device = await createFakeDevice();
+    const watchHeading = jest.spyOn(device.services.locationProvider, 'watchHeading');
+    device.services.notifier.launchUrl = SUPERMOON_URL;
+    await launchApp(device);
+    await advanceTimers(COMPUTATION_MS);
+    const [emitHeading] = watchHeading.mock.lastCall;
+
+    act(() => emitHeading(350));
+    await advanceTimers(300);
+
+    expect(getAnimatedStyle(screen.getByTestId('compass-rose')).transform).toEqual([
+      { rotate: '10deg' },
+    ]);
+  });
+
+  it.each(['2027-01-22/comet-2027-01-22', 'tomorrow/fullMoon-2027-01-22'])(
+    'leads from the invalid link %s to the Sky tab',
+    async (path) => {
+      await openUrl(`skyfolio://event/${path}`);
+
+      await pressButton('See what is coming up');
+
+      expect(screen.getByRole('heading', { name: 'Sky' })).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('Tonight', () => {
+  const openTonight = () => openUrl('skyfolio://tonight', { time: '2027-01-13T09:00+01:00' });
+
+  it('turns the view with a button', async () => {
+    await openTonight();
+
+    await pressButton('Turn left');
+
+    expect(screen.getByText('Facing south-west')).toBeOnTheScreen();
+  });
+
+  it('shows the sky of the selected hour', async () => {
+    await openTonight();
+
+    await pressControl('radio', '06:00');
+
+    expect(screen.getByRole('button', { name: /^Venus in the south-east/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Moon in the/ })).toBeNull();
+  });
+
+  it('says what a tapped body is', async () => {
+    await openTonight();
+    const { width, height } = StyleSheet.flatten(
+      screen.getByRole('img', { name: /^Map of the sky/ }).props.style,
+    );
+
+    // The view opens on the Moon, which is 13° high.
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('panorama-tap'), [{ x: width / 2, y: height - 120 }]),
+    );
+    await advanceTimers();
+
+    expect(screen.getByText(/^Our nearest neighbour in space/)).toBeOnTheScreen();
+  });
+});
