@@ -14,6 +14,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   selectedValue: Value;
+  /** Limits the font scale while the segments share one row, for labels that nearly fill them. */
+  maxRowFontScale?: number;
   onSelect(value: Value): void;
 }
 
@@ -21,6 +23,7 @@ export function SegmentedControl<Value extends string | number>({
   label,
   options,
   selectedValue,
+  maxRowFontScale,
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -52,6 +55,7 @@ export function SegmentedControl<Value extends string | number>({
               variant="detail"
               weight="medium"
               align="center"
+              maxFontScale={isLargeText ? undefined : maxRowFontScale}
               color={isSelected ? 'text' : 'textMuted'}
             >
               {option.label}

@@ -1,26 +1,50 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
-  useBottomSheet,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, use, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useDisplay } from '@/hooks/useDisplay';
+import { useContentWidth, useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { MAX_CONTENT_WIDTH, radii, spacing } from '@/styles/tokens';
+import {
+  durationsMs,
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_TARGET,
+  radii,
+  spacing,
+  textVariants,
+} from '@/styles/tokens';
 
 import { AppText } from './AppText';
+import { fitFontSize } from './card/fitFontSize';
 import { IconButton } from './IconButton';
 
-/** Returns a function that animates the surrounding sheet closed and then calls its `onClose`. */
+/** The default spring settles long after the sheet is out of view, while `Modal` blocks touches. */
+const ANIMATION_CONFIG = { duration: durationsMs.normal, easing: Easing.out(Easing.cubic) };
+
+const CloseSheetContext = createContext<(() => void) | null>(null);
+
+/** Returns a function that closes the surrounding sheet as its close button does. */
 export function useCloseSheet(): () => void {
-  const { close } = useBottomSheet();
-  return () => close();
+  const closeSheet = use(CloseSheetContext);
+  if (!closeSheet) throw new Error('useCloseSheet must be called inside Sheet');
+  return closeSheet;
+}
+
+const MAX_TITLE_FONT_SCALE = 1.4;
+
+/** Limits the font scale so that no word of `title` is broken beside the close button. */
+function getMaxTitleScale(title: string, contentWidth: number): number {
+  const { fontSize } = textVariants.subheadline;
+  const width = contentWidth - MIN_TOUCH_TARGET - spacing.md;
+  const box = { width, lineCount: 1, maxFontSize: fontSize * MAX_TITLE_FONT_SCALE } as const;
+  return Math.min(...title.split(' ').map((word) => fitFontSize(word, box))) / fontSize;
 }
 
 /** Hidden from screen readers, which use the close button; the library's label is English only. */
@@ -68,6 +92,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const maxTitleScale = getMaxTitleScale(title, useContentWidth());
   const sheetRef = useRef<BottomSheet>(null);
   const closeSheet = (): void => (isReducedMotion ? onClose() : sheetRef.current?.close());
 
@@ -80,7 +105,8 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
       animationType={isReducedMotion ? 'fade' : 'none'}
       onRequestClose={closeSheet}
     >
-      <GestureHandlerRootView onAccessibilityEscape={closeSheet}>
+      {/* Takes the initial keyboard focus; focusing a control that is sliding in would scroll the sheet. */}
+      <GestureHandlerRootView tabIndex={-1} onAccessibilityEscape={closeSheet}>
         <BottomSheet
           ref={sheetRef}
           enablePanDownToClose
@@ -88,6 +114,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
           animateOnMount={!isReducedMotion}
           topInset={insets.top + spacing.xxl}
           backdropComponent={Backdrop}
@@ -100,7 +127,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
             <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
               <View style={styles.header}>
                 <View style={styles.titles}>
-                  <AppText role="heading" variant="subheadline" maxFontScale={1.4}>
+                  <AppText role="heading" variant="subheadline" maxFontScale={maxTitleScale}>
                     {title}
                   </AppText>
                   {subtitle !== undefined && (
@@ -111,7 +138,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
                 </View>
                 <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
               </View>
-              {children}
+              <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

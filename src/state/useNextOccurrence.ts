@@ -7,10 +7,9 @@ import {
   type OccurrenceSearch,
 } from '@/domain/cards/occurrenceSearch';
 import type { Place } from '@/domain/place/place';
-import { addDays, type IsoDate } from '@/domain/time';
+import type { IsoDate } from '@/domain/time';
 
-import { useToday } from './useNow';
-import { usePackStatus } from './usePack';
+import { useNextPackDate } from './useNewCardDates';
 import { usePlace } from './usePlace';
 
 const SLICE_BUDGET_MS = 10;
@@ -29,13 +28,10 @@ function getSearch(card: CardTemplate, place: Place, firstPackDate: IsoDate): Oc
 
 /**
  * Returns the next chance of the sky card `card` at the current place. The search starts after
- * `delayMs`, runs in one slice per frame, and resumes where an earlier caller left it.
+ * `delayMs`, runs in tasks of `SLICE_BUDGET_MS`, and resumes where an earlier caller left it.
  */
 export function useNextOccurrence(card: CardTemplate, delayMs: number): Occurrence {
-  const today = useToday();
-  const { kind } = usePackStatus();
-  const firstPackDate = kind === 'opened' || kind === 'openedEarlier' ? addDays(today, 1) : today;
-  const search = getSearch(card, usePlace(), firstPackDate);
+  const search = getSearch(card, usePlace(), useNextPackDate());
   const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
 
   useEffect(() => {

@@ -9,7 +9,6 @@ import { TabScreen } from '@/components/TabScreen';
 import { EMPTY_FILTER, isFilterActive } from '@/domain/album/albumFilter';
 import { getAlbumProgress } from '@/domain/album/albumProgress';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useOwnedCards } from '@/state/useAlbum';
 import { spacing } from '@/styles/tokens';
@@ -26,7 +25,6 @@ const EMPTY_QUERY: AlbumQuery = { filter: EMPTY_FILTER, searchText: null };
 
 export function AlbumScreen(): ReactElement {
   const { t } = useLocalizer();
-  const { isLargeText } = useDisplay();
   const gridRef = useRef<CardGridHandle>(null);
   const progress = getAlbumProgress(useOwnedCards());
   const [query, setQuery] = useState(EMPTY_QUERY);
@@ -48,18 +46,6 @@ export function AlbumScreen(): ReactElement {
 
   const resetQuery = (): void => updateQuery(EMPTY_QUERY);
 
-  // Large chips wrap onto several lines, so they scroll with the grid instead of staying above it.
-  const filterBar = !isSearchOpen && (
-    <FilterBar filter={query.filter} onChange={(filter) => updateQuery({ filter })}>
-      {sections.length > 1 && (
-        <ThemeJumpButton
-          sections={sections}
-          onJump={(key) => gridRef.current?.jumpToSection(key)}
-        />
-      )}
-    </FilterBar>
-  );
-
   return (
     <KeyboardAvoidingView behavior="padding" enabled={isSearchOpen} style={layoutStyles.fill}>
       <TabScreen
@@ -74,23 +60,30 @@ export function AlbumScreen(): ReactElement {
           />
         }
       >
-        <View style={[layoutStyles.column, isSearchOpen && styles.search]}>
-          {query.searchText !== null && (
+        {query.searchText === null ? (
+          <FilterBar filter={query.filter} onChange={(filter) => updateQuery({ filter })}>
+            {sections.length > 1 && (
+              <ThemeJumpButton
+                sections={sections}
+                onJump={(key) => gridRef.current?.jumpToSection(key)}
+              />
+            )}
+          </FilterBar>
+        ) : (
+          <View style={[layoutStyles.column, styles.search]}>
             <SearchBar
               autoFocus
               label={t('album.search.label')}
               value={query.searchText}
               onChangeText={(searchText) => updateQuery({ searchText })}
             />
-          )}
-          {!isLargeText && filterBar}
-        </View>
+          </View>
+        )}
         <CardGallery
           gridRef={gridRef}
           sections={sections}
           header={
             <>
-              {isLargeText && filterBar}
               {isFiltered && cardCount > 0 && (
                 <FilterSummary cardCount={cardCount} onClear={resetQuery} />
               )}

@@ -17,7 +17,7 @@ import { usePlace } from '@/state/usePlace';
 import { durationsMs, spacing } from '@/styles/tokens';
 import type { Translate } from '@/translations/translate';
 
-/** The duration of the sheet's opening animation. */
+/** Longer than the sheet's opening animation. */
 const SEARCH_DELAY_MS = durationsMs.slow;
 
 const MEAN_DAYS_PER_MONTH = 30.44;

@@ -29,7 +29,7 @@ export function SilhouetteSheet({ card, onClose }: SilhouetteSheetProps): ReactE
   return (
     <Sheet
       title={formatContent(card, 'title')}
-      subtitle={t('album.hint.subtitle', { theme: t(`card.themes.${card.theme}`) })}
+      subtitle={t(`card.themes.${card.theme}`)}
       onClose={onClose}
     >
       <View style={[styles.summary, !isLargeText && styles.row]}>

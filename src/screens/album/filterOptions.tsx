@@ -67,7 +67,11 @@ export function listFilterOptions(t: Translate, criterion: Criterion): FilterOpt
     {
       value: null,
       label: t(`album.filters.${criterion}.any`),
-      symbol: <IconSymbol name="albums" />,
+      symbol: (
+        <View style={criterion === 'rarity' && styles.rarity}>
+          <IconSymbol name="albums" />
+        </View>
+      ),
     },
     ...OPTION_BUILDERS[criterion](t),
   ];

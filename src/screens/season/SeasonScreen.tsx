@@ -66,6 +66,7 @@ export function SeasonScreen(): ReactElement {
                 label: t(`season.names.${name}`),
               }))}
               selectedValue={page.index}
+              maxRowFontScale={1.1}
               onSelect={selectPage}
             />
             <PageBanner page={page} />
