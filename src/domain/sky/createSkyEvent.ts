@@ -5,7 +5,13 @@ import { getUtcDate, MINUTE_MS } from '../time';
 import { intersectIntervals, type Interval } from './intervals';
 import { ZENITH_ALTITUDE_DEG, type Viewing } from './nightViewing';
 import { roundTo } from './numeric';
-import { getTargetPosition, isBody, type HorizontalPosition, type SkyTarget } from './positions';
+import {
+  getTargetPosition,
+  isBody,
+  type HorizontalPosition,
+  type SkyCoordinates,
+  type SkyTarget,
+} from './positions';
 import type { SkyDay } from './skyDay';
 import type { SkyEvent } from './skyEvent';
 import { getNightViewpoint } from './viewpoint';
@@ -85,7 +91,7 @@ export function createSkyEvent(day: SkyDay, draft: EventDraft): SkyEvent {
     altitudeDeg: roundTo(position.altitudeDeg, 2),
     azimuthDeg: roundTo(position.azimuthDeg, 2) % 360,
     bodies: targets.filter(isBody),
-    skyCoordinates: targets.find((candidate) => !isBody(candidate)),
+    skyCoordinates: targets.find((candidate): candidate is SkyCoordinates => !isBody(candidate)),
     cardTemplateId: getCardTemplateId(measurements),
     packDate: day.date,
     canAwardNextNight: draft.canAwardNextNight ?? false,

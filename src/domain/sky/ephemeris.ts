@@ -9,10 +9,11 @@ import {
   RotateVector,
   Rotation_EQJ_EQD,
   Vector,
+  type AstroTime,
 } from 'astronomy-engine';
 
 import type { EpochMs } from '../time';
-import { getJ2000Vector, type SkyTarget } from './positions';
+import { getJ2000Vector, isBody, type SkyTarget } from './positions';
 
 /** Apparent geocentric positions from astronomy-engine, cached so that the finders share them. */
 export interface Ephemeris {
@@ -31,15 +32,24 @@ interface CacheEntry {
   longitudeDeg: number;
 }
 
-/** Assumes the light time of 1 AU: within 0.4″ of `GeoVector`, without its three iterations. */
-function getSunJ2000Vector(time: EpochMs): Vector {
+function getGeometricVector(body: Body, time: AstroTime): Vector {
+  const { x, y, z } = HelioVector(body, time);
+  const earth = HelioVector(Body.Earth, time);
+  return new Vector(x - earth.x, y - earth.y, z - earth.z, time);
+}
+
+/** Corrects for light time once: within 1″ of `GeoVector`, which iterates and takes twice as long. */
+function estimateJ2000Vector(target: SkyTarget, time: EpochMs): Vector {
+  if (!isBody(target) || target === Body.Moon) return getJ2000Vector(target, time);
+
   const astroTime = MakeTime(new Date(time));
-  const earth = HelioVector(Body.Earth, astroTime.AddDays(-1 / C_AUDAY));
-  return new Vector(-earth.x, -earth.y, -earth.z, astroTime);
+  const distanceAu = target === Body.Sun ? 1 : getGeometricVector(target, astroTime).Length();
+  const { x, y, z } = getGeometricVector(target, astroTime.AddDays(-distanceAu / C_AUDAY));
+  return new Vector(x, y, z, astroTime);
 }
 
 function computeEntry(target: SkyTarget, time: EpochMs): CacheEntry {
-  const j2000Vector = target === Body.Sun ? getSunJ2000Vector(time) : getJ2000Vector(target, time);
+  const j2000Vector = estimateJ2000Vector(target, time);
   return {
     vector: RotateVector(Rotation_EQJ_EQD(j2000Vector.t), j2000Vector),
     longitudeDeg: Ecliptic(j2000Vector).elon,

@@ -64,5 +64,6 @@ export function findIntervals(range: Interval, predicate: (time: EpochMs) => boo
     }
     previousTime = time;
   }
-  return openStart === undefined ? intervals : [...intervals, { start: openStart, end: range.end }];
+  if (openStart !== undefined) intervals.push({ start: openStart, end: range.end });
+  return intervals.filter(({ start, end }) => start < end);
 }

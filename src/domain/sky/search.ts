@@ -1,11 +1,11 @@
 import { MakeTime, Search } from 'astronomy-engine';
 
-import { DAY_MS, type EpochMs } from '../time';
+import { DAY_MS, MINUTE_MS, type EpochMs } from '../time';
 import type { Interval, TimeFunction } from './intervals';
 import { wrapDegrees } from './numeric';
 
 /** Halves the number of positions that a search for a phase of the Moon needs, compared to 1 s. */
-const ANGLE_TOLERANCE_SECONDS = 20;
+const COARSE_TOLERANCE_SECONDS = 20;
 
 /** Returns the zero of `getValue` if its sign differs at `start` and `end`. */
 export function findZeroCrossing(
@@ -35,7 +35,17 @@ export function findAngleCrossing(
   const getWrappedAngleDeg: TimeFunction = (time) => wrapDegrees(getAngleDeg(time));
   // The sign also changes at the discontinuity at ±180°.
   if (Math.abs(getWrappedAngleDeg(interval.start)) > 90) return undefined;
-  return findZeroCrossing(getWrappedAngleDeg, interval, ANGLE_TOLERANCE_SECONDS);
+  return findZeroCrossing(getWrappedAngleDeg, interval, COARSE_TOLERANCE_SECONDS);
+}
+
+/** Returns the instant in `interval` at which the slope of `getValue` changes sign. */
+export function findExtremum(
+  getValue: TimeFunction,
+  interval: Interval,
+  toleranceSeconds = COARSE_TOLERANCE_SECONDS,
+): EpochMs | undefined {
+  const getSlope: TimeFunction = (time) => getValue(time + MINUTE_MS) - getValue(time - MINUTE_MS);
+  return findZeroCrossing(getSlope, interval, toleranceSeconds);
 }
 
 /** A pre-check: whether `getValue` has a maximum within about half a day of the interval. */

@@ -20,7 +20,7 @@ import {
 import type { Ephemeris } from './ephemeris';
 import { createIntervalAround, type Interval, type TimeFunction } from './intervals';
 import { getTopocentricVector } from './positions';
-import { findZeroCrossing } from './search';
+import { findExtremum, findZeroCrossing } from './search';
 import { getPartialEclipseViewpoint } from './viewpoint';
 
 export interface GlobalSolarEclipse {
@@ -41,7 +41,9 @@ export interface LocalSolarEclipse {
 export const MAX_SEMI_DURATION_MS = 3.5 * HOUR_MS;
 
 const MAX_CENTRAL_SEMI_DURATION_MS = 10 * MINUTE_MS;
-const SLOPE_STEP_MS = 1000;
+
+/** A central phase can last only seconds, and its search starts at the maximum. */
+const MAXIMUM_TOLERANCE_SECONDS = 1;
 
 /** The Moon's path is inclined, so its least separation is slightly less than that at new moon. */
 const MIN_SEPARATION_RATIO = 0.99;
@@ -116,11 +118,10 @@ export function findLocalSolarEclipse(
   place: Coordinates,
   eclipse: GlobalSolarEclipse,
 ): LocalSolarEclipse | undefined {
-  const maximumAt = findZeroCrossing(
-    (time) =>
-      getSolarDiscs(place, time + SLOPE_STEP_MS).separationDeg ** 2 -
-      getSolarDiscs(place, time - SLOPE_STEP_MS).separationDeg ** 2,
+  const maximumAt = findExtremum(
+    (time) => getSolarDiscs(place, time).separationDeg ** 2,
     createIntervalAround(eclipse.maximumAt, MAX_SEMI_DURATION_MS),
+    MAXIMUM_TOLERANCE_SECONDS,
   );
   if (maximumAt === undefined) return undefined;
 

@@ -1,11 +1,10 @@
-import { Body, Illumination, SearchPeakMagnitude } from 'astronomy-engine';
+import { Body, Illumination } from 'astronomy-engine';
 
 import type { EpochMs } from '../../time';
 import { createSkyEvent } from '../createSkyEvent';
-import { includesTime } from '../intervals';
 import { findNightViewing } from '../nightViewing';
-import { measurePlanet } from '../planets';
-import { hasMaximumNear } from '../search';
+import { isInSolarGlare, measurePlanet } from '../planets';
+import { findExtremum, hasMaximumNear } from '../search';
 import { getNearestInstants, type SkyDay } from '../skyDay';
 import type { SkyEvent } from '../skyEvent';
 import { PLANET_RULE } from '../visibilityRules';
@@ -22,9 +21,9 @@ export function findVenusBrightest(day: SkyDay): SkyEvent[] {
   const isNear = ephemeris.getDistanceKm(Body.Venus, night.start) < MAX_DISTANCE_KM;
   if (!isNear || !hasMaximumNear(getBrightness, night)) return [];
 
-  const instants = getNearestInstants(day, Body.Venus);
-  const maximumAt = SearchPeakMagnitude(Body.Venus, new Date(instants.start)).time.date.getTime();
-  if (!includesTime(instants, maximumAt)) return [];
+  const maximumAt = findExtremum(getBrightness, getNearestInstants(day, Body.Venus));
+  // Forward scattering causes a weaker maximum at inferior conjunction.
+  if (maximumAt === undefined || isInSolarGlare(ephemeris, [Body.Venus], maximumAt)) return [];
 
   return [
     createSkyEvent(day, {
