@@ -19,6 +19,9 @@ export const RARITY_COLORS: Record<Rarity, string> = {
   legendary: '#FBBF24',
 };
 
+/** Translucent gold turns olive on the blue backdrop, so a legendary card has red light below it. */
+export const LEGENDARY_UNDERGLOW_COLOR = '#BE1245';
+
 interface TierStyle {
   /** The frame's gradient, from the top left to the bottom right. */
   frameColors: readonly [string, string, ...string[]];

@@ -1,5 +1,5 @@
 import type { Rarity } from '@/domain/cards/cardTemplate';
-import { RARITY_COLORS } from '@/styles/cardStyles';
+import { LEGENDARY_UNDERGLOW_COLOR, RARITY_COLORS } from '@/styles/cardStyles';
 
 import { CARD_HEIGHT, CARD_WIDTH } from '../cards/cardArt';
 import {
@@ -36,6 +36,9 @@ export function drawShareBackdrop(rarity: Rarity): Drawing {
   const rayRadius = 330;
   const layers = [
     fillRect(0, 0, WIDTH, HEIGHT, createGradient(['#0B1020', '#141F5C', '#2543A6'])),
+    rarity === 'legendary'
+      ? drawGlow({ ...CARD_CENTER, radius: 560, color: LEGENDARY_UNDERGLOW_COLOR, opacity: 1 })
+      : [],
     drawStars({ seed: 8, count: 90, bounds: [0, 0, WIDTH, 380] }),
     transformLayer(
       {

@@ -28,7 +28,7 @@ export function FlipFace(props: FlipFaceProps): ReactElement {
   const { isReducedMotion } = useDisplay();
   const faceStyle = useAnimatedStyle(() => {
     const halfTurns = progress.get() - visibleAt;
-    if (isReducedMotion) return { opacity: 1 - Math.abs(halfTurns) };
+    if (isReducedMotion) return { opacity: 1 - Math.abs(halfTurns), transform: [] };
     return {
       // `backfaceVisibility` is unreliable on Android, so opacity hides the averted face.
       opacity: Math.abs(halfTurns) < 0.5 ? 1 : 0,

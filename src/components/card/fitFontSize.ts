@@ -1,5 +1,5 @@
 /** An upper bound on the mean character width of a card title in Roboto Bold. */
-const CHARACTER_WIDTH_EM = 0.57;
+const CHARACTER_WIDTH_EM = 0.59;
 
 interface TextBox {
   width: number;

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { formatCardNumber } from '@/components/card/describeCard';
 import { DetailScreen } from '@/components/DetailScreen';
@@ -7,6 +7,7 @@ import { NightBackdrop } from '@/components/NightBackdrop';
 import { SafetyNotice } from '@/components/SafetyNotice';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { findCard } from '@/domain/cards/catalogue';
+import { useDisplay } from '@/hooks/useDisplay';
 import { useIsAfterFirstFrame } from '@/hooks/useIsAfterFirstFrame';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
@@ -22,6 +23,8 @@ import { useShareCard } from './useShareCard';
 export function CardDetailScreen({ navigation, route }: ScreenProps<'CardDetail'>): ReactElement {
   const { cardId, origin } = route.params;
   const { t } = useLocalizer();
+  const { isLargeText, isReducedMotion } = useDisplay();
+  const scrollViewRef = useRef<ScrollView>(null);
   const isAfterFirstFrame = useIsAfterFirstFrame();
   const markCardViewed = useMarkCardViewed();
   const { status: shareStatus, imageRef, startSharing } = useShareCard(cardId);
@@ -42,6 +45,8 @@ export function CardDetailScreen({ navigation, route }: ScreenProps<'CardDetail'
       />
     );
   }
+  // With large text the buttons stack, and as a fixed footer they would cover the card.
+  const actions = <CardActions cardId={cardId} shareStatus={shareStatus} onShare={startSharing} />;
   return (
     <>
       {shareStatus === 'sharing' && <ShareImage ref={imageRef} card={card} ownedCard={ownedCard} />}
@@ -49,14 +54,21 @@ export function CardDetailScreen({ navigation, route }: ScreenProps<'CardDetail'
         <DetailScreen
           title={`${t(`card.themes.${card.theme}`)} · ${formatCardNumber(card)}`}
           onDismiss={navigation.goBack}
-          footer={<CardActions cardId={cardId} shareStatus={shareStatus} onShare={startSharing} />}
+          footer={!isLargeText && actions}
         >
-          <ScreenScrollView contentContainerStyle={styles.content}>
-            <HeldCard key={cardId} card={card} ownedCard={ownedCard} origin={origin} />
+          <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+            <HeldCard
+              key={cardId}
+              card={card}
+              ownedCard={ownedCard}
+              origin={origin}
+              onFlip={() => scrollViewRef.current?.scrollTo({ y: 0, animated: !isReducedMotion })}
+            />
             <SafetyNotice topic={card.safetyTopic} />
             {isAfterFirstFrame && ownedCard.factIds && (
               <CollectedFacts factIds={ownedCard.factIds} />
             )}
+            {isLargeText && actions}
           </ScreenScrollView>
         </DetailScreen>
       </NightBackdrop>

@@ -64,10 +64,11 @@ interface HeldCardProps {
   card: CardTemplate;
   ownedCard: OwnedCard;
   origin: CardOrigin;
+  onFlip(): void;
 }
 
 /** A card that tilts under the finger and turns over on a tap or with the button below it. */
-export function HeldCard({ card, ownedCard, origin }: HeldCardProps): ReactElement {
+export function HeldCard({ card, ownedCard, origin, onFlip }: HeldCardProps): ReactElement {
   const localizer = useLocalizer();
   const { isReducedMotion } = useDisplay();
   const isAfterFirstFrame = useIsAfterFirstFrame();
@@ -76,7 +77,7 @@ export function HeldCard({ card, ownedCard, origin }: HeldCardProps): ReactEleme
   const { gesture: tiltGesture, tilt } = useTiltGesture(width);
   const [flipCount, setFlipCount] = useState(0);
   const isBackShown = flipCount % 2 === 1;
-  const flipProgress = useDerivedValue(() =>
+  const flipProgress = useDerivedValue<number>(() =>
     withTiming(isBackShown ? 1 : 0, {
       duration: isReducedMotion ? durationsMs.normal : FLIP_DURATION_MS,
       reduceMotion: ReduceMotion.Never,
@@ -89,6 +90,7 @@ export function HeldCard({ card, ownedCard, origin }: HeldCardProps): ReactEleme
   function flipCard(): void {
     playHaptic('light');
     setFlipCount((count) => count + 1);
+    onFlip();
   }
 
   const tapGesture = Gesture.Tap()

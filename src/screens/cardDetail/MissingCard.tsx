@@ -30,7 +30,11 @@ export function MissingCard({ card, onOpenAlbum, onGoBack }: MissingCardProps): 
             expression="curious"
             badgeIcon="search"
             tone="info"
-            title={t(card ? 'card.missing.unfoundTitle' : 'card.missing.unknownTitle')}
+            title={
+              card
+                ? t('card.missing.unfoundTitle', { title: formatContent(card, 'title') })
+                : t('card.missing.unknownTitle')
+            }
             message={card ? formatContent(card, 'hint') : t('card.missing.unknownMessage')}
           />
         </ScreenScrollView>

@@ -11,6 +11,7 @@ import { SafetyNotice } from '@/components/SafetyNotice';
 import { Touchable } from '@/components/Touchable';
 import type { AwardedCard } from '@/domain/pack/awardedCards';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
 import { durationsMs, MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
@@ -36,12 +37,12 @@ function FactLink(): ReactElement {
 /** What a revealed card changed in the album and why it was earned. It is announced on mount. */
 export function AwardCaption({ award }: { award: AwardedCard }): ReactElement {
   const localizer = useLocalizer();
+  const { isLargeText } = useDisplay();
   const { headline, reason, newRecords, safetyTopic } = useAwardTexts(award);
   const elapsedMs = useElapsedTime({ durationMs: durationsMs.normal, isStarted: true });
   const fadeStyle = useAnimatedStyle(() => ({ opacity: elapsedMs.get() / durationsMs.normal }));
-  useAnnouncement(
-    [describeCard(localizer, award.card, award.tier), headline, reason, ...newRecords].join('\n'),
-  );
+  const description = describeCard(localizer, award.card, award.tier);
+  useAnnouncement([description, headline, reason, ...newRecords].join('\n'));
 
   return (
     <Animated.View style={[styles.caption, fadeStyle]}>
@@ -49,13 +50,25 @@ export function AwardCaption({ award }: { award: AwardedCard }): ReactElement {
         <AppText role="heading" variant="headline" size={22} align="center" maxFontScale={1.35}>
           {headline}
         </AppText>
-        <AppText color="textSecondary" align="center" maxFontScale={1.6}>
+        {/* The lettering on the card does not follow the font scale. */}
+        {isLargeText && (
+          <AppText weight="medium" align="center" maxFontScale={1.6}>
+            {description}
+          </AppText>
+        )}
+        <AppText align="center" maxFontScale={1.6}>
           {reason}
         </AppText>
         {award.factId !== undefined && <FactLink />}
       </View>
-      {newRecords.length > 0 && (
+      {(award.previousTier || newRecords.length > 0) && (
         <View style={styles.lines}>
+          {award.previousTier && (
+            <Pill
+              icon="eye"
+              text={localizer.t('pack.reveal.sightings', { sightings: award.sightings })}
+            />
+          )}
           {newRecords.map((text) => (
             <Pill key={text} icon="trophy" tone="success" text={text} />
           ))}

@@ -7,9 +7,9 @@ import { drawFramedCard } from '@/art/pack/cardFace';
 import { CardFront, type CardFrontProps } from '@/components/card/CardFront';
 import type { Tier } from '@/domain/album/tier';
 import { useDisplay } from '@/hooks/useDisplay';
-import { CARD_RADIUS_RATIO, TIER_STYLES } from '@/styles/cardStyles';
 
-import { easeOut, getProgress } from './timeline';
+import { getMetalGlowStyle } from './ShockWave';
+import { getProgress } from './timeline';
 import type { RevealAnimation } from './useRevealAnimation';
 
 interface EmbossedCardProps extends CardFrontProps, RevealAnimation {
@@ -34,19 +34,6 @@ export function EmbossedCard(props: EmbossedCardProps): ReactElement {
       transform: [{ scale: 1.22 - 0.22 * press ** 4 }],
     };
   });
-  const shockWaveStyle = useAnimatedStyle(() => {
-    const expansion = easeOut(getProgress(elapsedMs.get(), timeline.sweep));
-    return {
-      opacity: expansion > 0 ? 1 - expansion : 0,
-      transform: [{ scale: 1 + 0.3 * expansion }],
-    };
-  });
-  const { accentColor } = TIER_STYLES[tier];
-  const glowingOutline = {
-    borderRadius: width * CARD_RADIUS_RATIO,
-    borderColor: accentColor,
-    boxShadow: `0 0 18px ${accentColor}`,
-  };
 
   return (
     <View>
@@ -55,19 +42,12 @@ export function EmbossedCard(props: EmbossedCardProps): ReactElement {
         <CardFront {...frontProps} />
       </Animated.View>
       {!isReducedMotion && (
-        <>
-          <Animated.View style={[StyleSheet.absoluteFill, glowingOutline, frameStyle]}>
-            <DrawingView drawing={frame} />
-          </Animated.View>
-          <Animated.View
-            style={[StyleSheet.absoluteFill, styles.shockWave, glowingOutline, shockWaveStyle]}
-          />
-        </>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, getMetalGlowStyle(tier, width), frameStyle]}
+        >
+          <DrawingView drawing={frame} />
+        </Animated.View>
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  shockWave: { borderWidth: 3 },
-});

@@ -10,6 +10,7 @@ import { useRevealAward } from '@/state/usePack';
 
 import { AwardReveal } from './AwardReveal';
 import { CardTray } from './CardTray';
+import { usePackLayout } from './usePackLayout';
 import type { RevealPhase } from './useRevealAnimation';
 
 interface Selection {
@@ -32,6 +33,7 @@ export function PackReveal({
 }: PackRevealProps): ReactElement {
   const { t } = useLocalizer();
   const navigation = useNavigation();
+  const { hasRoomForTray } = usePackLayout();
   const revealAward = useRevealAward();
   // The cards are already saved, so the reveal continues even if a flip cannot be recorded.
   const [turnedSlots, setTurnedSlots] = useState<SlotName[]>([]);
@@ -92,7 +94,7 @@ export function PackReveal({
         onPressCard={pressCard}
         onFaceUp={recordReveal}
       >
-        {awards.length > 1 && (
+        {hasRoomForTray && awards.length > 1 && (
           <CardTray awards={awards} selectedIndex={selection.index} onSelect={showCard} />
         )}
       </AwardReveal>

@@ -10,12 +10,13 @@ import { DetailScreen } from '@/components/DetailScreen';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { layoutStyles } from '@/components/layoutStyles';
+import { Pill } from '@/components/Pill';
 import { SafetyNotice } from '@/components/SafetyNotice';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { TouchableSurface } from '@/components/Surface';
 import type { AwardedCard } from '@/domain/pack/awardedCards';
 import { isQuietPack, PACK_READY_HOUR, type DailyPack } from '@/domain/pack/dailyPack';
-import { useDisplay } from '@/hooks/useDisplay';
+import { useContentWidth, useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
 import { spacing } from '@/styles/tokens';
@@ -23,15 +24,25 @@ import { spacing } from '@/styles/tokens';
 import { PackSubtitle } from './PackSubtitle';
 import { useAwardTexts } from './useAwardTexts';
 
-const THUMBNAIL_WIDTH = 100;
+const MAX_THUMBNAIL_WIDTH = 140;
+
+/** The padding of a row plus the width of the longest word in a card title. */
+const ROW_TEXT_WIDTH = 220;
 
 function AwardRow({ award }: { award: AwardedCard }): ReactElement {
   const { card, tier, slot } = award;
   const localizer = useLocalizer();
   const { colors } = useTheme();
   const { isLargeText } = useDisplay();
+  const contentWidth = useContentWidth();
+  const thumbnailWidth = Math.min(
+    0.28 * contentWidth,
+    contentWidth - ROW_TEXT_WIDTH,
+    MAX_THUMBNAIL_WIDTH,
+  );
   const navigation = useNavigation();
   const { headline, reason, safetyTopic } = useAwardTexts(award);
+  const isNewOrUpgraded = award.sightings === 1 || award.previousTier !== undefined;
   return (
     <>
       <TouchableSurface
@@ -39,19 +50,26 @@ function AwardRow({ award }: { award: AwardedCard }): ReactElement {
         onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
         style={[styles.award, !isLargeText && styles.row]}
       >
-        <CardThumbnail card={card} tier={tier} width={THUMBNAIL_WIDTH} />
+        <CardThumbnail card={card} tier={tier} width={thumbnailWidth} />
         <View style={[styles.texts, !isLargeText && layoutStyles.fill]}>
           <AppText variant="label" color="primary">
             {localizer.t(`pack.slots.${slot}`)}
           </AppText>
           <AppText variant="heading" maxFontScale={1.4}>
-            {headline}
+            {localizer.formatContent(card, 'title')}
           </AppText>
           <AppText variant="detail" color="textSecondary" maxFontScale={1.7}>
             {reason}
           </AppText>
+          <Pill
+            text={headline}
+            icon={isNewOrUpgraded ? 'sparkles' : 'eye'}
+            tone={isNewOrUpgraded ? 'success' : 'neutral'}
+          />
         </View>
-        {!isLargeText && <Icon name="chevron-forward" size={18} color={colors.textMuted} />}
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={18} color={colors.textMuted} />
+        </View>
       </TouchableSurface>
       <SafetyNotice topic={safetyTopic} />
     </>
@@ -101,5 +119,6 @@ const styles = StyleSheet.create({
   content: { paddingTop: 0 },
   award: { gap: spacing.md, padding: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center' },
-  texts: { gap: spacing.xs },
+  chevron: { position: 'absolute', top: spacing.md, right: spacing.sm },
+  texts: { alignItems: 'flex-start', gap: spacing.xs },
 });

@@ -13,7 +13,7 @@ import { getRarityLevel, type Rarity } from '@/domain/cards/cardTemplate';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useLoopProgress } from '@/hooks/useLoopProgress';
 import { useTheme } from '@/hooks/useTheme';
-import { CARD_RADIUS_RATIO, RARITY_COLORS } from '@/styles/cardStyles';
+import { CARD_RADIUS_RATIO, LEGENDARY_UNDERGLOW_COLOR, RARITY_COLORS } from '@/styles/cardStyles';
 
 import { easeInOut, getProgress, getPulse } from './timeline';
 import type { RevealAnimation } from './useRevealAnimation';
@@ -27,8 +27,7 @@ const RAY_COUNTS: Record<Rarity, number[]> = {
   legendary: [12, 20],
 };
 
-/** Translucent gold turns olive on the blue backdrop, so a legendary card has red light below it. */
-const LEGENDARY_UNDERGLOW = drawGlowDisc('#BE1245');
+const LEGENDARY_UNDERGLOW = drawGlowDisc(LEGENDARY_UNDERGLOW_COLOR);
 const FLASH = drawGlowDisc('#FFFFFF');
 
 const RAY_ROTATION_PERIOD_MS = 60_000;
@@ -88,6 +87,7 @@ export function RarityGlow({
   });
   const haloShape = {
     borderRadius: cardWidth * CARD_RADIUS_RATIO,
+    backgroundColor: setAlpha(color, 0.72),
     boxShadow: `0 0 36px 18px ${setAlpha(color, 0.85)}`,
   };
 

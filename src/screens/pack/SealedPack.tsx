@@ -9,6 +9,7 @@ import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { isQuietPack, type DailyPack } from '@/domain/pack/dailyPack';
+import { useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useForecastRefresh } from '@/state/useForecast';
 import { useOpenPack } from '@/state/usePack';
@@ -46,6 +47,7 @@ interface SealedPackProps {
 
 export function SealedPack({ pack, onUnwrapped, onClose }: SealedPackProps): ReactElement {
   const { t } = useLocalizer();
+  const { isLargeText } = useDisplay();
   const openPack = useOpenPack();
   const isAwaitingForecast = usePlace().id === pack.placeId && pack.isAwaitingForecast;
   const isQuiet = isQuietPack(pack) && !isAwaitingForecast;
@@ -72,12 +74,14 @@ export function SealedPack({ pack, onUnwrapped, onClose }: SealedPackProps): Rea
           <PackSubtitle pack={pack} />
         </Animated.View>
         <SliceablePack pack={pack} width={packWidth} onCut={openPack} onUnwrapped={onUnwrapped} />
-        <Animated.View style={[styles.messages, textStyle]}>
+        <Animated.View style={[styles.messages, isLargeText && styles.noticeFirst, textStyle]}>
           <View style={styles.hint}>
             <AppText weight="medium" align="center" maxFontScale={1.5} style={styles.hintText}>
               {t('pack.sealed.hint')}
             </AppText>
-            <Icon name="arrow-forward" size={18} color={TIER_STYLES.gold.accentColor} />
+            {!isLargeText && (
+              <Icon name="arrow-forward" size={18} color={TIER_STYLES.gold.accentColor} />
+            )}
           </View>
           {isAwaitingForecast && <AwaitingForecastNotice />}
           {isQuiet && <Notice tone="info" icon="moon" text={t('pack.sealed.quiet')} />}
@@ -90,6 +94,7 @@ export function SealedPack({ pack, onUnwrapped, onClose }: SealedPackProps): Rea
 const styles = StyleSheet.create({
   content: { paddingTop: 0, paddingBottom: spacing.sm },
   messages: { gap: spacing.lg, marginTop: spacing.md, marginBottom: 'auto' },
+  noticeFirst: { flexDirection: 'column-reverse' },
   hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   hintText: { flexShrink: 1 },
 });

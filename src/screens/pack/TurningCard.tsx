@@ -13,7 +13,7 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { TIER_STYLES } from '@/styles/cardStyles';
 
 import { EmbossedCard } from './EmbossedCard';
-import { easeInOut, getProgress, getPulse } from './timeline';
+import { easeInOut, easeOut, getProgress, getPulse } from './timeline';
 import type { RevealAnimation } from './useRevealAnimation';
 
 const MAX_SHAKE_DEG: Record<Rarity, number> = {
@@ -46,11 +46,14 @@ export function TurningCard(props: TurningCardProps): ReactElement {
     const tension = getProgress(elapsedMs.get(), timeline.buildUp) * (1 - flip.get());
     const shake = Math.sin((2 * Math.PI * elapsedMs.get()) / SHAKE_PERIOD_MS) * tension ** 2;
     const bounce = getPulse(getProgress(elapsedMs.get(), timeline.bounce));
+    // The card recedes to make room for the new frame, and meets it when the frame lands.
+    const press = getProgress(elapsedMs.get(), timeline.press);
+    const recession = easeOut(Math.min(1, 4 * press)) * (1 - press ** 4);
     const recoil = getPulse(getProgress(elapsedMs.get(), timeline.recoil));
     return {
       transform: [
         { rotate: `${shake * maxShakeDeg}deg` },
-        { scale: 1 - 0.04 * tension + 0.05 * (bounce - recoil) },
+        { scale: 1 - 0.04 * tension - 0.17 * recession + 0.05 * (bounce - recoil) },
       ],
     };
   });

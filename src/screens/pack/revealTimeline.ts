@@ -40,7 +40,7 @@ export function createRevealTimeline(options: RevealOptions): RevealTimeline {
   const flipEndMs = flipStartMs + (isReducedMotion ? durationsMs.normal : 520);
   const burstStartMs = (flipStartMs + flipEndMs) / 2;
   const pressStartMs = flipEndMs + (isUpgrade ? 300 : 0);
-  const resultAtMs = pressStartMs + (isUpgrade ? 550 : 0);
+  const resultAtMs = pressStartMs + (isUpgrade ? 700 : 0);
   return {
     buildUp: [0, flipStartMs],
     flip: [flipStartMs, flipEndMs],

@@ -31,15 +31,14 @@ interface CutGesture {
 export function useCutGesture({ packLeft, packWidth, onCut }: CutGestureOptions): CutGesture {
   const cutProgress = useSharedValue(0);
   const isComplete = useSharedValue(false);
+  // After a failed save, the rest of the same drag must not cut the seal again.
+  const isDragConsumed = useSharedValue(false);
 
   async function openPack(): Promise<void> {
     if (await onCut()) return;
     isComplete.set(false);
     cutProgress.set(withSpring(0, SPRING_BACK));
   }
-
-  // After a failed save, the rest of the same drag must not cut the seal again.
-  const isDragConsumed = useSharedValue(false);
 
   function completeCutFrom(minProgress: number): void {
     'worklet';
