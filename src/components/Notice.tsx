@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
   action: {
     minHeight: MIN_TOUCH_TARGET,
     marginBottom: -spacing.md,
+    paddingVertical: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

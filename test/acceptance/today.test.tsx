@@ -9,6 +9,16 @@ import { createFakeDevice, launchRuntime } from '../fakeDevice';
 import { buildForecastReply } from '../forecastReply';
 import { advanceTimers, launchApp, openTab, pressButton, renderApp, setTime } from '../renderApp';
 
+// The sheet's own scroll view needs a native node handle, which the test renderer does not have.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  __esModule: true,
+  BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
+}));
+
+// The sky highlights would search 30 days of events in every test, and no test here reads them.
+jest.mock('@/screens/today/sky/SkyHighlights', () => ({ SkyHighlights: () => null }));
+
 const EMPTY_STATE_TITLE = 'No forecast yet – check your connection';
 const STALE_NOTICE = /^This forecast is from/;
 const HOUR_LABEL = /^(Now|\d\d:\d\d): /;
@@ -258,6 +268,14 @@ describe('interaction', () => {
 
     expect(screen.getByRole('heading', { name: /dew point/i })).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^Gusts: /)).toBeNull();
+  });
+
+  it('opens the explainer of the condition', async () => {
+    await renderApp({ scenario: 'fog' });
+
+    await pressButton(/^Fog, /);
+
+    expect(screen.getByRole('heading', { name: /fog/i })).toBeOnTheScreen();
   });
 
   it('opens the place search from the header', async () => {

@@ -27,10 +27,10 @@ const GROUND_COLORS: Record<GroundCover, Record<'far' | 'middle' | 'near' | 'pin
   snow: { far: '#9DB1E0', middle: '#D8E3F8', near: '#FFFFFF', pine: '#2B527A' },
 };
 
-const NIGHT_COLOR: Color = '#0A1238';
-const NIGHT_FRACTION = 0.72;
+const NIGHT_COLOR: Color = '#04114A';
+const NIGHT_FRACTION = 0.76;
 /** Snow and frost reflect the night sky, so they stay brighter and bluer. */
-const FROZEN_NIGHT_COLOR: Color = '#16245F';
+const FROZEN_NIGHT_COLOR: Color = '#1B2B6B';
 const OVERCAST_SHADE_FRACTION = 0.16;
 
 /** Heights above the bottom edge at even intervals across the scene. */

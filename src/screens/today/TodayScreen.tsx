@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
 import { IconButton } from '@/components/IconButton';
 import { TabScreen } from '@/components/TabScreen';
@@ -26,6 +26,11 @@ import { SkyHighlights } from './sky/SkyHighlights';
 import { StaleNotice } from './StaleNotice';
 import { AnimatedSection, TodayScrollView } from './TodayScrollView';
 
+/** Mounts `children` one frame later. Nested instances mount in stages. */
+function Deferred({ children }: PropsWithChildren): ReactNode {
+  return useIsAfterFirstFrame() && children;
+}
+
 function AppearanceButton(): ReactElement {
   const { t } = useLocalizer();
   const { isDark } = useTheme();
@@ -47,7 +52,6 @@ export function TodayScreen(): ReactElement {
   const date = formatDate(useToday(), 'weekdayDayMonth');
   const forecast = useForecast();
   const { hasFailed } = useForecastRefresh();
-  const isAfterFirstFrame = useIsAfterFirstFrame();
   const weather = forecast && getWeatherAt(forecast, now);
   const advice = weather && getAdvice(forecast, now, place.timezone);
 
@@ -73,16 +77,16 @@ export function TodayScreen(): ReactElement {
           {advice && <NimboTip advice={advice} />}
           {!weather && !hasFailed && <HourlySkeleton />}
         </AnimatedSection>
-        {isAfterFirstFrame && (
-          <>
-            {weather && <HourlyCard forecast={forecast} isCurrent={weather.isCurrent} />}
+        <Deferred>
+          {weather && <HourlyCard forecast={forecast} isCurrent={weather.isCurrent} />}
+          <Deferred>
             {weather && <DailyCard forecast={forecast} />}
             <FactTeaser />
             <AnimatedSection>
               <SkyHighlights />
             </AnimatedSection>
-          </>
-        )}
+          </Deferred>
+        </Deferred>
       </TodayScrollView>
     </TabScreen>
   );

@@ -8,7 +8,6 @@ import { layoutStyles } from '@/components/layoutStyles';
 import { Touchable } from '@/components/Touchable';
 import { getConditionMessageKey } from '@/domain/weather/conditionLabel';
 import type { CurrentWeather, DailyWeather } from '@/domain/weather/forecast';
-import { useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { spacing } from '@/styles/tokens';
 
@@ -17,6 +16,11 @@ import { useIsNarrow } from '../useIsNarrow';
 import { describeConditions, describeHighAndLow, joinClauses } from '../weatherSentences';
 
 export const CURRENT_CONDITIONS_HEIGHT = 72;
+
+/** The longest one-word condition with its symbol and the card's padding, at the regular size. */
+const CONDITION_WIDTH = 220;
+const DIGIT_WIDTH = 34;
+const MIN_COMPACT_ROW_WIDTH = 284;
 
 interface CurrentConditionsProps {
   weather: CurrentWeather;
@@ -33,8 +37,9 @@ export function CurrentConditions({
 }: CurrentConditionsProps): ReactElement {
   const localizer = useLocalizer();
   const { t, formatTemperature } = localizer;
-  const { isLargeText } = useDisplay();
-  const isCompact = useIsNarrow() && !isLargeText;
+  const temperature = formatTemperature(weather.temp);
+  const isStacked = useIsNarrow(MIN_COMPACT_ROW_WIDTH);
+  const isCompact = useIsNarrow(CONDITION_WIDTH + temperature.length * DIGIT_WIDTH) && !isStacked;
   const label = joinClauses(
     describeConditions(weather, isDay, localizer),
     day && describeHighAndLow(day, localizer),
@@ -46,7 +51,7 @@ export function CurrentConditions({
       accessibilityHint={t('today.explainHint')}
       pressedScale={0.98}
       onPress={onPress}
-      style={!isLargeText && styles.row}
+      style={!isStacked && styles.row}
     >
       <AppText
         variant="display"
@@ -54,9 +59,9 @@ export function CurrentConditions({
         maxFontScale={1}
         style={[styles.text, styles.temperature]}
       >
-        {formatTemperature(weather.temp)}
+        {temperature}
       </AppText>
-      <View style={!isLargeText && layoutStyles.fill}>
+      <View style={!isStacked && layoutStyles.fill}>
         <View style={styles.condition}>
           <WeatherSymbolView code={weather.code} isDay={isDay} size={isCompact ? 24 : 28} />
           <AppText

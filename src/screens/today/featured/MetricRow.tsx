@@ -13,6 +13,9 @@ import { useIsNarrow } from '../useIsNarrow';
 
 /** The width of the longest label with its icon at the default text size. */
 const MIN_GRID_CELL_WIDTH = 92;
+/** In a narrower row, the labels use the compact size. */
+const MIN_REGULAR_ROW_WIDTH = 350;
+const LABEL_SIZES = { regular: 11, compact: 10 };
 
 interface MetricRowProps {
   metrics: Metric[];
@@ -23,10 +26,10 @@ interface MetricRowProps {
 export function MetricRow({ metrics, onSelect }: MetricRowProps): ReactElement {
   const { t } = useLocalizer();
   const { fontScale } = useDisplay();
-  const gridStyle = useIsNarrow() && [
-    styles.gridCell,
-    { minWidth: MIN_GRID_CELL_WIDTH * fontScale },
-  ];
+  const isGrid = useIsNarrow();
+  const isCompactRow = useIsNarrow(MIN_REGULAR_ROW_WIDTH) && !isGrid;
+  const labelSize = LABEL_SIZES[isCompactRow ? 'compact' : 'regular'];
+  const gridStyle = isGrid && [styles.gridCell, { minWidth: MIN_GRID_CELL_WIDTH * fontScale }];
   return (
     <View style={styles.row}>
       {metrics.map((metric) => (
@@ -38,8 +41,8 @@ export function MetricRow({ metrics, onSelect }: MetricRowProps): ReactElement {
           style={[styles.cell, gridStyle]}
         >
           <View style={styles.label}>
-            <Icon name={metric.icon} size={13 * fontScale} color={metric.iconColor} />
-            <AppText variant="label" color="textMuted">
+            <Icon name={metric.icon} size={(labelSize + 2) * fontScale} color={metric.iconColor} />
+            <AppText variant="label" size={labelSize} color="textMuted">
               {metric.label}
             </AppText>
           </View>
@@ -66,5 +69,5 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   gridCell: { flexBasis: '45%', flexGrow: 1 },
-  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

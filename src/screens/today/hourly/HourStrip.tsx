@@ -7,7 +7,7 @@ import { drawTemperatureCurve } from '@/art/charts/temperatureCurve';
 import { DrawingView } from '@/art/DrawingView';
 import type { HourlyWeather } from '@/domain/weather/forecast';
 import { isDaylight } from '@/domain/weather/sunTimes';
-import { useDisplay } from '@/hooks/useDisplay';
+import { useContentWidth, useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
 import { usePlace } from '@/state/usePlace';
@@ -16,7 +16,13 @@ import { textVariants } from '@/styles/tokens';
 import { describeTemperatureChart } from '../weatherSentences';
 import { CURVE_HEIGHT, HourColumn } from './HourColumn';
 
-const COLUMN_WIDTH = 54;
+const MIN_COLUMN_WIDTH = 50;
+
+/** Half a column is visible at the edge, which shows that the strip scrolls. */
+function getColumnWidth(stripWidth: number, fontScale: number): number {
+  const visibleCount = Math.round(stripWidth / (MIN_COLUMN_WIDTH * fontScale)) - 0.5;
+  return Math.round(stripWidth / visibleCount);
+}
 
 interface HourStripProps {
   /** At least one hour. */
@@ -37,7 +43,7 @@ export const HourStrip = memo(function HourStrip(props: HourStripProps): ReactEl
   const { fontScale } = useDisplay();
   const place = usePlace();
   const scrollViewRef = useRef<ScrollView>(null);
-  const columnWidth = Math.round(COLUMN_WIDTH * fontScale);
+  const columnWidth = getColumnWidth(useContentWidth(), fontScale);
   const { drawing, pointYs } = drawTemperatureCurve({
     tempsC: hours.map(({ temp }) => temp),
     columnWidth,
