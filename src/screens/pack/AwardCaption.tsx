@@ -53,7 +53,8 @@ export function AwardCaption({ award }: { award: AwardedCard }): ReactElement {
         {/* The lettering on the card does not follow the font scale. */}
         {isLargeText && (
           <AppText weight="medium" align="center" maxFontScale={1.6}>
-            {description}
+            {localizer.formatContent(award.card, 'title')} ·{' '}
+            {localizer.t(`card.rarities.${award.card.rarity}`)}
           </AppText>
         )}
         <AppText align="center" maxFontScale={1.6}>

@@ -19,7 +19,7 @@ interface EmbossedCardProps extends CardFrontProps, RevealAnimation {
 /** Shows the card in `previousTier`, then presses the frame of `tier` onto it. */
 export function EmbossedCard(props: EmbossedCardProps): ReactElement {
   const { previousTier, timeline, elapsedMs, ...frontProps } = props;
-  const { tier, width } = frontProps;
+  const { tier, width } = props;
   const { isReducedMotion } = useDisplay();
   const frame = useMemo(() => drawFramedCard([], tier), [tier]);
 

@@ -16,7 +16,7 @@ export interface RevealTimeline {
   flip: Interval;
   /** The card swells briefly as it lands. */
   bounce: Interval;
-  /** The flash and the sparkles that leave the card. */
+  /** The sparkles leave the card and its light dims. */
   burst: Interval;
   /** The new frame descends onto the card. Empty without a tier upgrade, like `recoil`. */
   press: Interval;

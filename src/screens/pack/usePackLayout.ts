@@ -10,7 +10,7 @@ import { spacing } from '@/styles/tokens';
 const CAPTION_HEIGHT = 160;
 const TRAY_HEIGHT = 90;
 
-/** In a lower area the tray would make the card too small. */
+/** Below this stage height the tray would make the card too small. */
 const MIN_HEIGHT_WITH_TRAY = 560;
 
 /** The usual height of the lines above and below the sealed pack. */
