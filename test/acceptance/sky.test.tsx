@@ -3,7 +3,9 @@ import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { buildOwnedCard, DENVER, TROMSO } from '../builders';
+import { getCard } from '@/domain/cards/catalogue';
+
+import { buildOwnedCard, TROMSO } from '../builders';
 import { createFakeDevice } from '../fakeDevice';
 import {
   advanceTimers,
@@ -15,6 +17,18 @@ import {
   restartApp,
   setTime,
 } from '../renderApp';
+
+// The sheet's own scroll view needs a native node handle, which the test renderer does not have.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  __esModule: true,
+  BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
+}));
+
+// Today is mounted below every linked screen, and these tests read only its sky section.
+jest.mock('@/screens/today/TodayScreen', () => ({
+  TodayScreen: jest.requireActual('@/screens/today/sky/SkyHighlights').SkyHighlights,
+}));
 
 const GEMINIDS_ID = 'meteorShower-geminids-2026-12-14';
 const GEMINIDS_URL = `skyfolio://event/2026-12-14/${GEMINIDS_ID}`;
@@ -43,17 +57,23 @@ async function mountAllRows() {
 }
 
 describe('Sky tab', () => {
-  it('lists an eclipse below the horizon as not visible, with no bell and no card', async () => {
-    const { runtime } = await openSkyTab({ place: DENVER, time: '2028-12-31T12:00-07:00' });
+  it('awards no card for an eclipse below the horizon and lists it as not visible', async () => {
+    const { notifier, runtime } = await openUrl('skyfolio://pack', {
+      time: '2026-03-03T09:00+01:00',
+    });
+    await pressButton('Open the pack');
+    await act(async () => notifier.emitTap('skyfolio://sky'));
+    await advanceTimers(COMPUTATION_MS);
 
+    const { ownedCards } = runtime.database.album.getState();
+    expect(ownedCards).toHaveProperty('worm-moon');
+    expect(ownedCards).not.toHaveProperty('total-lunar-eclipse');
     expect(
       screen.getByRole('button', {
-        name: /^Total Lunar Eclipse, Today · in .*Asia, Not visible here$/,
+        name: 'Total Lunar Eclipse, Today · over the Pacific, Not visible here',
       }),
     ).toBeOnTheScreen();
     expect(screen.queryByRole('switch', { name: /Eclipse/ })).toBeNull();
-    const [pack] = runtime.database.packHistory.getState().packs;
-    expect(pack.slots.map(({ templateId }) => templateId)).not.toContain('total-lunar-eclipse');
   });
 
   it('schedules a reminder 3 hours before the peak of a shower and cancels it', async () => {
@@ -64,7 +84,9 @@ describe('Sky tab', () => {
     const [{ peak }] = runtime.database.reminders.getState();
     expect(peak - notifier.scheduled.get(GEMINIDS_ID).fireAt).toBe(3 * 3_600_000);
     expect(
-      screen.getByRole('button', { name: /^Geminids, .*Reminder \d\d:\d\d/ }),
+      screen.getByRole('button', {
+        name: /^Geminids, .*Visible, Clouds: good, Reminder \d\d:\d\d, .*new card$/,
+      }),
     ).toBeOnTheScreen();
 
     await toggleGeminidsBell();
@@ -94,16 +116,6 @@ describe('Sky tab', () => {
 
     expect(screen.getByRole('button', { name: /^Quadrantids, Sun 3 Jan/ })).toBeOnTheScreen();
     expect(screen.queryByText(/^Clouds: /)).toBeNull();
-  });
-
-  it('marks a visible event whose card is not in the album', async () => {
-    await openSkyTab();
-
-    expect(
-      screen.getByRole('button', {
-        name: /^Geminids, .*Visible, Clouds: good, Highlight, Likely to bring a new card$/,
-      }),
-    ).toBeOnTheScreen();
   });
 
   it('keeps an event without its bell after its peak, past midnight', async () => {
@@ -226,6 +238,17 @@ describe('Event detail', () => {
       expect(screen.getByRole('heading', { name: 'Sky' })).toBeOnTheScreen();
     },
   );
+});
+
+it('shows the world on Today and opens the next event, in simple words in kids mode', async () => {
+  await openUrl('skyfolio://today', { settings: { kidsMode: true } });
+
+  expect(screen.getByLabelText(/Midnight sun: South Pole. Polar night: Tromsø$/)).toBeOnTheScreen();
+  expect(screen.getByText('Sat 6 Feb · in South America')).toBeOnTheScreen();
+
+  await pressButton(/^Next in your sky: Earthshine/);
+
+  expect(screen.getByText(getCard('earthshine').kidsDescriptionEn)).toBeOnTheScreen();
 });
 
 describe('Tonight', () => {

@@ -11,6 +11,7 @@ import {
   type Layer,
   type Point,
 } from '../drawing';
+import { SUBJECT_FIGURE_COLOR } from './palette';
 import { isInViewport, type SkyProjection } from './projection';
 import { getDistance, isCoveredByDisc, type SkyView } from './skyView';
 
@@ -71,7 +72,7 @@ function drawConstellations({ scene, constellations, projection }: SkyView): Lay
   const subjects = constellations.filter(({ id }) => id === scene.subjectConstellationId);
   return [
     strokePath(traceFigures(constellations, projection), '#93B4F561', 0.8),
-    strokePath(traceFigures(subjects, projection), '#FDE68A', 1.4),
+    strokePath(traceFigures(subjects, projection), SUBJECT_FIGURE_COLOR, 1.4),
   ].filter(({ pathData }) => pathData !== '');
 }
 

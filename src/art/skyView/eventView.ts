@@ -18,9 +18,7 @@ const SUBJECT_RADII: Partial<Record<SkyEventKind, number>> = {
 
 const DEFAULT_RADIUS = 14;
 const LABEL_MARGIN = 24;
-
-/** A constellation extends far beyond its center, which is the target. */
-const CONSTELLATION_MARGIN = 50;
+const FIGURE_MARGIN = 4;
 
 const MIN_MOON_RADIUS = 7;
 const STAR_CLUSTER_RADIUS = 5;
@@ -38,8 +36,12 @@ export function createEventView(
     return createSkyView(scene, chart, radius);
   }
 
-  const margin = event.kind === 'constellation' ? CONSTELLATION_MARGIN : radius + LABEL_MARGIN;
-  const projection = fitProjection(viewport, targets, { side: margin, top: topInset + margin });
+  const figure = scene.constellations.find(({ id }) => id === scene.subjectConstellationId);
+  const margin = figure ? FIGURE_MARGIN : radius + LABEL_MARGIN;
+  const projection = fitProjection(viewport, figure?.lines.flat() ?? targets, {
+    side: margin,
+    top: topInset + margin,
+  });
   if (event.kind !== 'moonConjunction' || !event.skyCoordinates) {
     return createSkyView(scene, projection, radius);
   }

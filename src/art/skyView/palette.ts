@@ -14,6 +14,9 @@ export interface SkyPalette {
 
 export const GROUND_COLOR = '#070B1C';
 
+/** The lines and the label of the constellation that an event is about. */
+export const SUBJECT_FIGURE_COLOR = '#FDE68A';
+
 /** The position of `SkyPalette.middle`, from 0 at the top of a view to 1 at its horizon. */
 export const MIDDLE_COLOR_OFFSET = 0.58;
 

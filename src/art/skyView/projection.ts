@@ -24,6 +24,9 @@ const PANORAMA_MAX_FIGURE_ALTITUDE_DEG = 70;
 
 const CHART_FIELD_OF_VIEW_DEG = 320;
 
+/** Stands for the direction behind the observer, whose image is at infinity. */
+const DISTANT_POINT: Point = [1e9, 0];
+
 const AZIMUTH_STEP_DEG = 5;
 
 /** The limit of `scale` as a fraction of the width, for a field of view of at least 75°. */
@@ -45,7 +48,8 @@ export function createStereographicProjection(
   function projectPosition(position: HorizontalPosition): Point {
     const altitude = convertToRadians(position.altitudeDeg);
     const offset = convertToRadians(position.azimuthDeg - azimuthDeg);
-    const divisor = Math.max(Number.EPSILON, 1 + Math.cos(altitude) * Math.cos(offset));
+    const divisor = 1 + Math.cos(altitude) * Math.cos(offset);
+    if (divisor === 0) return DISTANT_POINT;
     return [
       viewport.width / 2 + (2 * scale * Math.cos(altitude) * Math.sin(offset)) / divisor,
       viewport.horizonY - (2 * scale * Math.sin(altitude)) / divisor,

@@ -4,9 +4,9 @@ import type { Translate } from '@/translations/translate';
 import type { Bounds, Circle, Color } from '../drawing';
 import { RADIANT_RADIUS } from './drawSkyView';
 import { getCircleBounds, layOutLabels, type LabelRequest } from './labelLayout';
-import { BODY_COLORS, MIDDLE_COLOR_OFFSET } from './palette';
+import { BODY_COLORS, MIDDLE_COLOR_OFFSET, SUBJECT_FIGURE_COLOR } from './palette';
 import { isInViewport } from './projection';
-import { isCoveredByDisc, type SkyView } from './skyView';
+import { getDistance, isCoveredByDisc, type SkyView } from './skyView';
 
 interface LabelContent {
   text: string;
@@ -70,12 +70,21 @@ function listMinorContents(view: SkyView, t: Translate): LabelContent[] {
   const { projectPosition } = view.projection;
   const constellationContents = view.constellations
     .filter(({ center }) => center.altitudeDeg >= MIN_CONSTELLATION_ALTITUDE_DEG)
-    .map(({ id, center }): LabelContent => ({
-      ...MINOR_STYLE,
-      text: t(`sky.constellations.${id}`),
-      color: '#B4C8F8',
-      anchor: [...projectPosition(center), 0],
-    }));
+    .map(({ id, center, lines }): LabelContent => {
+      const text = t(`sky.constellations.${id}`);
+      const point = projectPosition(center);
+      if (id !== view.scene.subjectConstellationId) {
+        return { ...MINOR_STYLE, text, color: '#B4C8F8', anchor: [...point, 0] };
+      }
+      // The subject's lines are bright, so its label is outside the figure.
+      const distances = lines.flat().map((star) => getDistance(point, projectPosition(star)));
+      return {
+        ...MAJOR_STYLE,
+        text,
+        color: SUBJECT_FIGURE_COLOR,
+        anchor: [...point, Math.max(...distances)],
+      };
+    });
   const starContents = view.scene.namedStars.map((star): LabelContent => ({
     ...MINOR_STYLE,
     text: t(`sky.stars.${star.name}`),

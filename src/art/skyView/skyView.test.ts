@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findSkyEvents } from '@/domain/sky/findSkyEvents';
 import { computeEventScene } from '@/domain/skyView/eventScene';
@@ -19,6 +19,12 @@ it('puts east on the left of a view to the south', () => {
   const { projectPosition } = createStereographicProjection(VIEWPORT, 180, 50);
 
   expect(projectPosition({ azimuthDeg: 90, altitudeDeg: 0 })).toEqual([95, 320]);
+});
+
+it('keeps the direction behind the observer out of view', () => {
+  const { projectPosition } = createStereographicProjection(VIEWPORT, 180, 50);
+
+  expect(isInViewport(VIEWPORT, projectPosition({ azimuthDeg: 0, altitudeDeg: 0 }))).toBe(false);
 });
 
 it('never overlaps two labels', () => {

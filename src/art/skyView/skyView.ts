@@ -26,6 +26,7 @@ export interface SkyView {
 const PLANET_RADII = { Venus: 5, Jupiter: 4.4, Mars: 3.6, Saturn: 3.4, Mercury: 3, Uranus: 2.4 };
 
 const MIN_DISC_GAP = 5;
+const TRUE_MOON_RADIUS_DEG = 0.26;
 
 export function getDistance(from: Point, to: Point): number {
   return Math.hypot(to[0] - from[0], to[1] - from[1]);
@@ -41,8 +42,8 @@ function getDirectionDeg(from: Point, to: Point): number {
 }
 
 /**
- * Discs are larger than in reality, so a disc that an earlier one would cover is moved outwards in
- * its true direction.
+ * Discs are larger than in reality. One that has risen is moved above the horizon, and one that an
+ * earlier disc would cover is moved outwards in its true direction.
  */
 function layOutDiscs(bodies: SkyBody[], projection: SkyProjection, moonRadius: number): BodyDisc[] {
   const discs: BodyDisc[] = [];
@@ -51,11 +52,20 @@ function layOutDiscs(bodies: SkyBody[], projection: SkyProjection, moonRadius: n
     const radius = body === Body.Sun || body === Body.Moon ? moonRadius : PLANET_RADII[body];
     const trueCenter = projection.projectPosition(appearance);
     const pointBelow = projection.projectPosition({ azimuthDeg, altitudeDeg: altitudeDeg - 1 });
+    const clearance = radius * Math.min(1, altitudeDeg / TRUE_MOON_RADIUS_DEG);
+    const raisedCenter: Point = [
+      trueCenter[0],
+      Math.min(trueCenter[1], projection.horizonY - clearance),
+    ];
     const center = discs.reduce((point, other) => {
       const minDistance = other.radius + radius + MIN_DISC_GAP;
       if (getDistance(other.center, point) >= minDistance) return point;
-      return getPolarPoint(other.center, minDistance, getDirectionDeg(other.center, point));
-    }, trueCenter);
+      const directionDeg = getDirectionDeg(
+        projection.projectPosition(other.appearance),
+        trueCenter,
+      );
+      return getPolarPoint(other.center, minDistance, directionDeg);
+    }, raisedCenter);
     const zenithAngleDeg = getDirectionDeg(pointBelow, trueCenter) + 90;
     discs.push({ appearance, center, radius, zenithAngleDeg });
   }

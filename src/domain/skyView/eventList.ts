@@ -1,9 +1,12 @@
 import type { SkyEvent, SkyEventKind } from '../sky/skyEvent';
-import { addDays, DAY_MS, getLocalDate, type EpochMs, type IsoDate } from '../time';
+import { addDays, DAY_MS, getLocalDate, HOUR_MS, type EpochMs, type IsoDate } from '../time';
 
 export const LISTED_DAY_COUNT = 30;
 
 const WEEK_DAY_COUNT = 7;
+
+/** An event with a long window stops being the next one this long after its peak. */
+const MAX_PEAK_AGE_MS = 3 * HOUR_MS;
 
 const CALENDAR_KINDS: SkyEventKind[] = ['seasonStart', 'earthApsis', 'daylightChange'];
 
@@ -72,7 +75,9 @@ export function groupEvents(
 
 /** Returns the next visible event. A routine one is chosen only if no other is within a week. */
 export function findNextEvent(events: SkyEvent[], now: EpochMs): SkyEvent | undefined {
-  const visibleEvents = events.filter(({ visibleHere, end }) => visibleHere && end > now);
+  const visibleEvents = events.filter(
+    ({ visibleHere, peak, end }) => visibleHere && Math.min(end, peak + MAX_PEAK_AGE_MS) > now,
+  );
   const weekEnd = now + WEEK_DAY_COUNT * DAY_MS;
   return (
     visibleEvents.find(

@@ -38,13 +38,17 @@ function computeNoonScene(event: SkyEvent, place: SkyPlace): EventScene {
 }
 
 /**
- * Returns the sky at the peak of `event`, from `visibleFrom` if the event is not visible at `place`.
+ * Returns the sky at `time`, from `visibleFrom` if `event` is not visible at `place`.
  * For a calendar event it returns the sky at solar noon, with the Sun's path on that date.
  */
-export function computeEventScene(event: SkyEvent, place: SkyPlace): EventScene {
+export function computeEventScene(
+  event: SkyEvent,
+  place: SkyPlace,
+  time: EpochMs = event.peak,
+): EventScene {
   if (isCalendarEvent(event)) return computeNoonScene(event, place);
 
-  const { peak: time, bodies, skyCoordinates } = event;
+  const { bodies, skyCoordinates } = event;
   const viewpoint = event.visibleFrom ?? place;
   const fixedSubjects = skyCoordinates ? [skyCoordinates] : [];
   const scene = computeSkyScene(viewpoint, time, [...bodies, ...fixedSubjects]);

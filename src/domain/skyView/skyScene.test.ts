@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BERLIN, SYDNEY, TROMSO } from '../../../test/builders';
 import { wrapDegrees } from '../sky/numeric';

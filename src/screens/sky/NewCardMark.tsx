@@ -1,24 +1,25 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { Icon } from '@/components/Icon';
+import { DrawingView } from '@/art/DrawingView';
+import { NEW_CARD_SYMBOL } from '@/art/symbols/newCardSymbol';
 import { radii } from '@/styles/tokens';
 
 export function NewCardMark({ style }: Pick<ViewProps, 'style'>): ReactElement {
   return (
     <View style={[styles.mark, style]}>
-      <Icon name="sparkles" size={12} color="#422006" />
+      <DrawingView drawing={NEW_CARD_SYMBOL} width={18} height={18} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   mark: {
-    width: 20,
-    height: 20,
+    width: 24,
+    height: 24,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
-    backgroundColor: '#FCD34D',
+    backgroundColor: '#F5F3FF',
   },
 });

@@ -7,7 +7,6 @@ import { StaleOutlookNotice } from '@/components/sky/StaleOutlookNotice';
 import { isPending } from '@/domain/reminders/reminder';
 import type { SkyEvent } from '@/domain/sky/skyEvent';
 import { useContentWidth } from '@/hooks/useDisplay';
-import { useIsAfterFirstFrame } from '@/hooks/useIsAfterFirstFrame';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useForecast } from '@/state/useForecast';
 import { useNow } from '@/state/useNow';
@@ -23,7 +22,6 @@ import { estimateTonightCardHeight, TonightCard } from './TonightCard';
 export function SkyListHeader({ events }: { events: SkyEvent[] | null }): ReactElement {
   const { t } = useLocalizer();
   const width = useContentWidth();
-  const isAfterFirstFrame = useIsAfterFirstFrame();
   const { timezone } = usePlace();
   const now = useNow();
   const forecast = useForecast();
@@ -33,8 +31,8 @@ export function SkyListHeader({ events }: { events: SkyEvent[] | null }): ReactE
 
   return (
     <View style={styles.header}>
-      {isAfterFirstFrame ? (
-        <TonightCard events={events ?? []} />
+      {events ? (
+        <TonightCard events={events} />
       ) : (
         <Skeleton height={estimateTonightCardHeight(width)} borderRadius={radii.featured} />
       )}

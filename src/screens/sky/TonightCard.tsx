@@ -13,7 +13,8 @@ import { SkyPicture } from '@/components/sky/SkyPicture';
 import { Touchable } from '@/components/Touchable';
 import type { Place } from '@/domain/place/place';
 import type { SkyEvent } from '@/domain/sky/skyEvent';
-import { listFeaturedTargets, selectHeadline } from '@/domain/skyView/headline';
+import { computeEventScene } from '@/domain/skyView/eventScene';
+import { findFeaturedEvent, listFeaturedTargets, selectHeadline } from '@/domain/skyView/headline';
 import { computeSkyScene } from '@/domain/skyView/skyScene';
 import type { EpochMs } from '@/domain/time';
 import { useContentWidth } from '@/hooks/useDisplay';
@@ -23,6 +24,7 @@ import { useForecast } from '@/state/useForecast';
 import { useNight } from '@/state/useNight';
 import { usePlace } from '@/state/usePlace';
 import { radii, spacing } from '@/styles/tokens';
+import { formatEventName } from '@/translations/skyTexts';
 
 import { formatHeadline } from './formatHeadline';
 import { describeClouds, describeDarkness, NightSummary } from './NightSummary';
@@ -38,10 +40,17 @@ export function estimateTonightCardHeight(width: number): number {
   return Math.round(width / PICTURE_ASPECT_RATIO) + TEXT_HEIGHT;
 }
 
-function createFeaturedView(place: Place, time: EpochMs, width: number): SkyView {
-  const scene = computeSkyScene(place, time);
+function createFeaturedView(
+  place: Place,
+  time: EpochMs,
+  event: SkyEvent | undefined,
+  width: number,
+): SkyView {
+  const eventScene = event && computeEventScene(event, place, time);
+  const scene = eventScene?.scene ?? computeSkyScene(place, time);
+  const targets = eventScene?.targets ?? listFeaturedTargets(scene, place);
   const viewport = createViewport(width, Math.round(width / PICTURE_ASPECT_RATIO));
-  const projection = fitProjection(viewport, listFeaturedTargets(scene, place), TARGET_MARGINS);
+  const projection = fitProjection(viewport, targets, TARGET_MARGINS);
   return createSkyView(scene, projection, MOON_RADIUS);
 }
 
@@ -54,14 +63,20 @@ export function TonightCard({ events }: { events: SkyEvent[] }): ReactElement {
   const place = usePlace();
   const forecast = useForecast();
   const { night, now, featuredHour } = useNight();
-  const time = featuredHour ?? now;
-  const view = useMemo(() => createFeaturedView(place, time, width), [place, time, width]);
+  const event = findFeaturedEvent(night, events, now);
+  const time = Math.max(now, event?.eveningAt ?? event?.peak ?? featuredHour ?? now);
+  const view = useMemo(
+    () => createFeaturedView(place, time, event, width),
+    [place, time, event, width],
+  );
 
   const caption = [
     t(night.kind === 'polarNight' ? 'sky.tonight.kinds.polarNight' : 'sky.tonight.title'),
-    featuredHour ? formatTime(featuredHour, place.timezone) : t('sky.tonight.now'),
+    time > now ? formatTime(time, place.timezone) : t('sky.tonight.now'),
   ].join(' · ');
-  const headline = formatHeadline(localizer, selectHeadline(night, view.scene, events));
+  const headline = event
+    ? formatEventName(localizer, event)
+    : formatHeadline(localizer, selectHeadline(night, view.scene));
   const stats = [
     describeDarkness(localizer, night, place.timezone),
     describeClouds(localizer, night, place.timezone, forecast, now),

@@ -1,6 +1,5 @@
 import type { Headline } from '@/domain/skyView/headline';
 import type { Localizer } from '@/translations/localizer';
-import { formatEventName } from '@/translations/skyTexts';
 
 /** By the number of planets minus one. */
 const PLANET_KEYS = ['planet', 'planets2', 'planets3', 'planets4', 'planets5'] as const;
@@ -8,8 +7,6 @@ const PLANET_KEYS = ['planet', 'planets2', 'planets3', 'planets4', 'planets5'] a
 export function formatHeadline(localizer: Localizer, headline: Headline): string {
   const { t } = localizer;
   switch (headline.kind) {
-    case 'event':
-      return formatEventName(localizer, headline.event);
     case 'planets': {
       const { planets, hasMoon } = headline;
       const [planet, other] = planets.map((body) => t(`sky.bodies.${body}`));
