@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Expression } from '@/art/mascot/expressions';
 import { Nimbo } from '@/art/mascot/Nimbo';
 import type { Outfit } from '@/domain/weather/outfit';
-import { useDisplay } from '@/hooks/useDisplay';
+import { useContentWidth, useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { radii, spacing } from '@/styles/tokens';
@@ -13,28 +13,32 @@ import { AppText } from './AppText';
 
 const TAIL_RADIUS = 4;
 
+/** At the default text size, a narrower row would break a long German word. */
+const MIN_ROW_WIDTH = 310;
+
 interface NimboSpeechProps {
   text: string;
   expression?: Expression;
   outfit?: Outfit;
 }
 
-/** The mascot with a speech bubble beside it, or below it with large text. */
+/** The mascot with a speech bubble beside it, or below it if the row would be too narrow. */
 export function NimboSpeech({ text, expression, outfit }: NimboSpeechProps): ReactElement {
   const { t } = useLocalizer();
-  const { isLargeText } = useDisplay();
+  const { fontScale } = useDisplay();
+  const isStacked = useContentWidth() < MIN_ROW_WIDTH * fontScale;
   const styles = useStyles();
   return (
     <View
       accessible
       role="group"
       aria-label={`${t('mascot.says')}: ${text}`}
-      style={[styles.speech, !isLargeText && styles.row]}
+      style={[styles.speech, !isStacked && styles.row]}
     >
-      <View style={isLargeText && styles.mascotAbove}>
+      <View style={isStacked && styles.mascotAbove}>
         <Nimbo size={104} expression={expression} outfit={outfit} />
       </View>
-      <View style={[styles.bubble, isLargeText ? styles.bubbleBelow : styles.bubbleBeside]}>
+      <View style={[styles.bubble, isStacked ? styles.bubbleBelow : styles.bubbleBeside]}>
         <AppText weight="medium" maxFontScale={1.7}>
           {text}
         </AppText>

@@ -1,7 +1,10 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- require defers module evaluation until first use. */
-import type { Diagram } from './diagram';
+import type { Diagram, DiagramOptions } from './diagram';
 
-const DIAGRAM_MODULE_LOADERS: Record<string, () => { default: () => Diagram }> = {
+const DIAGRAM_MODULE_LOADERS: Record<
+  string,
+  () => { default: (options: DiagramOptions) => Diagram }
+> = {
   'blue-sky': () => require('./scenes/blue-sky'),
   'chance-of-rain': () => require('./scenes/chance-of-rain'),
   'clear-sky': () => require('./scenes/clear-sky'),
@@ -54,6 +57,6 @@ const DIAGRAM_MODULE_LOADERS: Record<string, () => { default: () => Diagram }> =
 };
 
 /** Evaluates the diagram module for `explainerId` and draws it. */
-export function loadDiagram(explainerId: string): Diagram {
-  return DIAGRAM_MODULE_LOADERS[explainerId]().default();
+export function loadDiagram(explainerId: string, options: DiagramOptions): Diagram {
+  return DIAGRAM_MODULE_LOADERS[explainerId]().default(options);
 }

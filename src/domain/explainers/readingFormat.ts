@@ -10,6 +10,7 @@ export type ReadingTopic =
   | 'wind'
   | 'humidity'
   | 'sun'
+  | 'earth'
   | 'moon'
   | 'planet';
 

@@ -89,7 +89,7 @@ export const SKY_READINGS = {
     (day) => computeSunlightAge(day).sunlightAgeSeconds,
   ),
   moonLitPercent: defineReading('moon', 'percent', getMoonLitPercent),
-  earthLitPercent: defineReading('planet', 'percent', (day) => 100 - getMoonLitPercent(day)),
+  earthLitPercent: defineReading('earth', 'percent', (day) => 100 - getMoonLitPercent(day)),
   moonDistanceKm: defineReading('moon', 'km', (day) => computeMoonDistance(day).moonDistanceKm),
   moonAgeDays: defineReading('moon', 'days', ({ eveningEnd }) =>
     findPhaseOffsetDays(0, eveningEnd, -1),

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { DIAGRAM_HEIGHT, DIAGRAM_WIDTH, MARKER_DIAMETER } from '@/art/diagrams/diagram';
 import { loadDiagram } from '@/art/diagrams/loadDiagram';
 import { DrawingView } from '@/art/DrawingView';
+import { isSouthernHemisphere } from '@/domain/place/place';
 import { useContentWidth } from '@/hooks/useDisplay';
 import { useIsAfterFirstFrame } from '@/hooks/useIsAfterFirstFrame';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
+import { usePlace } from '@/state/usePlace';
 import { radii } from '@/styles/tokens';
 
 import { StepBadge } from './StepBadge';
@@ -16,9 +18,14 @@ const MIN_MARKER_SIZE = 24;
 
 function MarkedDrawing({ explainerId }: { explainerId: string }): ReactElement {
   const scale = useContentWidth() / DIAGRAM_WIDTH;
+  const isSouthern = isSouthernHemisphere(usePlace());
   const diagram = useMemo(
-    () => ({ width: DIAGRAM_WIDTH, height: DIAGRAM_HEIGHT, ...loadDiagram(explainerId) }),
-    [explainerId],
+    () => ({
+      width: DIAGRAM_WIDTH,
+      height: DIAGRAM_HEIGHT,
+      ...loadDiagram(explainerId, { isSouthernHemisphere: isSouthern }),
+    }),
+    [explainerId, isSouthern],
   );
   const size = Math.max(MIN_MARKER_SIZE, Math.round(MARKER_DIAMETER * scale));
   return (

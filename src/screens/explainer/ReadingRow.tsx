@@ -11,6 +11,9 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { metricColors, spacing } from '@/styles/tokens';
 import type { Localizer } from '@/translations/localizer';
 
+/** A value that leaves its label less than this wraps onto its own line. */
+const MIN_LABEL_WIDTH = 115;
+
 const CLOUD_COLOR = '#7C8BA1';
 
 const TOPIC_ICONS: Record<ReadingTopic, { name: IconName; color: string }> = {
@@ -22,6 +25,7 @@ const TOPIC_ICONS: Record<ReadingTopic, { name: IconName; color: string }> = {
   wind: { name: 'navigate', color: metricColors.wind },
   humidity: { name: 'water', color: metricColors.humidity },
   sun: { name: 'sunny', color: metricColors.sun },
+  earth: { name: 'earth', color: metricColors.wind },
   moon: { name: 'moon', color: metricColors.night },
   planet: { name: 'planet', color: metricColors.night },
 };
@@ -33,7 +37,7 @@ function formatReading({ value, unit }: Reading, { t, formatQuantity }: Localize
 
 export function ReadingRow({ reading }: { reading: Reading }): ReactElement {
   const localizer = useLocalizer();
-  const { isLargeText } = useDisplay();
+  const { fontScale, isLargeText } = useDisplay();
   const label = localizer.t(`explainer.readings.${reading.id}`);
   const value = formatReading(reading, localizer);
   return (
@@ -47,12 +51,12 @@ export function ReadingRow({ reading }: { reading: Reading }): ReactElement {
       <AppText
         variant="detail"
         color="textSecondary"
-        maxFontScale={1.8}
-        style={!isLargeText && layoutStyles.fill}
+        maxFontScale={1.65}
+        style={!isLargeText && [layoutStyles.fill, { minWidth: MIN_LABEL_WIDTH * fontScale }]}
       >
         {label}
       </AppText>
-      <AppText weight="bold" maxFontScale={1.6}>
+      <AppText weight="bold" maxFontScale={1.45}>
         {value}
       </AppText>
     </View>
@@ -60,5 +64,11 @@ export function ReadingRow({ reading }: { reading: Reading }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
 });

@@ -11,7 +11,7 @@ import {
 import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/organicPaths';
 import { traceArrowTip } from '@/art/layers/scaleMarks';
 
-/** Each color has one meaning in every diagram. */
+/** The default colors of sunlight, warm air, cold air and other movement. */
 export const LIGHT_COLOR = '#FFE066';
 export const WARM_COLOR = '#FF7A2F';
 export const COLD_COLOR = '#2563EB';

@@ -1,0 +1,140 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildOwnedCard, SYDNEY } from '../builders';
+import { pressButton, renderApp, setTime } from '../renderApp';
+
+const FROST_URL = 'skyfolio://explainer/frost';
+const DAILY_FACT_URL = 'skyfolio://fact';
+const SPIN_SPEED_URL = 'skyfolio://fact/spin-speed-here';
+
+const getHeading = (name) => screen.getByRole('heading', { name });
+const getGroup = (name) => screen.getByRole('group', { name });
+
+describe('Explainer', () => {
+  it('shows the simplified text when the condition is tapped in kids mode', async () => {
+    await renderApp({ settings: { kidsMode: true } });
+
+    await pressButton(/^Clear and frosty, −/);
+
+    expect(getHeading('Why does it get frosty?')).toBeOnTheScreen();
+    expect(
+      getGroup('Step 1: With no clouds, the ground’s warmth escapes into the sky.'),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText(/radiates its heat/)).toBeNull();
+  });
+
+  it('shows the full text, diagram, readings and safety line without kids mode', async () => {
+    await renderApp({ url: FROST_URL });
+
+    expect(getGroup(/^Step 1: .*radiates its heat/)).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: /^Diagram: Under a starry sky/ })).toBeOnTheScreen();
+    expect(getGroup('Overnight low: −3 °C')).toBeOnTheScreen();
+    expect(screen.getByText(/Never step onto a frozen pond/)).toBeOnTheScreen();
+  });
+
+  it('converts the quantities of German text to US units', async () => {
+    await renderApp({ url: FROST_URL, locale: { languageCodes: ['de'], regionCode: 'US' } });
+
+    expect(getGroup(/^Schritt 1: .*unter 32 °F ab/)).toBeOnTheScreen();
+    expect(getGroup('Tiefstwert der Nacht: 27 °F')).toBeOnTheScreen();
+  });
+
+  it('shows the readings after a missing forecast is requested again', async () => {
+    const { device } = await renderApp({ url: FROST_URL, weatherMode: 'offline' });
+    expect(screen.getByText(/need a forecast/)).toBeOnTheScreen();
+
+    device.weatherMode = 'ok';
+    await pressButton('Update the forecast');
+
+    expect(getGroup('Overnight low: −3 °C')).toBeOnTheScreen();
+  });
+
+  it('labels readings from a stale forecast', async () => {
+    const { device } = await renderApp({ url: FROST_URL });
+
+    device.weatherMode = 'offline';
+    await setTime(device, '2027-01-08T19:00+01:00');
+
+    expect(screen.getByText(/come from an old forecast/)).toBeOnTheScreen();
+  });
+
+  it('leads from an unknown id to Today', async () => {
+    await renderApp({ url: 'skyfolio://explainer/constructor', weatherMode: 'offline' });
+
+    await pressButton('Go to Today');
+
+    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+  });
+});
+
+describe('Fact', () => {
+  it('says why the fact of the day was chosen and offers its pack', async () => {
+    await renderApp({ url: DAILY_FACT_URL, time: '2027-02-20T08:00+01:00' });
+
+    expect(
+      screen.getByText('Chosen because the Moon passes through Earth’s shadow tonight.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Open your pack for its card' })).toBeOnTheScreen();
+  });
+
+  it('computes a live fact for the place and names its source', async () => {
+    await renderApp({ url: SPIN_SPEED_URL });
+
+    expect(getHeading(/carrying you east at about 1,016 km\/h\.$/)).toBeOnTheScreen();
+    expect(screen.getByText('Worked out today for Berlin')).toBeOnTheScreen();
+    expect(screen.getByText('Skyfolio')).toBeOnTheScreen();
+  });
+
+  it('uses the values stored in the pack for the fact of the day', async () => {
+    const { runtime } = await renderApp({ url: DAILY_FACT_URL });
+    const liveValues = { place: 'Berlin', spinSpeedKmh: 999 };
+    const fact = { factId: 'spin-speed-here', reason: 'newCard' as const, liveValues };
+
+    await act(() =>
+      runtime.database.packHistory.update((history) => ({
+        ...history,
+        packs: [{ ...history.packs[0], fact }],
+      })),
+    );
+
+    expect(getHeading(/about 999 km\/h/)).toBeOnTheScreen();
+  });
+
+  it('has the mascot present the fact in kids mode', async () => {
+    await renderApp({ url: SPIN_SPEED_URL, settings: { kidsMode: true } });
+
+    expect(getGroup(/^Nimbo says: You cannot feel it/)).toBeOnTheScreen();
+  });
+
+  it('opens the card of a collected fact', async () => {
+    await renderApp({
+      url: SPIN_SPEED_URL,
+      ownedCards: [buildOwnedCard({ templateId: 'spin-speed' })],
+    });
+
+    await pressButton(/^View card/);
+
+    expect(screen.getByRole('button', { name: 'How it forms' })).toBeOnTheScreen();
+  });
+
+  it('replaces the waiting state with the fact of the day at 05:00', async () => {
+    const { device } = await renderApp({ url: DAILY_FACT_URL, time: '2027-01-08T04:30+01:00' });
+    expect(getHeading('Today’s fact comes at 05:00')).toBeOnTheScreen();
+
+    await setTime(device, '2027-01-08T05:00+01:00');
+
+    expect(screen.getByText('Why this fact?')).toBeOnTheScreen();
+  });
+
+  it('does not show a fact that is untrue at the place', async () => {
+    await renderApp({ url: 'skyfolio://fact/pole-star-height-north', place: SYDNEY });
+
+    expect(getHeading('This fact doesn’t fit here today')).toBeOnTheScreen();
+  });
+
+  it('shows a not-found state for an unknown id', async () => {
+    await renderApp({ url: 'skyfolio://fact/unknown' });
+
+    expect(getHeading('There’s no such fact')).toBeOnTheScreen();
+  });
+});
