@@ -21,7 +21,10 @@ export function SaveFailureBanner(): ReactElement | null {
 
   if (!failure) return null;
   return (
-    <View style={[layoutStyles.column, styles.overlay, { top: insets.top + spacing.sm }]}>
+    <View
+      role="alert"
+      style={[layoutStyles.column, styles.overlay, { top: insets.top + spacing.sm }]}
+    >
       <Surface style={styles.banner}>
         <View style={layoutStyles.fill}>
           <Notice

@@ -1,0 +1,40 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { createAppDriver } from './support/appDriver';
+import { findTextDefects } from './support/findTextDefects';
+import { test } from './support/fixtures';
+import { SCREEN_STATES, showState } from './support/screenStates';
+import { PALETTE_VARIANTS, VARIANTS } from './support/variants';
+
+async function findAxeViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+  );
+}
+
+for (const [stateName, state] of Object.entries(SCREEN_STATES)) {
+  for (const variant of VARIANTS) {
+    test(`${stateName} in ${variant.name} is legible and accessible`, async ({ page }) => {
+      await showState(await createAppDriver(page, variant), state);
+
+      const textDefects = await page.evaluate(findTextDefects);
+      const axeViolations = PALETTE_VARIANTS.includes(variant) ? await findAxeViolations(page) : [];
+
+      expect([...textDefects, ...axeViolations]).toEqual([]);
+    });
+  }
+}
+
+for (const [expectedDefect, html] of [
+  ['broken inside a word', '<div style="width: 40px; overflow-wrap: anywhere">Thunderstorm</div>'],
+  ['outside its container', '<div style="width: 40px; overflow: hidden">Thunderstorm</div>'],
+  ['overlaps "Fog"', '<div style="height: 0">Thunderstorm</div><div>Fog</div>'],
+]) {
+  test(`findTextDefects reports a text that is ${expectedDefect}`, async ({ page }) => {
+    await page.setContent(html);
+
+    expect(await page.evaluate(findTextDefects)).toEqual([`"Thunderstorm" ${expectedDefect}`]);
+  });
+}
