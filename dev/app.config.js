@@ -1,3 +1,13 @@
-const { name, slug, scheme, version, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, scheme, version, userInterfaceStyle, ios, android } =
+  require('../app.json').expo;
 
-module.exports = { name, slug, scheme, version, userInterfaceStyle };
+// Expo CLI opens the installed development build by its scheme and identifier.
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  ios: { bundleIdentifier: ios.bundleIdentifier },
+  android: { package: android.package },
+};

@@ -1,5 +1,6 @@
 import { AccessibilityInfo, Dimensions, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { DisplayPreferences } from '@/domain/settings/displayPreferences';
 import type { DisplayProvider } from '@/services/services';
@@ -10,12 +11,14 @@ export function createDeviceDisplayProvider(): DisplayProvider {
     isStrongContrast: false,
     isReducedMotion: false,
   }));
-  const setReducedMotion = (isReducedMotion: boolean): void => store.setState({ isReducedMotion });
-  const setStrongContrast = (isStrongContrast: boolean): void =>
-    store.setState({ isStrongContrast });
+  // An unchanged value, as after a rotation, must keep the reference and notify no subscriber.
+  const updateState = (changes: Partial<DisplayPreferences>): void =>
+    store.setState((state) => (shallow(state, { ...state, ...changes }) ? state : changes));
+  const setReducedMotion = (isReducedMotion: boolean): void => updateState({ isReducedMotion });
+  const setStrongContrast = (isStrongContrast: boolean): void => updateState({ isStrongContrast });
 
   Dimensions.addEventListener('change', ({ window }) =>
-    store.setState({ fontScale: window.fontScale }),
+    updateState({ fontScale: window.fontScale }),
   );
   AccessibilityInfo.addEventListener('reduceMotionChanged', setReducedMotion);
   void AccessibilityInfo.isReduceMotionEnabled().then(setReducedMotion);

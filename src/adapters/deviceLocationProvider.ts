@@ -8,6 +8,21 @@ import { getPermissionState } from './permissionState';
 
 const MAX_CACHED_POSITION_AGE_MS = 10 * MINUTE_MS;
 
+const UNKNOWN_HEADING = -1;
+
+/** Android adds the declination without normalizing, so a valid `trueHeading` can be negative. */
+function getHeadingDeg({ trueHeading, magHeading }: Location.LocationHeadingObject): number {
+  return trueHeading === UNKNOWN_HEADING ? magHeading : (trueHeading + 360) % 360;
+}
+
+async function subscribeToHeading(
+  listener: (headingDeg: number) => void,
+): Promise<Location.LocationSubscription | null> {
+  // Without the permission no heading arrives, and on Android `remove` leaves a rejection unhandled.
+  const { granted } = await Location.getForegroundPermissionsAsync();
+  return granted ? Location.watchHeadingAsync((heading) => listener(getHeadingDeg(heading))) : null;
+}
+
 export const deviceLocationProvider: LocationProvider = {
   getPermission: () => Location.getForegroundPermissionsAsync().then(getPermissionState),
 
@@ -25,10 +40,7 @@ export const deviceLocationProvider: LocationProvider = {
   },
 
   watchHeading(listener) {
-    // `trueHeading` is -1 without the location permission. The call rejects without a compass.
-    const subscription = Location.watchHeadingAsync(({ trueHeading, magHeading }) =>
-      listener(trueHeading >= 0 ? trueHeading : magHeading),
-    ).catch(() => null);
+    const subscription = subscribeToHeading(listener).catch(() => null);
     return () => void subscription.then((activeSubscription) => activeSubscription?.remove());
   },
 };

@@ -41,7 +41,7 @@ async function scheduleNotification(
     content: {
       title,
       body,
-      data: { url },
+      data: { url, isSilent: channel.isSilent },
       sound: !channel.isSilent,
       interruptionLevel: channel.isSilent ? 'passive' : 'active',
     },
@@ -52,10 +52,11 @@ async function scheduleNotification(
 export function createExpoNotifier(): Notifier {
   // Without a handler, a notification that fires while the app is open is discarded.
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
+    handleNotification: async ({ request }) => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // On Android, `false` also suppresses the alert.
+      shouldPlaySound: request.content.data?.isSilent !== true,
       shouldSetBadge: false,
     }),
   });

@@ -62,7 +62,7 @@ function UpcomingHour({ column, tile }: { column: HourColumn; tile: Tile }): Rea
   const { scale } = tile;
   return (
     <FlexWidget
-      style={{ width: 40 * scale, alignItems: 'center', marginTop: 3 * scale, flexGap: 5 * scale }}
+      style={{ width: 42 * scale, alignItems: 'center', marginTop: 3 * scale, flexGap: 5 * scale }}
     >
       <WidgetText text={column.hour} variant="detail" tile={tile} />
       <ArtImage artKey={column.symbolKey} width={28 * scale} height={28 * scale} />

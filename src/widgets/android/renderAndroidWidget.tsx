@@ -20,6 +20,7 @@ export interface WidgetViewport {
 /** The sizes in dp at which `Tile.scale` is 1. */
 const DESIGN_SIZE = { narrowWidth: 150, wideWidth: 320, height: 158 };
 const MAX_SCALE = 1.4;
+const MIN_TEXT_SCALE = 0.87;
 /** A widget cannot scroll or grow, so larger text would displace other text. */
 const MAX_FONT_SCALE = 1.3;
 const MIN_STACKED_HEIGHT = 280;
@@ -34,7 +35,7 @@ function computeTileGeometry(viewport: WidgetViewport, hasPanel: boolean): Omit<
   const heightScale = height / DESIGN_SIZE.height;
   const scale = Math.min(width / designWidth, heightScale, MAX_SCALE);
   const textScale = Math.min(scale * clamp(viewport.fontScale, 1, MAX_FONT_SCALE), heightScale);
-  return { width, height, scale, textScale };
+  return { width, height, scale, textScale: Math.max(textScale, MIN_TEXT_SCALE) };
 }
 
 interface WidgetViewProps {

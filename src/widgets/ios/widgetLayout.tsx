@@ -122,7 +122,7 @@ export function renderIosWidget(
           font(textFont),
           foregroundStyle(color),
           lineLimit(maxLines),
-          minimumScaleFactor(0.6),
+          minimumScaleFactor(0.55),
         ]}
       >
         {text}
@@ -211,8 +211,8 @@ export function renderIosWidget(
     return (
       <HStack spacing={0} modifiers={[padding({ top: 4 })]}>
         {content.upcomingHours.map((column, index) => (
-          <VStack key={index} spacing={6} modifiers={[frame({ width: 40 })]}>
-            {renderText(column.hour, FONTS.caption, color)}
+          <VStack key={index} spacing={6} modifiers={[frame({ width: 42 })]}>
+            {renderText(column.hour, FONTS.heading, color)}
             {renderSymbol(column.symbolKey, 28)}
             {renderText(column.temperature, FONTS.place, color)}
           </VStack>
@@ -493,7 +493,7 @@ export function renderIosWidget(
   return (
     <ZStack
       modifiers={[
-        dynamicTypeSize({ max: 'xxxLarge' }),
+        dynamicTypeSize({ max: family === 'systemSmall' ? 'xLarge' : 'xxLarge' }),
         containerBackground(containerColor, 'widget'),
         widgetURL(content.url),
       ]}

@@ -9,7 +9,7 @@ export const ART_PALETTE: WidgetPalette = {
   backgroundBottom: '#111A45',
   text: '#FFFFFF',
   accent: '#BAE6FD',
-  scrim: '#0B1020AD',
+  scrim: '#0A1648CC',
   sceneOverlay: '#040A2400',
 };
 
@@ -29,7 +29,7 @@ const PALETTES = {
 } satisfies Record<string, WidgetPalette>;
 
 const STRONG_CONTRAST_OVERRIDES: Record<keyof typeof PALETTES, Partial<WidgetPalette>> = {
-  art: { accent: '#FFFFFF', scrim: '#0B1020E0', sceneOverlay: '#040A245C' },
+  art: { accent: '#FFFFFF', scrim: '#070F33EB', sceneOverlay: '#040A245C' },
   light: { text: '#020617', accent: '#020617' },
   dark: { accent: '#FFFFFF' },
 };

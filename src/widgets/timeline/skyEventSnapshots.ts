@@ -6,6 +6,7 @@ import { findNextEvent, getEventDate, isCalendarEvent } from '@/domain/skyView/e
 import { countDaysBetween, getLocalDate, type IsoDate } from '@/domain/time';
 import type { Forecast } from '@/domain/weather/forecast';
 import { getCardKey } from '@/domain/widgets/artKeys';
+import { getTimelineEnd } from '@/domain/widgets/snapshotTimes';
 import { EVENT_SYMBOLS } from '@/domain/widgets/systemSymbols';
 import type { MessageContent, WidgetSnapshot } from '@/domain/widgets/widgetSnapshot';
 import { formatEventName, formatEventTiming, formatInterval } from '@/translations/skyTexts';
@@ -79,8 +80,12 @@ function createSkyEventContent(
 }
 
 export function buildSkyEventSnapshots(context: TimelineContext): WidgetSnapshot[] {
-  const { skyEvents, forecast, place, snapshotTimes } = context;
-  return listChanges<SkyState>(snapshotTimes, (time) => ({
+  const { skyEvents, forecast, now, place, snapshotTimes } = context;
+  const eventEndTimes = skyEvents
+    .map(({ end }) => Math.ceil(end))
+    .filter((time) => now < time && time < getTimelineEnd(now, place.timezone));
+  const times = [...snapshotTimes, ...eventEndTimes].sort((first, second) => first - second);
+  return listChanges<SkyState>(times, (time) => ({
     event: findNextEvent(skyEvents, time),
     today: getLocalDate(time, place.timezone),
     forecast: isForecastUsable(forecast, time) ? forecast : null,
