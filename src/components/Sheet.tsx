@@ -131,7 +131,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
                     {title}
                   </AppText>
                   {subtitle !== undefined && (
-                    <AppText variant="detail" color="textMuted">
+                    <AppText variant="detail" color="textMuted" maxFontScale={MAX_TITLE_FONT_SCALE}>
                       {subtitle}
                     </AppText>
                   )}

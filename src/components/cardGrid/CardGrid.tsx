@@ -19,8 +19,8 @@ import { buildGridRows, getGridMetrics, GRID_GAP, type GridRow } from './gridLay
 import type { GridSection, SelectItem } from './gridTypes';
 import { HeadingRow } from './HeadingRow';
 
-/** A heading and the card rows of a phone's viewport. `FlatList` never unmounts these rows. */
-const INITIAL_ROW_COUNT = 5;
+/** A heading and one row of cards; the rest of the viewport mounts after the first layout. */
+const INITIAL_ROW_COUNT = 2;
 
 /** In viewport heights: the viewport, one above it and one below it. */
 const WINDOW_SIZE = 3;

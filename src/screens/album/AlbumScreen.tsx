@@ -47,7 +47,7 @@ export function AlbumScreen(): ReactElement {
   const resetQuery = (): void => updateQuery(EMPTY_QUERY);
 
   return (
-    <KeyboardAvoidingView behavior="padding" enabled={isSearchOpen} style={layoutStyles.fill}>
+    <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
       <TabScreen
         icon="albums"
         title={t('album.title')}

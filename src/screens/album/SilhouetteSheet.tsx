@@ -39,7 +39,9 @@ export function SilhouetteSheet({ card, onClose }: SilhouetteSheetProps): ReactE
         <View style={[styles.texts, !isLargeText && layoutStyles.fill]}>
           <View style={[styles.row, styles.rarity]}>
             <RarityDiamonds rarity={card.rarity} />
-            <AppText weight="bold">{t(`card.rarities.${card.rarity}`)}</AppText>
+            <AppText weight="bold" maxFontScale={1.5}>
+              {t(`card.rarities.${card.rarity}`)}
+            </AppText>
           </View>
           <AppText role="heading" variant="label" color="textMuted" maxFontScale={1.6}>
             {t('album.hint.howToFind')}

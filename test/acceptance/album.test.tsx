@@ -1,0 +1,383 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, FlatList, View } from 'react-native';
+
+import { ART_MODULE_LOADERS } from '@/art/cards/artIndex';
+import { CARDS } from '@/domain/cards/catalogue';
+import { CardDetailScreen } from '@/screens/cardDetail/CardDetailScreen';
+
+import { buildOwnedCard, DENVER, SYDNEY } from '../builders';
+import {
+  advanceTimers,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  setTime,
+  typeSearchText,
+} from '../renderApp';
+
+// The sheet's own scroll view needs a native node handle, which the test renderer does not have.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  __esModule: true,
+  BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
+}));
+
+// Gives the first page a bonus card, however the catalogue assigns them.
+jest.mock('@/data/cards/shooting-stars.json', () =>
+  jest
+    .requireActual('@/data/cards/shooting-stars.json')
+    .map((card) =>
+      card.id === 'geminids' ? { ...card, seasonId: 'dec-feb', isSeasonBonus: true } : card,
+    ),
+);
+
+const SHEET_DURATION_MS = 500;
+const WHOLE_PAGE_HEIGHT = 2500;
+const MISSING_CARD_PATTERN = /not found yet$/;
+
+const renderAlbum = (options = {}) => renderApp({ url: 'skyfolio://album', ...options });
+const renderSeasonBook = (options = {}) => renderApp({ url: 'skyfolio://season', ...options });
+const buildHoarfrost = (overrides = {}) =>
+  buildOwnedCard({ templateId: 'hoarfrost', ...overrides });
+const getButton = (name) => screen.getByRole('button', { name });
+const getCardDetailParams = () => screen.UNSAFE_getByType(CardDetailScreen).props.route.params;
+
+async function selectOption(buttonName, optionName) {
+  await pressButton(buttonName);
+  await pressControl('radio', optionName);
+}
+
+async function searchAlbum(text) {
+  await pressButton('Search cards');
+  await typeSearchText(text);
+}
+
+async function openSilhouette(title) {
+  await searchAlbum(title);
+  await pressButton(new RegExp(`^${title}, card`));
+}
+
+/** Sends the layout and scroll events of a native list. */
+async function scrollGrid(offset, viewportHeight = 600) {
+  const heading = screen.getAllByRole('heading', { name: /found$/ })[0];
+  const layoutMeasurement = { width: 392, height: viewportHeight };
+  const contentSize = { width: 392, height: 15_000 };
+  fireEvent(heading, 'contentSizeChange', contentSize.width, contentSize.height);
+  fireEvent.scroll(heading, {
+    nativeEvent: { contentOffset: { x: 0, y: offset }, contentSize, layoutMeasurement },
+  });
+  await advanceTimers(100);
+}
+
+beforeAll(() => Dimensions.set({ window: { width: 392, height: 844, scale: 3, fontScale: 1 } }));
+
+afterEach(() => jest.clearAllMocks());
+
+describe('album', () => {
+  it('shows the overall progress and that of a theme', async () => {
+    await renderAlbum({
+      ownedCards: [buildOwnedCard({ templateId: CARDS[0].id }), buildHoarfrost()],
+    });
+
+    expect(screen.getByText('2 of 240 cards found')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Your place, 1 of 20 found' })).toBeOnTheScreen();
+    expect(screen.queryByText('Your album starts here')).toBeNull();
+  });
+
+  it('leads to the pack while it is empty', async () => {
+    await renderAlbum();
+
+    await pressButton(/^Your album starts here/);
+
+    expect(screen.queryByText('0 of 240 cards found')).toBeNull();
+    expect(getButton(/^Open/)).toBeOnTheScreen();
+  });
+
+  it('marks a new card', async () => {
+    await renderAlbum({ ownedCards: [buildOwnedCard({ templateId: CARDS[0].id, isNew: true })] });
+
+    expect(getButton('Your Spin Speed, Common, Slate frame, new')).toBeOnTheScreen();
+  });
+
+  it('opens a found card without waiting for its measurement', async () => {
+    await renderAlbum({ ownedCards: [buildOwnedCard({ templateId: CARDS[0].id })] });
+
+    fireEvent(getButton(/^Your Spin Speed/), 'pressIn');
+    await pressButton(/^Your Spin Speed/);
+
+    expect(getCardDetailParams()).toEqual({ cardId: CARDS[0].id });
+  });
+
+  it('passes the window frame of the thumbnail as origin', async () => {
+    await renderAlbum({ ownedCards: [buildOwnedCard({ templateId: CARDS[0].id })] });
+    View.prototype.measureInWindow.mockImplementationOnce((callback) =>
+      callback(16, 240, 112, 157),
+    );
+
+    fireEvent(getButton(/^Your Spin Speed/), 'pressIn');
+    await pressButton(/^Your Spin Speed/);
+
+    expect(getCardDetailParams().origin).toEqual({ x: 16, y: 240, width: 112 });
+  });
+});
+
+describe('album scrolling', () => {
+  it('builds no art for a card far below the viewport', async () => {
+    const loadFirstArt = jest.spyOn(ART_MODULE_LOADERS, CARDS[0].artRef);
+    const loadDistantArt = jest.spyOn(ART_MODULE_LOADERS, 'weather/hoarfrost');
+
+    await renderAlbum();
+    await scrollGrid(0);
+
+    expect(loadFirstArt).toHaveBeenCalled();
+    expect(loadDistantArt).not.toHaveBeenCalled();
+  });
+
+  it('mounts only the rows near the viewport', async () => {
+    await renderAlbum();
+
+    await scrollGrid(8000);
+
+    expect(getButton(/^Hoarfrost/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Supermoon/)).toBeNull();
+    expect(screen.queryByLabelText(/card 240,/)).toBeNull();
+  });
+
+  it('jumps to the heading row of a theme', async () => {
+    const scrollToIndex = jest.spyOn(FlatList.prototype, 'scrollToIndex');
+    await renderAlbum();
+
+    await pressButton('Jump to a theme');
+    await pressButton('Moon, 0 of 28 found');
+
+    // With three columns, the two themes before it have 1 + 7 and 1 + 8 rows.
+    expect(scrollToIndex).toHaveBeenCalledWith({ index: 17, animated: false });
+  });
+
+  it('scrolls to the top on a second tab press', async () => {
+    const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+    await renderAlbum();
+
+    await openTab('Album');
+
+    expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
+  });
+});
+
+describe('album filters', () => {
+  it('combines theme and rarity', async () => {
+    await renderAlbum();
+
+    await selectOption('Theme: All themes', 'Planets, 24 cards');
+    await selectOption('Rarity: Every rarity', 'Legendary, 1 card');
+
+    expect(getButton(MISSING_CARD_PATTERN)).toHaveAccessibleName(/^Mars/);
+  });
+
+  it('shows only the found cards of a tier', async () => {
+    await renderAlbum({ ownedCards: [buildOwnedCard(), buildHoarfrost({ tier: 'silver' })] });
+
+    await selectOption(/^Tier/, /^Silver/);
+
+    expect(getButton(/frame$|not found yet$/)).toHaveAccessibleName(/^Hoarfrost/);
+  });
+
+  it('explains tiers when no card has the selected one', async () => {
+    await renderAlbum();
+
+    await selectOption(/^Tier/, 'Gold, 0 cards');
+
+    expect(screen.getByText(/found it 3 times, and gold at 7/)).toBeOnTheScreen();
+  });
+
+  it('clears the filters', async () => {
+    await renderAlbum();
+    await selectOption(/^Rarity/, /^Legendary/);
+
+    await pressButton('Clear filters');
+
+    expect(getButton('Rarity: Every rarity')).toBeOnTheScreen();
+    expect(getButton(/^Your Spin Speed/)).toBeOnTheScreen();
+  });
+
+  it('keeps a filter across tabs', async () => {
+    await renderAlbum();
+    await selectOption(/^Theme/, /^Shooting stars/);
+
+    await openTab('Settings');
+    await openTab('Album');
+
+    expect(getButton('Theme: Shooting stars')).toBeOnTheScreen();
+    expect(screen.getByText('14 cards')).toBeOnTheScreen();
+  });
+});
+
+describe('album search', () => {
+  it('finds a German title that is typed without its umlaut', async () => {
+    await renderAlbum({ locale: { languageCodes: ['de'] } });
+
+    await pressButton('Karten suchen');
+    await typeSearchText('STOERMOND');
+
+    expect(getButton(/noch nicht gefunden$/)).toHaveAccessibleName(/^Störmond/);
+  });
+
+  it('finds a card that the filters exclude', async () => {
+    await renderAlbum();
+    await selectOption(/^Tier/, /^Gold/);
+
+    await searchAlbum('hoarfrost');
+
+    expect(getButton(/^Hoarfrost/)).toBeOnTheScreen();
+  });
+
+  it('leads from no results back to every card', async () => {
+    await renderAlbum();
+    await searchAlbum('xylophone');
+
+    await pressButton('Show all cards');
+
+    expect(getButton(/^Your Spin Speed/)).toBeOnTheScreen();
+  });
+});
+
+describe('silhouette', () => {
+  it('shows the rarity and the hint, and no date for a weather card', async () => {
+    await renderAlbum();
+
+    await openSilhouette('Thunderstorm');
+
+    expect(screen.getByText('Uncommon')).toBeOnTheScreen();
+    expect(screen.getByText(/when thunder is forecast/)).toBeOnTheScreen();
+    expect(screen.queryByRole('progressbar')).toBeNull();
+  });
+
+  it('shows a skeleton and then the next date of a sky card', async () => {
+    await renderAlbum();
+
+    await openSilhouette('Partial Solar Eclipse');
+    expect(
+      screen.getByRole('progressbar', { name: 'Looking for the next date' }),
+    ).toBeOnTheScreen();
+    await advanceTimers(SHEET_DURATION_MS);
+
+    expect(screen.getByText('Next chance in Berlin')).toBeOnTheScreen();
+    expect(screen.getByText('2 Aug 2027')).toBeOnTheScreen();
+    expect(screen.getByText('In about 7 months.')).toBeOnTheScreen();
+  });
+
+  it('says that a card takes a journey, with the span that was searched', async () => {
+    await renderAlbum();
+
+    await openSilhouette('Midnight Sun');
+    await advanceTimers(SHEET_DURATION_MS);
+
+    expect(screen.getByText('This one takes a journey')).toBeOnTheScreen();
+    expect(screen.getByText(/from Berlin in the next 10 years/)).toBeOnTheScreen();
+  });
+
+  it('shows a cached date at once when it is opened again', async () => {
+    await renderAlbum({ place: DENVER });
+    await openSilhouette('Wolf Moon');
+    await advanceTimers(SHEET_DURATION_MS);
+    await pressButton('Close');
+
+    await pressButton(/^Wolf Moon/);
+
+    expect(screen.getByText('Next chance in Denver')).toBeOnTheScreen();
+  });
+});
+
+describe('season book', () => {
+  const getSummary = (name) => screen.getByRole('group', { name });
+
+  it('counts a card that was seen within the dates of the current page', async () => {
+    await renderSeasonBook({ ownedCards: [buildHoarfrost({ seasonIndexes: [0] })] });
+    await scrollGrid(0, WHOLE_PAGE_HEIGHT);
+
+    expect(screen.getByText('First Edition · since 1 December')).toBeOnTheScreen();
+    expect(getSummary(/^Winter, \d+\s%, 1 of \d+ cards, 52 days to go$/)).toBeOnTheScreen();
+    expect(getButton(/^Hoarfrost.*counts for this page$/)).toBeOnTheScreen();
+  });
+
+  it('asks to find a card again that was seen only on other dates', async () => {
+    await renderSeasonBook({ ownedCards: [buildHoarfrost({ seasonIndexes: [-1] })] });
+    await scrollGrid(0, WHOLE_PAGE_HEIGHT);
+
+    expect(getSummary(/^Winter, 0\s%, 0 of/)).toBeOnTheScreen();
+    expect(getButton(/^Hoarfrost.*find it again for this page$/)).toBeOnTheScreen();
+  });
+
+  it('lists a bonus card outside the completion share', async () => {
+    await renderSeasonBook({ ownedCards: [buildOwnedCard({ templateId: 'geminids' })] });
+    await scrollGrid(0, WHOLE_PAGE_HEIGHT);
+
+    expect(screen.getByRole('heading', { name: /^Bonus cards, 1 of/ })).toBeOnTheScreen();
+    expect(getSummary(/^Winter, 0\s%/)).toBeOnTheScreen();
+  });
+
+  it('shows a page with all its counted cards as complete', async () => {
+    const countedCards = CARDS.filter(({ seasonId, isSeasonBonus }) => seasonId && !isSeasonBonus);
+
+    await renderSeasonBook({
+      ownedCards: countedCards.map(({ id }) => buildOwnedCard({ templateId: id })),
+    });
+
+    expect(getSummary(/^Winter, 100\s%, .*Page complete!$/)).toBeOnTheScreen();
+  });
+
+  it('counts down to a later page', async () => {
+    await renderSeasonBook();
+
+    await pressControl('radio', 'Spring');
+
+    expect(getSummary(/from 1 March\. Starts in 51 days, 18 hours, 0 minutes$/)).toBeOnTheScreen();
+  });
+
+  it('counts down to the First Edition', async () => {
+    await renderSeasonBook({ time: '2026-11-29T22:59+01:00' });
+
+    expect(screen.getByText('First Edition · from 1 December')).toBeOnTheScreen();
+    expect(getSummary(/Starts in 1 day, 1 hour, 1 minute$/)).toBeOnTheScreen();
+  });
+
+  it('turns to the next page at midnight', async () => {
+    const { device } = await renderSeasonBook({ time: '2027-02-28T23:59+01:00' });
+    expect(getSummary(/^Winter.*Ends today$/)).toBeOnTheScreen();
+
+    await setTime(device, '2027-03-01T00:00+01:00');
+
+    expect(getSummary(/^Spring.*92 days to go$/)).toBeOnTheScreen();
+  });
+
+  it('names the January page Summer in Sydney', async () => {
+    await renderSeasonBook({ place: SYDNEY });
+
+    expect(screen.getByRole('radio', { name: 'Summer' })).toBeChecked();
+  });
+
+  it('opens the hint of a silhouette', async () => {
+    await renderSeasonBook();
+
+    fireEvent.press(screen.getAllByLabelText(MISSING_CARD_PATTERN)[0]);
+    await advanceTimers();
+
+    expect(screen.getByRole('heading', { name: 'How to find it' })).toBeOnTheScreen();
+  });
+
+  it('starts a new edition empty', async () => {
+    await renderSeasonBook({ time: '2028-01-10T06:00+01:00', ownedCards: [buildHoarfrost()] });
+
+    expect(screen.getByText('Edition 2 · since 1 December')).toBeOnTheScreen();
+    expect(getSummary(/^Winter, 0\s%/)).toBeOnTheScreen();
+  });
+
+  it('keeps the ended pages of an earlier edition readable', async () => {
+    await renderSeasonBook({ time: '2028-01-10T06:00+01:00', ownedCards: [buildHoarfrost()] });
+
+    await selectOption('Choose an edition', 'First Edition, 2026–2027');
+
+    expect(getSummary(/^Winter, .*, 1 of \d+ cards, Ended on 28 Feb 2027$/)).toBeOnTheScreen();
+  });
+});
