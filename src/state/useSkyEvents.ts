@@ -1,24 +1,16 @@
 import { startTransition, useEffect, useState } from 'react';
 
-import type { Place } from '@/domain/place/place';
 import type { SkyEvent } from '@/domain/sky/skyEvent';
-import { createEventCache, type EventCache } from '@/domain/skyView/eventCache';
+import type { EventCache } from '@/domain/skyView/eventCache';
 import { LISTED_DAY_COUNT } from '@/domain/skyView/eventList';
 import { addDays, type IsoDate } from '@/domain/time';
+import { getEventCache } from '@/usecases/skyEventCache';
 
 import { useToday } from './useNow';
 import { usePlace } from './usePlace';
 
 /** A link that was created at another place can differ from the local `packDate` by this much. */
 const MAX_LINK_DATE_ERROR_DAYS = 2;
-
-const caches = new WeakMap<Place, EventCache>();
-
-function getEventCache(place: Place): EventCache {
-  const cache = caches.get(place) ?? createEventCache(place);
-  caches.set(place, cache);
-  return cache;
-}
 
 /**
  * Computes one date of the range in each task, so that frames and touches are handled in between.
