@@ -118,7 +118,7 @@ export function traceLand(view: GlobeView): string {
 }
 
 /** The near-side segments of the polyline through `points`. */
-export function traceGeoLine(view: GlobeView, points: readonly GeoPoint[]): string {
+function traceGeoLine(view: GlobeView, points: readonly GeoPoint[]): string {
   const runs: Point[][] = [[]];
   for (const point of points) {
     if (isOnNearSide(view, point)) runs[runs.length - 1].push(projectPoint(view, point));

@@ -11,6 +11,7 @@ import {
   type Color,
   type Layer,
 } from '../drawing';
+import { drawGlow } from './sky';
 
 /** The surface features below are drawn on a disc of this radius, north up. */
 const MODEL_RADIUS = 100;
@@ -109,4 +110,17 @@ export function drawMoon({
           clipLayer(traceMoonPhase(MODEL_RADIUS, phaseDeg), surface),
         ];
   return transformLayer({ x, y, rotationDeg, scale: radius / MODEL_RADIUS }, phase);
+}
+
+interface GlowingMoonOptions extends MoonOptions {
+  glowColor: Color;
+}
+
+/** A Moon in front of a glow of `glowColor`. */
+export function drawGlowingMoon({ glowColor, ...moon }: GlowingMoonOptions): Layer {
+  const radius = moon.radius * 1.9 + 70;
+  return [
+    drawGlow({ x: moon.x, y: moon.y, radius, color: glowColor, opacity: 0.95 }),
+    drawMoon(moon),
+  ];
 }

@@ -32,7 +32,7 @@ const POSES = {
   },
 };
 
-export type Pose = keyof typeof POSES;
+type Pose = keyof typeof POSES;
 
 interface PersonOptions {
   /** The position of the feet. */

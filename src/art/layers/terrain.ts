@@ -2,13 +2,9 @@ import { CARD_HEIGHT, CARD_WIDTH } from '../cards/cardArt';
 import {
   createRandomGenerator,
   fillPath,
-  strokePath,
   traceCurve,
   traceLine,
-  tracePolygon,
-  traceRect,
   traceRepeated,
-  type Color,
   type Layer,
   type Paint,
   type Point,
@@ -46,64 +42,23 @@ export function drawHills(options: RidgeOptions): Layer {
   return fillPath(traceCurve(...generateRidgePoints(options)) + CLOSE_AT_BOTTOM_EDGE, options.fill);
 }
 
-const PINE_TIER_COUNT = 5;
-
-/** A conifer whose trunk stands at `x`, `y`. */
-export function tracePine(x: number, y: number, height: number): string {
-  const tiers = traceRepeated(PINE_TIER_COUNT, (index) => {
-    const top = y - height * (1 - index * 0.14);
-    const bottom = y - height * (0.76 - index * 0.165);
-    const halfWidth = height * (0.075 + index * 0.038);
-    return tracePolygon(
-      [x, top],
-      [x + halfWidth, bottom],
-      [x, bottom - height * 0.03],
-      [x - halfWidth, bottom],
+/** Stroke data of a jittered hexagonal lattice of mud cracks that recedes to `horizonY`. */
+export function traceMudCracks(horizonY: number): string {
+  const getVertex = (column: number, row: number): Point => {
+    const zigzag = (column + row) % 2 === 0 ? 0.17 : -0.17;
+    const depth = 22 * 1.27 ** (row + zigzag + 0.14 * Math.sin(column * 7.3 + row * 3.1));
+    return [
+      250 + (column - 16 + 0.3 * Math.sin(column * 4.7 + row * 9.2)) * (13 + depth * 0.15),
+      horizonY + depth,
+    ];
+  };
+  return traceRepeated(13, (row) => {
+    const rowCrack = traceLine(
+      ...Array.from({ length: 33 }, (_, column) => getVertex(column, row)),
     );
-  });
-  return tiers + traceRect(x - height * 0.02, y - height * 0.16, height * 0.04, height * 0.16);
-}
-
-interface PineRowOptions {
-  seed: number;
-  fromX: number;
-  toX: number;
-  y: number;
-  /** The height of the tallest tree. */
-  height: number;
-  count: number;
-  fill: Paint;
-}
-
-export function drawPines({ seed, fromX, toX, y, height, count, fill }: PineRowOptions): Layer {
-  const getRandom = createRandomGenerator(seed);
-  const step = (toX - fromX) / count;
-  const pines = traceRepeated(count, (index) =>
-    tracePine(fromX + (index + getRandom(0.2, 0.8)) * step, y, height * getRandom(0.55, 1)),
-  );
-  return fillPath(pines, fill);
-}
-
-interface ReflectionOptions {
-  seed: number;
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-  color: Color;
-}
-
-const REFLECTION_LINE_SPACING = 10;
-
-/** Horizontal highlights on water, centered on `x` and running down from `y`. */
-export function drawReflection({ seed, x, y, width, height, color }: ReflectionOptions): Layer {
-  const getRandom = createRandomGenerator(seed);
-  const lines = traceRepeated(Math.round(height / REFLECTION_LINE_SPACING), (index) => {
-    const lineY = y + index * REFLECTION_LINE_SPACING;
-    return traceLine(
-      [x - width * getRandom(0.1, 0.5), lineY],
-      [x + width * getRandom(0.1, 0.5), lineY],
+    const links = traceRepeated(16, (index) =>
+      traceLine(getVertex(index * 2 + (row % 2), row), getVertex(index * 2 + (row % 2), row + 1)),
     );
+    return rowCrack + links;
   });
-  return strokePath(lines, color, 2.6);
 }

@@ -8,7 +8,7 @@ import {
   type Layer,
   type Point,
 } from '../drawing';
-import { traceDrip } from '../layers/waterDrops';
+import { traceDrip } from '../layers/water';
 
 export function drawUmbrella(): Layer {
   const shaft = strokePath('M0-42V126q0 9 7 9t7-7', '#7C8BA1', 4.5);

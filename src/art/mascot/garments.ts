@@ -10,6 +10,7 @@ import {
   type Layer,
   type Point,
 } from '../drawing';
+import { drawMirroredPair } from '../layers/mirroring';
 import { drawHands, drawLimbs } from './body';
 
 const CENTER_X = 102;
@@ -21,7 +22,7 @@ const LONG_SLEEVES = 'M74 132L51 146.5M130 132L153 146.5';
 
 /** Draws `rightSide`, whose origin is on the figure's axis, together with its mirror image. */
 function drawPair(rightSide: Layer): Layer {
-  return [false, true].map((isMirrored) => transformLayer({ x: CENTER_X, isMirrored }, rightSide));
+  return drawMirroredPair(CENTER_X, rightSide);
 }
 
 export function drawShoes(color: Color): Layer {

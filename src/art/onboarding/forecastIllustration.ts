@@ -7,8 +7,9 @@ import {
   type Drawing,
   type Layer,
 } from '../drawing';
-import { drawPines } from '../layers/terrain';
-import { drawRain, traceCloud } from '../layers/weather';
+import { traceCloud } from '../layers/clouds';
+import { drawRain } from '../layers/particles';
+import { drawPines } from '../layers/trees';
 import { drawMedallion } from './medallion';
 
 const RAINBOW_COLORS = ['#FB7185', '#FDBA74', '#FDE68A', '#86EFAC', '#7DD3FC', '#A78BFA'];

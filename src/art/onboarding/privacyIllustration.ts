@@ -15,7 +15,7 @@ import {
 import { drawMapPin } from '../layers/mapPin';
 import { drawMoon } from '../layers/moon';
 import { drawGlow, drawStars } from '../layers/sky';
-import { drawPines } from '../layers/terrain';
+import { drawPines } from '../layers/trees';
 import { drawMedallion } from './medallion';
 
 function drawHouse(transform: Transform, wallColor: Color): Layer {

@@ -10,7 +10,8 @@ import {
   type Layer,
 } from '../drawing';
 import { drawGlow, drawStars } from '../layers/sky';
-import { drawHills, drawPines, drawRidge } from '../layers/terrain';
+import { drawHills, drawRidge } from '../layers/terrain';
+import { drawPines } from '../layers/trees';
 import { drawEmblem } from './emblem';
 
 export const PACK_WIDTH = 500;

@@ -11,7 +11,8 @@ import {
   type Layer,
 } from '../drawing';
 import { drawGlow, drawSparkles, drawStars } from '../layers/sky';
-import { drawHills, drawPines, drawRidge } from '../layers/terrain';
+import { drawHills, drawRidge } from '../layers/terrain';
+import { drawPines } from '../layers/trees';
 import { drawRayDisc } from './lightEffects';
 
 const WIDTH = 360;

@@ -11,9 +11,9 @@ import {
   type Paint,
   type Point,
 } from '../drawing';
+import { traceCloud } from '../layers/clouds';
 import { drawLightningBolt } from '../layers/lightningBolt';
 import { drawGlow } from '../layers/sky';
-import { traceCloud } from '../layers/weather';
 import type { SceneGeometry, SceneLayer } from './sceneLayer';
 import type { ScenePalette } from './scenePalette';
 

@@ -12,7 +12,7 @@ import {
   type Point,
 } from '../drawing';
 import { drawSparkles } from '../layers/sky';
-import { drawPines, tracePine } from '../layers/terrain';
+import { drawPines, tracePine } from '../layers/trees';
 import { CONDITION_STYLES } from './conditionStyles';
 import { drawCottage, drawDeciduousTree, isFrozen, type ApplyLight } from './landscapeDetails';
 import { OPEN_VIEW_HEIGHT, type SceneGeometry, type SceneLayer } from './sceneLayer';

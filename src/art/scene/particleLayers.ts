@@ -1,5 +1,5 @@
 import { transformLayer, type Layer, type ScatterOptions } from '../drawing';
-import { drawDots, drawRain } from '../layers/weather';
+import { drawDots, drawRain } from '../layers/particles';
 import type { ParticleKind } from './conditionStyles';
 import type { SceneGeometry, SceneLayer } from './sceneLayer';
 

@@ -13,15 +13,15 @@ import {
   type Layer,
   type Point,
 } from '../drawing';
+import { getBezierPoint, traceTaperedCurve } from '../layers/bezierCurves';
 import { drawBillows } from '../layers/billows';
-import { drawCloudStreaks } from '../layers/cloudStreaks';
+import { drawCloudStreaks, drawFogBand } from '../layers/clouds';
 import { drawDistantBirds } from '../layers/distantBirds';
 import { drawExplorerChild } from '../layers/explorerChild';
-import { drawFogBand } from '../layers/fogBand';
-import { drawGrassBlades, drawScatteredLeaves, traceLeaf } from '../layers/leavesAndGrass';
-import { getBezierPoint, traceTaperedCurve } from '../layers/organicPaths';
+import { drawGrassBlades, drawScatteredLeaves, traceLeaf } from '../layers/plants';
 import { drawSun } from '../layers/sky';
 import { drawHills } from '../layers/terrain';
+import { drawToadstool } from '../layers/toadstool';
 import { drawPageSky, PAGE_WIDTH } from './pageCanvas';
 
 const OUTLINES = {
@@ -29,8 +29,6 @@ const OUTLINES = {
   roots: 'M418 228Q431 222 429 200H453Q455 222 470 228Z',
   kiteString: 'M246 164Q170 140 122 58',
   hedgehogFace: 'M-12-24L0-1H-14Q-30-1-36-8Q-24-18-12-24ZM-12-2h7v6h-10ZM22-2h7v6H19Z',
-  toadstoolStem: 'M-5-18H5L7 0Q0 3-7 0Z',
-  toadstoolCap: 'M-19-16Q-17-36 0-36T19-16Q0-11-19-16Z',
 };
 
 const KITE_TAIL: Point[] = [
@@ -125,22 +123,6 @@ function drawHedgehog(): Layer {
   ]);
 }
 
-function drawToadstool([x, y]: Point, scale: number): Layer {
-  return transformLayer({ x, y, scale }, [
-    fillPath(OUTLINES.toadstoolStem, '#FFF1D6'),
-    fillPath(OUTLINES.toadstoolCap, createGradient(['#FF5A47', '#B81F2D'])),
-    fillPath(
-      traceCircles([
-        [-10, -22, 2.6],
-        [0, -29, 3],
-        [10, -21, 2.8],
-        [0, -19, 1.8],
-      ]),
-      '#FFF7E6',
-    ),
-  ]);
-}
-
 export function drawAutumn(): Layer {
   return [
     drawPageSky('#5B4BA8', [0.22, '#DB7793'], [0.42, '#FFB26B'], [0.56, '#FFE6A6']),
@@ -192,8 +174,8 @@ export function drawAutumn(): Layer {
       ],
     }),
     drawHedgehog(),
-    drawToadstool([52, 238], 1.15),
-    drawToadstool([86, 240], 0.72),
+    drawToadstool({ x: 52, y: 238, scale: 0.56 }),
+    drawToadstool({ x: 86, y: 240, scale: 0.35 }),
     drawScatteredLeaves({ seed: 21, count: 9, bounds: [290, 30, 56, 130] }, 13, '#C9341F'),
     drawScatteredLeaves({ seed: 25, count: 26, bounds: [110, 226, 390, 26] }, 11, '#E8541F'),
   ];

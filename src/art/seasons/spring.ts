@@ -1,7 +1,7 @@
 import {
   createGradient,
-  fillPath,
   fillCircle,
+  fillPath,
   strokePath,
   traceCircle,
   traceEllipse,
@@ -14,14 +14,15 @@ import {
   type Layer,
   type Point,
 } from '../drawing';
+import { traceTaperedCurve } from '../layers/bezierCurves';
 import { drawBillows } from '../layers/billows';
+import { traceCloud } from '../layers/clouds';
 import { drawDistantBirds } from '../layers/distantBirds';
 import { drawExplorerChild } from '../layers/explorerChild';
-import { drawGrassBlades, drawScatteredLeaves, traceLeaf } from '../layers/leavesAndGrass';
-import { traceBlossoms, traceTaperedCurve } from '../layers/organicPaths';
+import { drawDots } from '../layers/particles';
+import { drawGrassBlades, drawScatteredLeaves, traceBlossoms, traceLeaf } from '../layers/plants';
 import { drawSun } from '../layers/sky';
 import { drawHills } from '../layers/terrain';
-import { drawDots, traceCloud } from '../layers/weather';
 import { drawPageSky, PAGE_HEIGHT } from './pageCanvas';
 
 const HORIZON_Y = 174;

@@ -11,11 +11,11 @@ import {
   transformLayer,
   type Layer,
 } from '../drawing';
+import { traceCloud } from '../layers/clouds';
 import { drawDistantBirds } from '../layers/distantBirds';
-import { drawGrassBlades } from '../layers/leavesAndGrass';
+import { drawGrassBlades } from '../layers/plants';
 import { drawSparkles, drawSun, traceRays } from '../layers/sky';
-import { drawReflection } from '../layers/terrain';
-import { traceCloud } from '../layers/weather';
+import { drawWaterHighlights } from '../layers/water';
 import { drawPageSky, PAGE_WIDTH } from './pageCanvas';
 
 const HORIZON_Y = 136;
@@ -143,7 +143,7 @@ export function drawSummer(): Layer {
       '#FFFFFF',
     ),
     fillRect(0, HORIZON_Y, PAGE_WIDTH, 74, createGradient(['#0B74C9', '#12B4D6', '#7CF0DC'])),
-    drawReflection({ seed: 5, x: 256, y: 140, width: 60, height: 20, color: '#FFFFFFB3' }),
+    drawWaterHighlights({ seed: 5, x: 256, y: 140, width: 60, height: 20, color: '#FFFFFFB3' }),
     strokePath(OUTLINES.waves, '#FFFFFFB3', 2),
     drawLighthouse(),
     drawSailboat(),

@@ -11,12 +11,12 @@ import {
   transformLayer,
   type Layer,
 } from '../drawing';
-import { drawEdgeLitPath } from '../layers/edgeLight';
+import { traceTaperedCurve } from '../layers/bezierCurves';
 import { drawExplorerChild } from '../layers/explorerChild';
-import { traceTaperedCurve } from '../layers/organicPaths';
+import { drawDots } from '../layers/particles';
+import { drawRimLitShape } from '../layers/rimLight';
 import { drawGlow, drawSparkles, drawStars, drawSun } from '../layers/sky';
-import { drawPines, tracePine } from '../layers/terrain';
-import { drawDots } from '../layers/weather';
+import { drawPines, tracePine } from '../layers/trees';
 import { drawPageSky, PAGE_WIDTH } from './pageCanvas';
 
 const OUTLINES = {
@@ -89,10 +89,11 @@ function drawSnowman(): Layer {
 
 function drawSnowyPines(): Layer {
   const pines = tracePine(22, 236, 170) + tracePine(68, 214, 96) + tracePine(480, 232, 146);
-  return drawEdgeLitPath(pines, {
+  return drawRimLitShape({
+    pathData: pines,
     fill: createGradient(['#2F54A8', '#17286B']),
-    edgeFill: '#F1F4FF',
-    offset: [0, 11],
+    rimColor: '#F1F4FF',
+    shadowOffset: [0, 11],
   });
 }
 

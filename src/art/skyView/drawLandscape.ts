@@ -1,7 +1,7 @@
 import { convertToRadians } from '@/domain/place/place';
 
 import { createRandomGenerator, fillPath, tracePolygon, type Layer, type Point } from '../drawing';
-import { tracePine } from '../layers/terrain';
+import { tracePine } from '../layers/trees';
 import { GROUND_COLOR, type SkyPalette } from './palette';
 import { isInViewport, type SkyProjection } from './projection';
 import { getDistance, type SkyView } from './skyView';

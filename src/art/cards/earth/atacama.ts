@@ -1,19 +1,16 @@
 import {
   createAbsoluteGradient,
   createGradient,
-  createRandomGenerator,
   fillPath,
   fillRect,
   strokePath,
-  traceLine,
   traceRepeated,
   transformLayer,
   type Layer,
-  type Point,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawSky, drawSun } from '@/art/layers/sky';
-import { drawRidge } from '@/art/layers/terrain';
+import { drawRidge, traceMudCracks } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
@@ -42,19 +39,9 @@ function drawCactus(): Layer {
 }
 
 function drawCrackedGround(): Layer {
-  const getRandom = createRandomGenerator(6);
-  const corners = Array.from({ length: 8 }, (_, row) =>
-    Array.from({ length: 15 }, (_, column): Point => [
-      250 + (column - 7 + getRandom(-0.3, 0.3)) * (40 + row * 11),
-      438 + row * row * 4 + row * 9 + getRandom(-2.5, 2.5) * (row + 1),
-    ]),
-  );
-  const cracks =
-    corners.map((row) => traceLine(...row)).join('') +
-    traceRepeated(15, (column) => traceLine(...corners.map((row) => row[column])));
   return [
     fillRect(0, 432, 500, 268, createGradient(['#FBD5A0', '#DB8F5E', '#7A3A34'])),
-    strokePath(cracks, '#7A342E99', 2.4),
+    strokePath(traceMudCracks(414), '#7A342E80', 1.8),
   ];
 }
 

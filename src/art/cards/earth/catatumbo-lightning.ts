@@ -1,39 +1,21 @@
 import {
   createGradient,
-  createRandomGenerator,
   fillPath,
   fillRect,
-  getPolarPoint,
-  interpolatePoint,
   strokePath,
   traceCircle,
-  traceLine,
   traceRect,
   transformLayer,
   type Layer,
-  type Point,
   type Transform,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { drawLightningBolt } from '@/art/layers/lightningBolt';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawReflection, drawRidge } from '@/art/layers/terrain';
+import { drawRidge } from '@/art/layers/terrain';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
-
-function traceFork(seed: number, from: Point, to: Point): string {
-  const getRandom = createRandomGenerator(seed);
-  const channel = Array.from({ length: 13 }, (_, index): Point => {
-    const [x, y] = interpolatePoint(from, to, index / 12);
-    return [x + getRandom(-14, 14), y];
-  });
-  const branches = [3, 5, 8].map((index) => {
-    const angleDeg = index === 5 ? 130 : 50;
-    const bend = getPolarPoint(channel[index], 28, angleDeg);
-    const secondBend = getPolarPoint(bend, 18, getRandom(75, 105));
-    return traceLine(channel[index], bend, secondBend, getPolarPoint(secondBend, 26, angleDeg));
-  });
-  return traceLine(...channel) + branches.join('');
-}
 
 function drawStiltHouse(transform: Transform): Layer {
   const stilts = strokePath(
@@ -52,10 +34,39 @@ function drawStiltHouse(transform: Transform): Layer {
 }
 
 export default function drawCatatumboLightning(): CardArt {
-  const bolts =
-    traceFork(2, [110, 150], [46, 440]) +
-    traceFork(5, [240, 130], [222, 442]) +
-    traceFork(9, [350, 150], [440, 310]);
+  const glowColor = '#FFC2FF';
+  const bolts = [
+    drawLightningBolt({
+      seed: 2,
+      from: [110, 150],
+      to: [46, 440],
+      branchTips: [
+        [150, 290],
+        [24, 350],
+      ],
+      glowColor,
+    }),
+    drawLightningBolt({
+      seed: 5,
+      from: [240, 150],
+      to: [222, 442],
+      branchTips: [
+        [306, 290],
+        [170, 380],
+      ],
+      glowColor,
+    }),
+    drawLightningBolt({
+      seed: 9,
+      from: [360, 150],
+      to: [440, 326],
+      branchTips: [
+        [460, 230],
+        [360, 310],
+      ],
+      glowColor,
+    }),
+  ];
   const crawlers = strokePath(
     'M30 110l40 14 24-18 44 16 30-24 50 10M270 84l40 22 30-12 36 24 44-10 40 18',
     '#FBD9FF',
@@ -63,8 +74,8 @@ export default function drawCatatumboLightning(): CardArt {
   );
   const lake = [
     fillRect(0, 440, 500, 260, createGradient(['#C960C9', [0.35, '#43207A'], '#0E0A2A'])),
-    drawReflection({ seed: 1, x: 220, y: 448, width: 80, height: 150, color: '#FFF0FFB3' }),
-    drawReflection({ seed: 4, x: 70, y: 448, width: 56, height: 100, color: '#FFF0FF80' }),
+    drawWaterHighlights({ seed: 1, x: 220, y: 448, width: 80, height: 150, color: '#FFF0FFB3' }),
+    drawWaterHighlights({ seed: 4, x: 70, y: 448, width: 56, height: 100, color: '#FFF0FF80' }),
   ];
 
   return {
@@ -77,8 +88,7 @@ export default function drawCatatumboLightning(): CardArt {
       crawlers,
     ],
     subject: [
-      strokePath(bolts, '#FFC2FF40', 13),
-      strokePath(bolts, '#FFFFFF', 3.6),
+      bolts,
       drawStiltHouse({ x: 122, y: 462, scale: 0.5 }),
       drawStiltHouse({ x: 356, y: 494, scale: 1.15 }),
     ],

@@ -5,20 +5,18 @@ import {
   fillEllipse,
   fillPath,
   formatPoint,
-  getPolarPoint,
   strokePath,
   traceCircles,
   traceEllipse,
-  traceLine,
   traceRect,
   traceScattered,
   transformLayer,
   type Layer,
-  type Point,
   type Transform,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
 import { drawSky } from '@/art/layers/sky';
+import { traceForkedBranch } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -40,17 +38,6 @@ function drawClownfish(transform: Transform): Layer {
   ]);
 }
 
-function traceCoralBranch(base: Point, length: number, angleDeg: number, depth: number): string {
-  const tip = getPolarPoint(base, length, angleDeg);
-  const forks =
-    depth === 0
-      ? []
-      : [-27, 23].map((turnDeg) =>
-          traceCoralBranch(tip, length * 0.76, angleDeg + turnDeg, depth - 1),
-        );
-  return traceLine(base, tip) + forks.join('');
-}
-
 function drawReef(): Layer {
   const tentacles = traceScattered(
     { seed: 3, count: 44, bounds: [170, 530, 170, 50] },
@@ -70,8 +57,16 @@ function drawReef(): Layer {
     ),
   ];
   return [
-    strokePath(traceCoralBranch([84, 540], 62, -92, 4), createGradient(['#FFB0A0', '#F0386B']), 10),
-    strokePath(traceCoralBranch([424, 540], 66, -86, 5), createGradient(['#FFF08A', '#F58A2E']), 5),
+    strokePath(
+      traceForkedBranch([84, 540], 62, -92, 4),
+      createGradient(['#FFB0A0', '#F0386B']),
+      10,
+    ),
+    strokePath(
+      traceForkedBranch([424, 540], 66, -86, 5),
+      createGradient(['#FFF08A', '#F58A2E']),
+      5,
+    ),
     drawBillows({ seed: 2, from: [0, 600], to: [500, 590], radius: 64 }, '#2A4A96', '#101C50'),
     sponges,
     strokePath(tentacles, '#8A2A86', 14),

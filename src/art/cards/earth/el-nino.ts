@@ -12,8 +12,8 @@ import {
   type StopInput,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { drawRain } from '@/art/layers/particles';
 import { drawSky, drawSun } from '@/art/layers/sky';
-import { drawRain } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

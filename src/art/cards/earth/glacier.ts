@@ -15,10 +15,10 @@ import {
   type Point,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawDots } from '@/art/layers/particles';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawSky, drawSun } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -149,7 +149,7 @@ export default function drawGlacier(): CardArt {
     subject: ice,
     foreground: [
       fillRect(0, 502, 500, 198, createGradient(['#4FE0D9', [0.4, '#128FA8'], '#0A2F5A'])),
-      drawReflection({ seed: 3, x: 220, y: 510, width: 400, height: 60, color: '#E0FDFF66' }),
+      drawWaterHighlights({ seed: 3, x: 220, y: 510, width: 400, height: 60, color: '#E0FDFF66' }),
       splash,
       icebergs,
       kayak,

@@ -14,11 +14,11 @@ import {
   type Point,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawRain } from '@/art/layers/particles';
+import { traceLeaf } from '@/art/layers/plants';
 import { traceRadialTicks } from '@/art/layers/scaleMarks';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawRippleRings } from '@/art/layers/waterDrops';
-import { drawRain } from '@/art/layers/weather';
+import { drawRippleRings } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 

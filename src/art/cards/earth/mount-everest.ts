@@ -12,7 +12,7 @@ import {
   type Point,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { drawFogBand } from '@/art/layers/fogBand';
+import { drawFogBand } from '@/art/layers/clouds';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';

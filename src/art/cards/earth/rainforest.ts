@@ -11,10 +11,10 @@ import {
   type Transform,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { drawFogBand } from '@/art/layers/fogBand';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawFogBand } from '@/art/layers/clouds';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { traceDrip } from '@/art/layers/waterDrops';
+import { traceDrip } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 

@@ -10,8 +10,8 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { drawDots } from '@/art/layers/particles';
 import { drawSky, drawSun } from '@/art/layers/sky';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

@@ -2,16 +2,16 @@ import {
   createGradient,
   fillCircle,
   fillPath,
-  flattenLayer,
   strokePath,
   traceRepeated,
   transformLayer,
   type Layer,
   type Transform,
 } from '@/art/drawing';
+import { traceCloud } from '@/art/layers/clouds';
+import { drawWaterReflection } from '@/art/layers/mirroring';
 import { drawSky } from '@/art/layers/sky';
-import { drawRippleRings } from '@/art/layers/waterDrops';
-import { traceCloud } from '@/art/layers/weather';
+import { drawRippleRings } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -39,15 +39,6 @@ function drawFlamingo(transform: Transform): Layer {
     ),
     fillCircle(60, -296, 2.8, '#24142E'),
   ]);
-}
-
-function reflectInWater(layer: Layer, waterlineY: number): Layer {
-  return {
-    kind: 'group',
-    children: flattenLayer(layer),
-    transform: `translate(0 ${2 * waterlineY}) scale(1 -1)`,
-    opacity: 0.5,
-  };
 }
 
 export default function drawSaltFlat(): CardArt {
@@ -83,11 +74,11 @@ export default function drawSaltFlat(): CardArt {
         [1, '#2F8FD0'],
       ),
       skyline,
-      reflectInWater(skyline, 370),
+      drawWaterReflection(skyline, 370),
       strokePath('M0 370H500', '#FFFFFF', 2),
-      reflectInWater(flamingo, WATERLINE_Y),
+      drawWaterReflection(flamingo, WATERLINE_Y),
       distantFlamingo,
-      reflectInWater(distantFlamingo, 396),
+      drawWaterReflection(distantFlamingo, 396),
       saltRidges,
       drawRippleRings([[227, WATERLINE_Y, 64]], '#FFFFFF'),
     ],

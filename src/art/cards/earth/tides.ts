@@ -17,8 +17,8 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawMoon } from '@/art/layers/moon';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';

@@ -10,9 +10,10 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { traceFrondPalm } from '@/art/layers/frondPalm';
+import { traceCloud } from '@/art/layers/clouds';
+import { drawDots } from '@/art/layers/particles';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawDots, traceCloud } from '@/art/layers/weather';
+import { tracePalm } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -80,10 +81,7 @@ export default function drawTradeWinds(): CardArt {
         traceCloud(420, 180, 120) + traceCloud(50, 420, 130) + traceCloud(450, 430, 110),
         '#FFFFFFCC',
       ),
-      fillPath(
-        traceFrondPalm([470, 450], [478, 410], 24) + traceEllipse(476, 452, 44, 8),
-        '#2F9A7E',
-      ),
+      fillPath(tracePalm([470, 450], [478, 410], 24) + traceEllipse(476, 452, 44, 8), '#2F9A7E'),
       fillRect(0, 450, 500, 250, createGradient(['#1FA5C9', '#0A4A8F'])),
       gusts,
     ],

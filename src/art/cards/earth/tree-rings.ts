@@ -11,12 +11,13 @@ import {
   traceRect,
   transformLayer,
   type Layer,
-  type Transform,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawHills, drawPines, tracePine } from '@/art/layers/terrain';
+import { drawHills } from '@/art/layers/terrain';
+import { drawToadstool } from '@/art/layers/toadstool';
+import { drawPines, tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -95,24 +96,6 @@ function drawSeedling(): Layer {
     ),
     drawBillows({ seed: 3, from: [170, 206], to: [290, 192], radius: 14 }, '#B5E04D', '#3F8A34'),
   ];
-}
-
-function drawToadstool(transform: Transform): Layer {
-  return transformLayer(transform, [
-    fillPath('M-8-44H8L12 0H-12Z', '#FFF0D9'),
-    fillPath(
-      'M-40-40C-34-88 34-88 40-40Q0-30-40-40Z',
-      createGradient(['#FF6B47', '#B8142E'], [0, 0], [1, 1]),
-    ),
-    fillPath(
-      traceCircles([
-        [-18, -52, 5],
-        [2, -64, 5],
-        [20, -49, 4],
-      ]),
-      '#FFF6E6',
-    ),
-  ]);
 }
 
 export default function drawTreeRings(): CardArt {

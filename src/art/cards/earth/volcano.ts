@@ -9,11 +9,13 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { traceFrondPalm } from '@/art/layers/frondPalm';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { traceCloud } from '@/art/layers/clouds';
+import { drawDots } from '@/art/layers/particles';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawHills, drawReflection } from '@/art/layers/terrain';
-import { drawDots, traceCloud } from '@/art/layers/weather';
+import { drawHills } from '@/art/layers/terrain';
+import { tracePalm } from '@/art/layers/trees';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -70,7 +72,7 @@ function drawCone(): Layer {
 export default function drawVolcano(): CardArt {
   const sea = [
     fillRect(0, 534, 500, 166, createGradient(['#6B2448', '#140C28'])),
-    drawReflection({ seed: 2, x: 250, y: 544, width: 230, height: 90, color: '#FF9A4D99' }),
+    drawWaterHighlights({ seed: 2, x: 250, y: 544, width: 230, height: 90, color: '#FF9A4D99' }),
   ];
   const steam = fillPath(traceCloud(128, 538, 76) + traceCloud(280, 540, 96), '#FFD9C9B3');
 
@@ -85,7 +87,7 @@ export default function drawVolcano(): CardArt {
       sea,
       steam,
       fillPath(
-        traceFrondPalm([470, 640], [440, 470], 70) + traceFrondPalm([20, 640], [46, 500], 52),
+        tracePalm([470, 640], [440, 470], 70) + tracePalm([20, 640], [46, 500], 52),
         '#120A22',
       ),
       drawHills({ seed: 1, y: 640, height: 30, fill: '#120A22' }),

@@ -10,10 +10,11 @@ import {
   traceRect,
   type Layer,
 } from '@/art/drawing';
+import { traceCloud } from '@/art/layers/clouds';
+import { drawDots, drawRain } from '@/art/layers/particles';
 import { traceArrowTip } from '@/art/layers/scaleMarks';
 import { drawGlow, drawSky, drawSun } from '@/art/layers/sky';
-import { tracePine } from '@/art/layers/terrain';
-import { drawDots, drawRain, traceCloud } from '@/art/layers/weather';
+import { tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

@@ -7,10 +7,10 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { traceBillows } from '@/art/layers/billows';
 import { traceMarkGrid } from '@/art/layers/markGrid';
 import { drawSky } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -53,7 +53,7 @@ function drawChapel(): Layer {
 }
 
 export default function drawAlpineFoehn(): CardArt {
-  const foehnWall = traceLobeChain(3, [0, 362, 32], [250, 352, 30], [500, 346, 36]);
+  const foehnWall = traceBillows(3, [0, 362, 32], [250, 352, 30], [500, 346, 36]);
   const downslopeWind =
     'M290 366C300 430 330 462 420 466q26-2 22-18M270 372C280 450 320 486 390 488M110 368C100 400 70 430 20 440';
   const leaves = traceScattered(

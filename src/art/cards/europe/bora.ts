@@ -13,10 +13,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { traceBillows } from '@/art/layers/billows';
+import { drawRain } from '@/art/layers/particles';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawRain } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -49,7 +49,7 @@ function drawFrozenLamp(): Layer {
       strokeWidth: 5,
     }),
     strokePath('M332 154L337 220M358 154L352 220', '#16263F', 2.5),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: post + hood,
       fill: '#16263F',
       rimColor: '#D6F3FF',
@@ -75,7 +75,7 @@ function drawQuay(): Layer {
 
 export default function drawBora(): CardArt {
   const velebitRange = 'M0 390L90 350L150 356L240 296L330 286L410 236L500 220V430H0Z';
-  const capCloud = traceLobeChain(5, [40, 356, 14], [220, 296, 26], [400, 236, 36], [510, 206, 44]);
+  const capCloud = traceBillows(5, [40, 356, 14], [220, 296, 26], [400, 236, 36], [510, 206, 44]);
   const gusts =
     'M500 90C380 70 260 150 90 160q-44 0-40-26q6-18 26-8M480 300C380 340 260 420 40 420M260 200Q150 250 10 246M240 250Q160 296 60 300';
   const whitecaps = traceScattered(

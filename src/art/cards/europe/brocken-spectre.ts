@@ -8,11 +8,11 @@ import {
   traceRect,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { traceBillows } from '@/art/layers/billows';
 import { drawPerson } from '@/art/layers/person';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky } from '@/art/layers/sky';
-import { tracePine } from '@/art/layers/terrain';
+import { tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -46,7 +46,7 @@ function drawSummit(): Layer {
     traceRect(-20, 534, 216, 50, 22) +
     traceRect(50, 514, 118, 34, 16);
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: graniteBlocks,
       fill: createGradient(['#6B4E5E', '#1F1B36']),
       rimColor: '#F6BE8A',
@@ -74,12 +74,12 @@ export default function drawBrockenSpectre(): CardArt {
     background: [
       drawSky('#27356B', '#7181B8', '#B4B9DC', '#6B74A8'),
       fillPath(
-        traceLobeChain(2, [-10, 240, 80], [160, 150, 80], [360, 130, 84], [520, 210, 70]),
+        traceBillows(2, [-10, 240, 80], [160, 150, 80], [360, 130, 84], [520, 210, 70]),
         createGradient(['#C8CDEB99', [0.6, '#C8CDEB00']]),
       ),
       drawGlory(),
       fillPath(
-        traceLobeChain(5, [0, 410, 50], [250, 450, 44], [500, 400, 54]),
+        traceBillows(5, [0, 410, 50], [250, 450, 44], [500, 400, 54]),
         createGradient(['#F3E8F2CC', [0.8, '#C8CDEB00']]),
       ),
     ],
@@ -89,7 +89,7 @@ export default function drawBrockenSpectre(): CardArt {
     }),
     foreground: [
       fillPath(
-        traceLobeChain(8, [0, 570, 60], [280, 580, 56], [510, 530, 60]),
+        traceBillows(8, [0, 570, 60], [280, 580, 56], [510, 530, 60]),
         createGradient(['#FFEDE4', '#9BA1D0', '#6B74A800']),
       ),
       drawSummit(),

@@ -13,10 +13,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { traceBillows } from '@/art/layers/billows';
+import { traceCloud } from '@/art/layers/clouds';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky } from '@/art/layers/sky';
-import { traceCloud } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -124,12 +124,12 @@ function drawTulips(): Layer {
 
 export default function drawDutchWindmills(): CardArt {
   const cumulus =
-    traceLobeChain(4, [-10, 250, 50], [70, 340, 70], [240, 440, 56], [500, 380, 70]) +
+    traceBillows(4, [-10, 250, 50], [70, 340, 70], [240, 440, 56], [500, 380, 70]) +
     traceRect(0, 370, 500, 100);
   return {
     background: [
       drawSky('#1668C4', '#62B8F0', '#DDF3FF', '#DDF3FF'),
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: cumulus,
         fill: createGradient(['#E4F0FC', '#B4D6F2']),
         rimColor: '#FFFFFF',

@@ -11,7 +11,7 @@ import {
   traceScattered,
   type Layer,
 } from '@/art/drawing';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { traceBillows } from '@/art/layers/billows';
 import { traceMarkGrid } from '@/art/layers/markGrid';
 import { drawPerson } from '@/art/layers/person';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
@@ -100,7 +100,7 @@ export default function drawGreenwich(): CardArt {
       drawStars({ seed: 14, count: 60, bounds: [0, 0, 500, 300] }),
       fillPath(skyline, '#6C5C9C'),
       fillPath(
-        traceLobeChain(2, [0, 400, 44], [90, 460, 36], [500, 478, 28]) + traceRect(0, 420, 80, 70),
+        traceBillows(2, [0, 400, 44], [90, 460, 36], [500, 478, 28]) + traceRect(0, 420, 80, 70),
         '#1F2B4E',
       ),
       fillRect(0, 486, 500, 214, createGradient(['#6A5678', '#1B1A3A'])),

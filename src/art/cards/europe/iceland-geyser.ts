@@ -9,13 +9,13 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceBillows } from '@/art/layers/billows';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { drawDots } from '@/art/layers/particles';
 import { drawPerson } from '@/art/layers/person';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSun } from '@/art/layers/sky';
 import { drawHills, drawRidge } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -35,7 +35,7 @@ function traceJets(seed: number, length: number, spreadDeg: number): string {
 }
 
 function drawEruption(): Layer {
-  const steamColumn = traceLobeChain(
+  const steamColumn = traceBillows(
     5,
     [240, 450, 22],
     [234, 320, 42],
@@ -46,7 +46,7 @@ function drawEruption(): Layer {
   );
   const waterDome = 'M184 522Q190 468 240 466T296 522Q240 536 184 522Z';
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: steamColumn,
       fill: createGradient(['#CFE6F2', '#63B7D6']),
       rimColor: '#FFF6E0',
@@ -55,7 +55,7 @@ function drawEruption(): Layer {
     fillPath(traceJets(2, 330, 30), createGradient(['#E8FBFF', '#3CC4E0'])),
     fillPath(traceJets(7, 420, 11), createGradient(['#FFFFFF', '#FFFFFF', '#B5F0FA'])),
     fillPath(waterDome, createRadialGradient(['#E6FFFF', '#2CCFE3', '#0782B8'], [0.4, 0], 1)),
-    fillPath(traceLobeChain(3, [176, 520, 7], [240, 531, 6], [304, 520, 7]), '#FFFFFF'),
+    fillPath(traceBillows(3, [176, 520, 7], [240, 531, 6], [304, 520, 7]), '#FFFFFF'),
   ];
 }
 
@@ -77,7 +77,7 @@ function drawSinterTerraces(): Layer {
 }
 
 export default function drawIcelandGeyser(): CardArt {
-  const driftingSteam = traceLobeChain(9, [290, 400, 26], [340, 280, 54], [470, 190, 74]);
+  const driftingSteam = traceBillows(9, [290, 400, 26], [340, 280, 54], [470, 190, 74]);
   return {
     background: [
       drawSky([0, '#12395E'], [0.36, '#2F7F9E'], [0.62, '#FBD9A0']),

@@ -2,34 +2,25 @@ import {
   createAbsoluteGradient,
   createGradient,
   createRadialGradient,
-  createRandomGenerator,
   fillPath,
   fillRect,
   getPolarPoint,
   strokePath,
-  traceArc,
   tracePolygon,
   traceRect,
   traceRepeated,
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { traceBillows } from '@/art/layers/billows';
 import { traceMarkGrid } from '@/art/layers/markGrid';
+import { traceStarTrails } from '@/art/layers/nightSky';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSparkles } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
 
 const CELESTIAL_POLE: Point = [130, 170];
-
-function traceStarTrails(seed: number): string {
-  const getRandom = createRandomGenerator(seed);
-  return traceRepeated(56, (index) => {
-    const startDeg = getRandom(0, 360);
-    return traceArc(CELESTIAL_POLE, 16 + index * 7 + seed, startDeg, startDeg + 48);
-  });
-}
 
 function drawTelescopeDome(): Layer {
   const dome = 'M166 420A138 138 0 1 1 426 420Z';
@@ -72,28 +63,28 @@ export default function drawLaPalmaObservatory(): CardArt {
     background: [
       drawSky([0, '#080A2C'], [0.4, '#252470'], [0.58, '#8A4A94'], [0.68, '#FF9E6A']),
       strokePath(
-        traceStarTrails(1),
+        traceStarTrails({ seed: 1, pole: CELESTIAL_POLE, spacing: 7, sweepDeg: 48 }),
         createAbsoluteGradient(['#BFDBFECC', '#BFDBFE00'], [0, 200], [0, 460]),
         1.8,
       ),
       strokePath(
-        traceStarTrails(4),
+        traceStarTrails({ seed: 4, pole: CELESTIAL_POLE, spacing: 7, sweepDeg: 48 }),
         createAbsoluteGradient(['#FFD9A8AA', '#FFD9A800'], [0, 200], [0, 460]),
         1.3,
       ),
       drawSparkles([[...CELESTIAL_POLE, 10]]),
       fillPath(
-        traceLobeChain(3, [0, 486, 20], [500, 480, 20]) + traceRect(0, 486, 500, 80),
+        traceBillows(3, [0, 486, 20], [500, 480, 20]) + traceRect(0, 486, 500, 80),
         createGradient(['#FFD2B8', '#8A64AC']),
       ),
       fillPath(
-        traceLobeChain(5, [0, 540, 32], [200, 540, 28]) + traceRect(0, 540, 200, 110),
+        traceBillows(5, [0, 540, 32], [200, 540, 28]) + traceRect(0, 540, 200, 110),
         createGradient(['#F2B4BC', '#4A3C8A']),
       ),
     ],
     subject: drawTelescopeDome(),
     foreground: [
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: volcanicRidge,
         fill: createGradient(['#40223E', '#140E24']),
         rimColor: '#C8664E',

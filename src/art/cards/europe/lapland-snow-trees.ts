@@ -9,11 +9,12 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { getBezierPoint } from '@/art/layers/organicPaths';
+import { getBezierPoint } from '@/art/layers/bezierCurves';
+import { drawDots } from '@/art/layers/particles';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSparkles, drawSun } from '@/art/layers/sky';
-import { drawHills, drawPines } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -44,7 +45,7 @@ function drawSnowTree(trunk: Point[], baseRadius: number, tierCount: number): La
         })
         .join(''),
     );
-  return drawBacklitShape({
+  return drawRimLitShape({
     pathData: snow,
     fill: createGradient(['#FBE9F5', '#C4C2F0', '#7C88D8'], [0.9, 0.4], [0, 0.7]),
     rimColor: '#FFF8EC',

@@ -14,7 +14,7 @@ import {
 } from '@/art/drawing';
 import { traceMarkGrid } from '@/art/layers/markGrid';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -106,8 +106,8 @@ export default function drawLofotenAurora(): CardArt {
       drawCurtain(2, 220, (x) => 240 - x * 0.24 + 36 * Math.sin(x / 66 + 0.4)),
       drawPeaks(),
       fillRect(0, 498, 500, 202, createGradient(['#16897F', '#07263C', '#04101F'])),
-      drawReflection({ seed: 3, x: 380, y: 508, width: 190, height: 90, color: '#86EFAC66' }),
-      drawReflection({ seed: 5, x: 184, y: 560, width: 70, height: 70, color: '#FFD45E88' }),
+      drawWaterHighlights({ seed: 3, x: 380, y: 508, width: 190, height: 90, color: '#86EFAC66' }),
+      drawWaterHighlights({ seed: 5, x: 184, y: 560, width: 70, height: 70, color: '#FFD45E88' }),
     ],
     subject: drawStiltCabin(),
     silhouette: transformLayer({ x: -2, y: -540, scale: 1.8 }, drawStiltCabin()),

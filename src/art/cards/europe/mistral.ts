@@ -10,12 +10,12 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { traceBillows } from '@/art/layers/billows';
 import { traceMarkGrid } from '@/art/layers/markGrid';
-import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/organicPaths';
+import { drawDots, drawRain } from '@/art/layers/particles';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawSky } from '@/art/layers/sky';
-import { drawDots, drawRain } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -47,7 +47,7 @@ function drawCypress(x: number, y: number, scale: number): Layer {
 function drawLavenderRows(): Layer {
   const rows = [-330, 830, -110, 610, 90, 420, 256].map((nearX, index) =>
     fillPath(
-      traceLobeChain(
+      traceBillows(
         index,
         [270 + (nearX - 250) * 0.36, 474, 11],
         [262 + (nearX - 250) * 0.56, 530, 32],

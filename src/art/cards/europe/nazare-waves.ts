@@ -10,11 +10,11 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { traceBillows } from '@/art/layers/billows';
 import { traceMarkGrid } from '@/art/layers/markGrid';
+import { drawDots } from '@/art/layers/particles';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSun } from '@/art/layers/sky';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -27,7 +27,7 @@ function drawWave(): Layer {
     (index) =>
       `M${290 - index * 22} ${196 - index * 7}C${190 - index * 40} ${240 - index * 4} ${220 - index * 46} 450 ${440 - index * 52} ${500 + index * 10}`,
   );
-  const crestFoam = traceLobeChain(
+  const crestFoam = traceBillows(
     4,
     [0, 236, 9],
     [80, 156, 13],
@@ -47,7 +47,7 @@ function drawWave(): Layer {
       ),
     ),
     clipLayer(WAVE, strokePath(flowLines, createGradient(['#D6FFF588', '#7FDDE611']), 3.5)),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: crestFoam,
       fill: createGradient(['#F0FCFF', '#A6DDE6']),
       rimColor: '#FFFFFF',
@@ -75,7 +75,7 @@ function drawFort(): Layer {
   const walls = 'M306 548L314 486H366V474H500V548Z';
   const lantern = 'M396 474L399 436H392V430H400V408Q412 388 424 408V430H432V436H425L428 474Z';
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: cliff,
       fill: '#2E2230',
       rimColor: '#8A5E4A',
@@ -99,7 +99,7 @@ export default function drawNazareWaves(): CardArt {
       drawSun({ x: 452, y: 320, radius: 22 }),
       fillRect(0, 372, 500, 200, createGradient(['#6AA6AE', '#14587C'])),
       fillPath(
-        traceLobeChain(7, [20, 130, 40], [150, 86, 40], [300, 110, 40]),
+        traceBillows(7, [20, 130, 40], [150, 86, 40], [300, 110, 40]),
         createGradient(['#FFFFFF08', '#FFFFFF55']),
       ),
     ],
@@ -114,7 +114,7 @@ export default function drawNazareWaves(): CardArt {
       }),
       drawSurfer(),
       fillPath(
-        traceLobeChain(2, [0, 600, 30], [180, 580, 32], [300, 520, 36]),
+        traceBillows(2, [0, 600, 30], [180, 580, 32], [300, 520, 36]),
         createGradient(['#FFFFFF', '#6FB8CC', '#0A3A6600']),
       ),
       drawFort(),

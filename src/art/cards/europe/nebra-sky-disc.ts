@@ -14,10 +14,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { traceAngularOutline, traceRoundedOutline } from '@/art/layers/irregularOutline';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -74,7 +74,7 @@ function drawDisc(): Layer {
   );
   const sunBoat = traceArc([244, 366], 116, 48, 136);
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: outline,
       fill: createRadialGradient(['#3FA58E', '#1B6A66', '#0E3A44'], [0.3, 0.25], 0.85),
       rimColor: '#B4F0D2',

@@ -2,31 +2,23 @@ import {
   createGradient,
   fillPath,
   fillRect,
-  getPolarPoint,
   strokePath,
-  traceCurve,
   traceRect,
   transformLayer,
   type Color,
   type Layer,
-  type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { drawDots } from '@/art/layers/particles';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSparkles, drawSun } from '@/art/layers/sky';
-import { drawDots } from '@/art/layers/weather';
+import { traceSpiral } from '@/art/layers/spirals';
 
 import type { CardArt } from '../cardArt';
 
-function traceSpiral(center: Point, startDeg: number): string {
-  return traceCurve(
-    ...Array.from({ length: 38 }, (_, index) =>
-      getPolarPoint(center, 1 + index * 1.08, startDeg + index * 30),
-    ),
-  );
-}
-
 const TRIPLE_SPIRAL =
-  traceSpiral([104, 318], 20) + traceSpiral([72, 388], 260) + traceSpiral([148, 382], 140);
+  traceSpiral({ center: [104, 318], radius: 41, startDeg: 20, turnCount: 3.1 }) +
+  traceSpiral({ center: [72, 388], radius: 41, startDeg: 260, turnCount: 3.1 }) +
+  traceSpiral({ center: [148, 382], radius: 41, startDeg: 140, turnCount: 3.1 });
 const CARVED_STONE =
   'M-10 710L6 480L10 340L28 250L62 214L128 204L172 240L196 330L206 450L196 560L170 710Z';
 
@@ -79,7 +71,7 @@ export default function drawNewgrange(): CardArt {
       }),
     ],
     subject: [
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: CARVED_STONE,
         fill: createGradient(['#B4622E', '#5A2C26', '#24131B'], [1, 0.3], [0, 0.8]),
         rimColor: '#FFC868',

@@ -16,8 +16,9 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { traceMarkGrid } from '@/art/layers/markGrid';
+import { drawRimLitShape } from '@/art/layers/rimLight';
+import { traceRadialTicks } from '@/art/layers/scaleMarks';
 import { drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -25,20 +26,6 @@ import type { CardArt } from '../cardArt';
 const DIAL_CENTER: Point = [250, 346];
 const ZODIAC_CENTER: Point = [274, 310];
 const GOLD = createAbsoluteGradient(['#FFF1B0', '#F0B63A', '#B0701A'], [100, 160], [400, 540]);
-
-function traceTicks(
-  center: Point,
-  innerRadius: number,
-  outerRadius: number,
-  count: number,
-): string {
-  return traceRepeated(count, (index) =>
-    traceLine(
-      getPolarPoint(center, innerRadius, (index * 360) / count),
-      getPolarPoint(center, outerRadius, (index * 360) / count),
-    ),
-  );
-}
 
 function drawDial(): Layer {
   const face = traceCircle(...DIAL_CENTER, 156);
@@ -51,7 +38,11 @@ function drawDial(): Layer {
   );
   return [
     fillPath(traceCircle(...DIAL_CENTER, 184), '#15142A', { stroke: GOLD, strokeWidth: 6 }),
-    strokePath(traceTicks(DIAL_CENTER, 165, 175, 24), GOLD, 5),
+    strokePath(
+      traceRadialTicks({ center: DIAL_CENTER, radius: 165, length: 10, count: 24 }),
+      GOLD,
+      5,
+    ),
     clipLayer(face, [
       fillPath(face, createGradient(['#1558C0', '#6FD0F0', '#6FD0F0'])),
       fillCircle(
@@ -84,7 +75,7 @@ function drawZodiacRing(): Layer {
     strokePath(
       traceCircle(...ZODIAC_CENTER, 112) +
         traceCircle(...ZODIAC_CENTER, 82) +
-        traceTicks(ZODIAC_CENTER, 82, 112, 12),
+        traceRadialTicks({ center: ZODIAC_CENTER, radius: 82, length: 30, count: 12 }),
       GOLD,
       3.5,
     ),
@@ -97,9 +88,9 @@ function drawHands(): Layer {
   const moon = getPolarPoint(DIAL_CENTER, 104, 28);
   return [
     strokePath(traceLine(getPolarPoint(DIAL_CENTER, 172, 222), DIAL_CENTER, moon), GOLD, 6),
-    strokePath(traceTicks(sun, 16, 32, 14), '#FFD95E', 4),
+    strokePath(traceRadialTicks({ center: sun, radius: 16, length: 16, count: 14 }), '#FFD95E', 4),
     fillPath(traceCircle(...sun, 19) + traceCircle(...DIAL_CENTER, 10), '#FFEBA0'),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: traceCircle(...moon, 16),
       fill: '#3A3F60',
       rimColor: '#F1F5F9',
@@ -133,7 +124,7 @@ function drawStoneFrame(): Layer {
       ),
     ),
     fillPath(canopy, createGradient(['#6FC7B0', '#24605E'])),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: pinnacles + traceRect(20, 544, 460, 22),
       fill: '#6A4A50',
       rimColor: '#EBC08A',

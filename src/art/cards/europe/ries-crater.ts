@@ -15,10 +15,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceBillows } from '@/art/layers/billows';
 import { traceAngularOutline } from '@/art/layers/irregularOutline';
-import { traceLobeChain } from '@/art/layers/lobeChain';
 import { traceMarkGrid } from '@/art/layers/markGrid';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
@@ -93,7 +93,7 @@ function drawAsteroid(): Layer {
       'M0-42A42 42 0 0 0 0 42L190 34L130 18L320 0L140-16L200-36Z',
       createGradient(['#FFF7D6', '#FF9A5A99', '#FF7A5A00'], [0, 0], [1, 0]),
     ),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: traceAngularOutline({
         seed: 4,
         x: 0,
@@ -117,7 +117,7 @@ export default function drawRiesCrater(): CardArt {
       { seed, count: 30, bounds: [-40, 280, 540, 340] },
       (x, y) => `M${x} ${y}l54-4 16 14-56 5Z`,
     );
-  const rimForest = traceLobeChain(
+  const rimForest = traceBillows(
     3,
     [0, 290, 10],
     [110, 256, 8],

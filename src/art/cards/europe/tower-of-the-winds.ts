@@ -11,10 +11,10 @@ import {
   type Layer,
   type Transform,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { traceBillows } from '@/art/layers/billows';
 import { traceMarkGrid } from '@/art/layers/markGrid';
 import { drawPerson } from '@/art/layers/person';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSun } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -83,15 +83,14 @@ export default function drawTowerOfTheWinds(): CardArt {
   const breezes =
     'M0 190Q60 160 120 168q40 0 36-26q-6-16-22-6M500 250Q450 270 416 250q-16-18 4-26q14 0 12 12M0 310Q50 330 86 306q12-16-6-22M350 140Q420 110 500 140';
   const oliveTrees =
-    traceLobeChain(3, [0, 450, 40], [90, 510, 30]) +
-    traceLobeChain(8, [410, 516, 28], [500, 470, 40]);
+    traceBillows(3, [0, 450, 40], [90, 510, 30]) + traceBillows(8, [410, 516, 28], [500, 470, 40]);
   return {
     background: [
       drawSky([0, '#14609E'], [0.36, '#5CB8D0'], [0.62, '#FFE0A8']),
       drawSun({ x: 40, y: 384, radius: 22 }),
       strokePath(breezes, '#FFFFFFAA', 3.5),
       drawAcropolis(),
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: oliveTrees,
         fill: '#35604A',
         rimColor: '#A8BC6A',

@@ -1,6 +1,5 @@
 import {
   createGradient,
-  fadeLayer,
   fillPath,
   fillRect,
   strokePath,
@@ -10,11 +9,11 @@ import {
   traceRepeated,
   traceScattered,
   traceSparkle,
-  transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { traceBillows } from '@/art/layers/billows';
 import { traceMarkGrid } from '@/art/layers/markGrid';
+import { drawWaterReflection } from '@/art/layers/mirroring';
 import { drawMoon } from '@/art/layers/moon';
 import { drawPerson } from '@/art/layers/person';
 import { drawSky } from '@/art/layers/sky';
@@ -143,17 +142,14 @@ export default function drawVeniceAcquaAlta(): CardArt {
     background: [
       drawSky([0, '#2F5F78'], [0.3, '#9A9CB0'], [0.5, '#FBC0A4'], [0.62, '#FFE2B0']),
       fillPath(
-        traceLobeChain(3, [0, 130, 56], [160, 50, 56], [500, 10, 56]),
+        traceBillows(3, [0, 130, 56], [160, 50, 56], [500, 10, 56]),
         createGradient(['#24465E', '#6C7C98']),
       ),
       drawMoon({ x: 232, y: 170, radius: 26 }),
       fillPath(arcade, '#B48A8C'),
       strokePath(arcadeArches, '#5A3C54', 9),
       fillRect(0, WATERLINE_Y, 500, 260, createGradient(['#7CCBBE', '#1B7C88', '#0C3450'])),
-      fadeLayer(
-        0.4,
-        transformLayer({ y: WATERLINE_Y * 2, rotationDeg: 180, isMirrored: true }, buildings),
-      ),
+      drawWaterReflection(buildings, WATERLINE_Y, 0.4),
       strokePath(ripples, '#C8F5E866', 2.4),
     ],
     subject: buildings,

@@ -10,11 +10,11 @@ import {
   traceScattered,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceCloud } from '@/art/layers/clouds';
 import { traceMarkGrid } from '@/art/layers/markGrid';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSun } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
-import { traceCloud } from '@/art/layers/weather';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -32,7 +32,7 @@ function drawSeal(): Layer {
     (x, y, getRandom) => traceEllipse(x, y, getRandom(2, 6), getRandom(1.5, 3)),
   );
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: body,
       fill: createGradient(['#6F7890', '#9A9AA8', '#E6D5C4'], [0.7, 0.1], [0.3, 1]),
       rimColor: '#FFEBC4',
@@ -88,7 +88,7 @@ export default function drawWaddenSea(): CardArt {
       ),
       drawWesterheverLighthouse(),
       fillPath(sandbanks, createGradient(['#CBA98A', '#A3866F'])),
-      drawReflection({ seed: 2, x: 244, y: 300, width: 70, height: 110, color: '#FFFBEBCC' }),
+      drawWaterHighlights({ seed: 2, x: 244, y: 300, width: 70, height: 110, color: '#FFFBEBCC' }),
       fillPath(nearSandbank, createGradient(['#C9A176', '#5E4A48'])),
       strokePath(ripples, '#BFE3E688', 3),
       fillEllipse(250, 532, 170, 18, '#3D304466'),

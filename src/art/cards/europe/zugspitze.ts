@@ -13,9 +13,9 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { traceBillows } from '@/art/layers/billows';
 import { traceMarkGrid } from '@/art/layers/markGrid';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky } from '@/art/layers/sky';
 import { drawRidge } from '@/art/layers/terrain';
 
@@ -65,7 +65,7 @@ function drawWeatherStation(): Layer {
   const westSummit = 'M-10 520L30 440L56 420H140L168 470L220 560H-10Z';
   const instruments = 'M68 344V332H120V344M82 332V296M72 302H92M108 332V310l10-4';
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: westSummit,
       fill: '#6C7BB0',
       rimColor: '#FFF1E4',
@@ -111,15 +111,15 @@ export default function drawZugspitze(): CardArt {
         ]),
       }),
       fillPath(
-        traceLobeChain(2, [0, 486, 34], [500, 476, 34]),
+        traceBillows(2, [0, 486, 34], [500, 476, 34]),
         createGradient(['#FFF4EA', '#96A8D8']),
       ),
       drawWeatherStation(),
     ],
     subject: [drawSummitCross(), drawSummitRock(), drawAlpineChough()],
-    foreground: drawBacklitShape({
+    foreground: drawRimLitShape({
       pathData:
-        traceLobeChain(6, [0, 550, 48], [150, 590, 46], [340, 620, 44], [510, 570, 50]) +
+        traceBillows(6, [0, 550, 48], [150, 590, 46], [340, 620, 44], [510, 570, 50]) +
         traceRect(-20, 580, 540, 120),
       fill: createGradient(['#E4E6F8', '#8496D0']),
       rimColor: '#FFFAF0',

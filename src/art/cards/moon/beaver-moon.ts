@@ -14,11 +14,12 @@ import {
   traceScattered,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
-import { drawGlowingMoon } from '@/art/layers/moonlitSky';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars } from '@/art/layers/sky';
-import { drawPines, drawReflection } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -42,7 +43,7 @@ function drawBeaver(): Layer {
   );
   const incisors = traceRect(150, 360, 10, 28, 3) + traceRect(161, 360, 10, 28, 3);
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: PADDLE_TAIL,
       fill: '#3A2A36',
       rimColor: '#E8C9A8',
@@ -51,7 +52,7 @@ function drawBeaver(): Layer {
     }),
     fillPath(incisors, '#FFB454'),
     fillPath(traceCircle(230, 298, 13), '#4A281E', { stroke: '#E0A972', strokeWidth: 3 }),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: BEAVER,
       fill: createGradient(['#B06C3A', '#4A261E'], [0.8, 0], [0.3, 1]),
       rimColor: '#FFE0B0',
@@ -76,7 +77,7 @@ function drawPond(): Layer {
   return [
     drawPines({ seed: 6, fromX: 0, toX: 510, y: 356, height: 100, count: 18, fill: '#4A4F80' }),
     fillRect(0, 346, 500, 354, createGradient(['#B493A8', [0.5, '#2F3A69']])),
-    drawReflection({ seed: 2, x: 340, y: 384, width: 130, height: 120, color: '#FFEFD1B3' }),
+    drawWaterHighlights({ seed: 2, x: 340, y: 384, width: 130, height: 120, color: '#FFEFD1B3' }),
     fillPath(LODGE, '#33263F'),
     clipLayer(LODGE, strokePath(sticks, '#9C7B78', 2.5)),
   ];

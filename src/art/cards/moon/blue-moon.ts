@@ -11,10 +11,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { traceMoonPhase } from '@/art/layers/moon';
-import { drawCloudBands, drawGlowingMoon } from '@/art/layers/moonlitSky';
+import { drawCloudStreaks } from '@/art/layers/clouds';
+import { drawGlowingMoon, traceMoonPhase } from '@/art/layers/moon';
 import { drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -75,10 +75,10 @@ export default function drawBlueMoon(): CardArt {
         limbColor: '#A9D3FF',
         mariaColor: '#4A82DB',
       }),
-      drawCloudBands(
+      drawCloudStreaks(
         [
-          [90, 210, 260],
-          [450, 320, 200],
+          [90, 210, 130],
+          [450, 320, 100],
         ],
         '#8FC2FF80',
       ),

@@ -3,16 +3,16 @@ import {
   fillCircle,
   fillEllipse,
   fillPath,
-  transformLayer,
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawGlowingMoon } from '@/art/layers/moonlitSky';
-import { traceTaperedCurve } from '@/art/layers/organicPaths';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { drawMirroredPair } from '@/art/layers/mirroring';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import { drawDots } from '@/art/layers/particles';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -61,17 +61,13 @@ const ANTLER_TINES: Point[][] = [
   ],
 ];
 
-function drawPair(layer: Layer): Layer {
-  return [false, true].map((isMirrored) => transformLayer({ x: 250, isMirrored }, layer));
-}
-
 function drawBuckHead(): Layer {
   const antler =
     traceTaperedCurve(ANTLER_BEAM, 21, 4) +
     ANTLER_TINES.map((tine) => traceTaperedCurve(tine, 14, 3)).join('');
   return [
-    drawPair([
-      drawBacklitShape({
+    drawMirroredPair(250, [
+      drawRimLitShape({
         pathData: antler,
         fill: createGradient(['#8A5A38', '#3E2318']),
         rimColor: '#FFE2A3',
@@ -80,7 +76,7 @@ function drawBuckHead(): Layer {
       fillPath(EAR, '#8A4B2A', { stroke: '#F5C98A', strokeWidth: 2 }),
       fillPath(INNER_EAR, '#E3AE8C'),
     ]),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: HEAD,
       fill: createGradient(['#B46A38', '#84462A']),
       rimColor: '#FFE2A3',
@@ -88,7 +84,7 @@ function drawBuckHead(): Layer {
       markings: [fillPath(NOSE_BRIDGE, '#5A2E1F80'), fillEllipse(250, 482, 36, 30, '#EBD6BA')],
     }),
     fillPath(NOSE, '#1D1114'),
-    drawPair([
+    drawMirroredPair(250, [
       fillPath(EYE, '#1D1114', { stroke: '#EBD6BA', strokeWidth: 2 }),
       fillCircle(39, 388, 2.2, '#FFFFFF'),
     ]),

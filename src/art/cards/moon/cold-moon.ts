@@ -12,10 +12,11 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawGlowingMoon } from '@/art/layers/moonlitSky';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawHills, drawPines, drawRidge } from '@/art/layers/terrain';
+import { drawHills, drawRidge } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -61,7 +62,7 @@ function drawIcicles(): Layer {
     const length = Math.round((50 + (x - 260) ** 2 / 230) * getRandom(0.6, 1.1));
     return `M${x - 17} 0h34q-12 ${length / 3}-17 ${length}q-5 ${-length * 0.75}-17 ${-length}Z`;
   });
-  return drawBacklitShape({
+  return drawRimLitShape({
     pathData: icicles,
     fill: createGradient(['#A8E4F2', '#3C9CC4']),
     rimColor: '#F2FEFF',

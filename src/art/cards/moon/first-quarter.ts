@@ -11,8 +11,8 @@ import {
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawMoon } from '@/art/layers/moon';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
 import { drawRidge } from '@/art/layers/terrain';
 

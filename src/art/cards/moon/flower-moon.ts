@@ -12,9 +12,14 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawGrassBlades, drawScatteredLeaves, traceLeaf } from '@/art/layers/leavesAndGrass';
-import { drawGlowingMoon } from '@/art/layers/moonlitSky';
-import { traceBlossoms, traceTaperedCurve } from '@/art/layers/organicPaths';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import {
+  drawGrassBlades,
+  drawScatteredLeaves,
+  traceBlossoms,
+  traceLeaf,
+} from '@/art/layers/plants';
 import { drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 

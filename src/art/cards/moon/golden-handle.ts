@@ -18,8 +18,8 @@ import {
   type Paint,
   type Point,
 } from '@/art/drawing';
+import { drawDots } from '@/art/layers/particles';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

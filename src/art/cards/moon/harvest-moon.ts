@@ -13,9 +13,10 @@ import {
   type Layer,
   type Transform,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
-import { drawCloudBands, drawGlowingMoon } from '@/art/layers/moonlitSky';
+import { drawCloudStreaks } from '@/art/layers/clouds';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
@@ -41,7 +42,7 @@ function drawTractor(): Layer {
   return [
     fillPath(DRIVER + traceCircle(175, 346, 12) + traceRect(200, 460, 150, 26), '#2E1424'),
     strokePath(CAB_FRAME + EXHAUST, '#2E1424', 8),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: BONNET + MUDGUARD + traceRect(132, 298, 110, 15, 6),
       fill: createGradient(['#D1382E', '#7D1A28']),
       rimColor: '#FFD9A0',
@@ -82,10 +83,10 @@ export default function drawHarvestMoon(): CardArt {
         limbColor: '#FA9A3A',
         mariaColor: '#C9602A',
       }),
-      drawCloudBands(
+      drawCloudStreaks(
         [
-          [70, 210, 260],
-          [440, 268, 240],
+          [70, 210, 130],
+          [440, 268, 120],
         ],
         '#7D2F52CC',
       ),

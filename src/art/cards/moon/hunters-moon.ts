@@ -8,9 +8,9 @@ import {
   traceScattered,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawScatteredLeaves } from '@/art/layers/leavesAndGrass';
-import { drawGlowingMoon } from '@/art/layers/moonlitSky';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import { drawScatteredLeaves } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -32,13 +32,13 @@ function drawFox(): Layer {
   const coat = { rimColor: '#FFE0A3', shadowOffset: [-1, 4] } as const;
   return [
     fillPath(FAR_LEGS, createGradient(['#A33A16', '#1F1018'])),
-    drawBacklitShape({
+    drawRimLitShape({
       ...coat,
       pathData: TAIL,
       fill: createGradient(['#F58A2E', '#C2451A']),
       markings: fillPath(TAIL_TIP, '#FFF3E0'),
     }),
-    drawBacklitShape({
+    drawRimLitShape({
       ...coat,
       pathData: POUNCING_FOX,
       fill: createGradient(['#F58A2E', [0.62, '#D1501A'], [0.85, '#2B141A']]),

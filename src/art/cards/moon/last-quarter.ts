@@ -7,14 +7,13 @@ import {
   type Circle,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
+import { drawCloudStreaks, drawFogBand } from '@/art/layers/clouds';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
-import { drawFogBand } from '@/art/layers/fogBand';
 import { drawMoon } from '@/art/layers/moon';
-import { drawCloudBands } from '@/art/layers/moonlitSky';
-import { traceTaperedCurve } from '@/art/layers/organicPaths';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
 import { drawHills } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
@@ -59,7 +58,7 @@ function drawWeathercock(): Layer {
     tailFeathers,
     fillPath(traceCircles(COMB_AND_WATTLE), '#E23B36'),
     fillPath(BEAK, '#E8891C'),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: ROOSTER,
       fill: createGradient(['#E0672A', '#8A2E1E'], [0, 0], [1, 1]),
       rimColor: '#FFF0C2',
@@ -78,17 +77,17 @@ export default function drawLastQuarter(): CardArt {
     background: [
       drawSky('#2C93B8', [0.4, '#7CCBD6'], [0.68, '#FFF0C2'], '#FFC98F'),
       drawGlow({ x: -30, y: 440, radius: 320, color: '#FFF6CF', opacity: 0.95 }),
-      drawCloudBands(
+      drawCloudStreaks(
         [
-          [90, 400, 240],
-          [410, 150, 220],
+          [90, 400, 120],
+          [410, 150, 110],
         ],
         '#FFFFFF99',
       ),
       drawHills({ seed: 4, y: 530, height: 50, fill: '#A9D1B0' }),
       drawFogBand(540, 70, '#FFF6DC'),
       drawHills({ seed: 9, y: 580, height: 50, peakCount: 2, fill: '#6FB08A' }),
-      drawStreetFront({
+      drawBuildingRow({
         seed: 4,
         y: 700,
         height: 120,
@@ -96,7 +95,7 @@ export default function drawLastQuarter(): CardArt {
         fill: '#B8654A',
         windowColor: '#FFE9B8',
       }),
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: SPIRE,
         fill: '#17565E',
         rimColor: '#7FD6BC',

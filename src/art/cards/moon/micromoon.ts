@@ -1,8 +1,9 @@
 import { createGradient, createRadialGradient, fillPath, strokePath } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawGlowingMoon } from '@/art/layers/moonlitSky';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawHills, drawPines, drawRidge } from '@/art/layers/terrain';
+import { drawHills, drawRidge } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -36,7 +37,7 @@ export default function drawMicromoon(): CardArt {
     ],
     subject: [
       CURLED_FINGERS.map(({ pathData, color, width }) => strokePath(pathData, color, width)),
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: HAND,
         fill: createRadialGradient(['#F5BE91', [0.5, '#C97F58'], '#7A4438'], [0.05, 0.22], 1),
         rimColor: '#FFEFD9',

@@ -7,8 +7,8 @@ import {
   type Layer,
   type Transform,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { drawMoon } from '@/art/layers/moon';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
@@ -36,7 +36,7 @@ const DUNE_SLIP_FACE = 'M380 518Q300 560 360 600T300 700H500V526Q440 518 380 518
 
 function drawCamelRider(transform: Transform): Layer {
   return transformLayer(transform, [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: DROMEDARY,
       fill: '#1C1238',
       rimColor: '#FFD9B0',

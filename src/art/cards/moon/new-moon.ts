@@ -10,13 +10,13 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
 import { drawMoon } from '@/art/layers/moon';
-import { drawGalacticBand } from '@/art/layers/moonlitSky';
-import { traceTaperedCurve } from '@/art/layers/organicPaths';
+import { drawMilkyWayBand } from '@/art/layers/nightSky';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -53,7 +53,7 @@ function drawOwl(): Layer {
       `M${(index % 3) * 22 - 34 + (Math.floor(index / 3) % 2) * 10} ${66 + Math.floor(index / 3) * 21}q7 12 14 0`,
   );
   return transformLayer({ x: 310, y: 312 }, [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: OWL,
       fill: createGradient(['#4B4380', '#1D1940']),
       rimColor: '#A9A8F0',
@@ -97,7 +97,7 @@ export default function drawNewMoon(): CardArt {
   return {
     background: [
       drawSky('#03030F', '#0F0E33', '#27246B'),
-      drawGalacticBand({
+      drawMilkyWayBand({
         seed: 3,
         x: 290,
         y: 250,
@@ -117,7 +117,7 @@ export default function drawNewMoon(): CardArt {
     ],
     subject: [
       fillPath(leaves.join(''), '#35508A'),
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: traceTaperedCurve(BOUGH, 48, 6) + traceTaperedCurve(TWIG, 12, 3),
         fill: '#120F2B',
         rimColor: '#7C78CC',

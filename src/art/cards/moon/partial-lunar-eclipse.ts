@@ -17,9 +17,9 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawMoon } from '@/art/layers/moon';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
@@ -75,7 +75,7 @@ function drawGiraffe(): Layer {
       ]),
       '#6B2F1C',
     ),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: GIRAFFE,
       fill: createGradient(['#F5BE6B', '#B8692F']),
       rimColor: '#FFF0CF',

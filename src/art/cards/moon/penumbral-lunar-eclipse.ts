@@ -9,9 +9,9 @@ import {
   type Circle,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawFogBand } from '@/art/layers/fogBand';
-import { drawGlowingMoon } from '@/art/layers/moonlitSky';
+import { drawFogBand } from '@/art/layers/clouds';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars } from '@/art/layers/sky';
 import { drawRidge } from '@/art/layers/terrain';
 
@@ -61,7 +61,7 @@ function drawCableCar(): Layer {
       '#141826',
       { stroke: '#C9D1E0', strokeWidth: 2 },
     ),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: CABIN,
       fill: createGradient(['#E8503F', '#8A1F2E']),
       rimColor: '#FFD9C7',

@@ -15,11 +15,12 @@ import {
   type Point,
   type Transform,
 } from '@/art/drawing';
-import { drawCloudBands, drawGlowingMoon } from '@/art/layers/moonlitSky';
-import { traceBlossoms } from '@/art/layers/organicPaths';
+import { drawCloudStreaks } from '@/art/layers/clouds';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import { drawDots } from '@/art/layers/particles';
+import { traceBlossoms } from '@/art/layers/plants';
 import { drawSky, drawStars } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -120,10 +121,10 @@ export default function drawPinkMoon(): CardArt {
         limbColor: '#F5E3D6',
         mariaColor: '#A88CA3',
       }),
-      drawCloudBands(
+      drawCloudStreaks(
         [
-          [110, 200, 260],
-          [420, 262, 240],
+          [110, 200, 130],
+          [420, 262, 120],
         ],
         '#FFC2DA70',
       ),

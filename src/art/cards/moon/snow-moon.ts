@@ -9,11 +9,11 @@ import {
   traceRepeated,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawGlowingMoon } from '@/art/layers/moonlitSky';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import { drawDots } from '@/art/layers/particles';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky } from '@/art/layers/sky';
-import { drawPines, tracePine } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawPines, tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -42,7 +42,7 @@ function drawHare(): Layer {
       ]),
       '#F4F0FF',
     ),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: HARE,
       fill: createGradient(['#FFFFFF', [0.5, '#E6E0FB'], '#8F84D4'], [0, 0.3], [1, 0.9]),
       rimColor: '#FFFFFF',
@@ -61,7 +61,7 @@ function drawHare(): Layer {
 }
 
 function drawSnowyFir(x: number, y: number, height: number): Layer {
-  return drawBacklitShape({
+  return drawRimLitShape({
     pathData: tracePine(x, y, height),
     fill: '#463C94',
     rimColor: '#E4DEFF',

@@ -15,10 +15,9 @@ import {
   type Point,
   type Transform,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
-import { drawGlowingMoon } from '@/art/layers/moonlitSky';
-import { traceBlossoms } from '@/art/layers/organicPaths';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import { traceBlossoms, traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
@@ -42,7 +41,7 @@ function drawStrawberry(transform: Transform): Layer {
   );
   const sepals = [-8, 24, 62, 112, 154, 188].map((angleDeg) => traceLeaf([0, -70], 56, angleDeg));
   return transformLayer(transform, [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: BERRY,
       fill: createRadialGradient(['#FF6257', [0.5, '#E11D3F'], '#7D0C35'], [0.7, 0.4], 0.75),
       rimColor: '#FFC48A',

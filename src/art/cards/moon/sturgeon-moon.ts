@@ -11,12 +11,12 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
-import { drawGlowingMoon } from '@/art/layers/moonlitSky';
-import { getBezierPoint } from '@/art/layers/organicPaths';
+import { getBezierPoint } from '@/art/layers/bezierCurves';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import { drawGrassBlades } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -49,7 +49,7 @@ function drawSturgeon(): Layer {
   return [
     fillPath(REAR_FINS, '#4E8F9C'),
     fillPath(dorsalScutes, '#E3FAF0'),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: BODY,
       fill: createGradient(['#27495E', '#6FA3AB']),
       rimColor: '#D8FFF4',

@@ -8,11 +8,12 @@ import {
   traceRepeated,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
-import { drawGlowingMoon } from '@/art/layers/moonlitSky';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawHills, drawReflection } from '@/art/layers/terrain';
+import { drawHills } from '@/art/layers/terrain';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -40,7 +41,7 @@ function drawTallShip(): Layer {
   return [
     strokePath(STAYS_AND_BOWSPRIT, '#141A3D', 1.8),
     strokePath(MASTS.map(([x, y]) => `M${x} ${y - 12}V460`).join(''), '#141A3D', 5),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: MASTS.map(([x, y, halfWidth]) => traceSquareSails(x, y, halfWidth)).join('') + JIBS,
       fill: createGradient(['#4A5494', '#1E2554']),
       rimColor: '#9AA5DB',
@@ -89,7 +90,7 @@ export default function drawSupermoon(): CardArt {
         peakCount: 8,
         fill: createGradient(['#1D4A87', '#081538']),
       }),
-      drawReflection({ seed: 5, x: 250, y: 524, width: 380, height: 90, color: '#FFE9ADCC' }),
+      drawWaterHighlights({ seed: 5, x: 250, y: 524, width: 380, height: 90, color: '#FFE9ADCC' }),
       drawHills({ seed: 6, y: 604, height: 40, peakCount: 4, fill: '#0B1F4A' }),
     ],
   };

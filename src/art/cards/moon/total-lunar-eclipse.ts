@@ -7,12 +7,14 @@ import {
   traceRect,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
 import { drawMoon } from '@/art/layers/moon';
-import { traceTaperedCurve } from '@/art/layers/organicPaths';
 import { drawPerson } from '@/art/layers/person';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawReflection, drawRidge, tracePine } from '@/art/layers/terrain';
+import { drawRidge } from '@/art/layers/terrain';
+import { tracePine } from '@/art/layers/trees';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -28,7 +30,7 @@ function drawCanoe(): Layer {
     drawGlow({ x: 340, y: 508, radius: 70, color: '#FFC266', opacity: 0.9 }),
     drawPerson({ x: 200, y: 540, height: 104, pose: 'sitting', color: '#16081C' }),
     drawPerson({ x: 274, y: 538, height: 82, pose: 'sitting', color: '#16081C' }),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: CANOE,
       fill: '#1F0A20',
       rimColor: '#FF9A5C',
@@ -64,21 +66,21 @@ export default function drawTotalLunarEclipse(): CardArt {
       drawGlow({ x: 250, y: 240, radius: 300, color: '#F0452A', opacity: 0.8 }),
       drawRidge({ seed: 2, y: 486, height: 66, fill: '#5E1C45' }),
       fillRect(0, 488, 500, 212, createGradient(['#B8423F', [0.45, '#4A153A'], '#14081F'])),
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: LEFT_CLIFF,
         fill: cliffFill,
         rimColor: '#C9503F',
         shadowOffset: [-2, 1],
         markings: cliffFaces,
       }),
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: RIGHT_CLIFF,
         fill: cliffFill,
         rimColor: '#C9503F',
         shadowOffset: [2, 1],
         markings: cliffFaces,
       }),
-      drawReflection({ seed: 4, x: 250, y: 496, width: 220, height: 130, color: '#FF8F52B3' }),
+      drawWaterHighlights({ seed: 4, x: 250, y: 496, width: 220, height: 130, color: '#FF8F52B3' }),
     ],
     subject: [
       drawMoon({

@@ -8,14 +8,13 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { drawBillows } from '@/art/layers/billows';
-import { drawFogBand } from '@/art/layers/fogBand';
-import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
+import { drawFogBand } from '@/art/layers/clouds';
 import { drawMoon } from '@/art/layers/moon';
+import { drawGrassBlades } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
-import { drawRippleRings } from '@/art/layers/waterDrops';
+import { drawRippleRings, drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -37,7 +36,7 @@ function drawHeron(): Layer {
   return [
     strokePath(LEGS, '#3D2A4F', 5),
     fillPath(BILL, '#FFB547'),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: HERON,
       fill: createGradient(['#E3DDF5', '#6A629E']),
       rimColor: '#FFF0D6',
@@ -67,7 +66,7 @@ export default function drawWaningCrescent(): CardArt {
       fillRect(0, 464, 500, 236, createGradient(['#FFD6B8', [0.35, '#C487B0'], '#3F3A80'])),
       drawFogBand(466, 60, '#FFEBDDCC'),
       drawRippleRings([[362, 538, 62]], '#FFF0E0B3'),
-      drawReflection({ seed: 3, x: 368, y: 550, width: 60, height: 70, color: '#4F407F99' }),
+      drawWaterHighlights({ seed: 3, x: 368, y: 550, width: 60, height: 70, color: '#4F407F99' }),
     ],
     subject: [
       drawMoon({

@@ -14,10 +14,11 @@ import {
   type Circle,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawGlowingMoon } from '@/art/layers/moonlitSky';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars } from '@/art/layers/sky';
-import { drawPines, drawRidge } from '@/art/layers/terrain';
+import { drawRidge } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -51,13 +52,13 @@ function drawTrain(): Layer {
   const windows = [-22, 8, 38, 86, 116, 146, 176].map((x) => traceRect(x, -72, 21, 25, 4)).join('');
   return [
     fillRect(0, -28, 240, 6, '#081C24'),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: carriages,
       fill: createGradient(['#B8323C', '#5C1A30']),
       rimColor: '#E3F7E8',
       shadowOffset: [0, 4],
     }),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: LOCOMOTIVE,
       fill: createGradient(['#1D4552', '#06161F']),
       rimColor: '#E3F7E8',

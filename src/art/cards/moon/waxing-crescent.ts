@@ -7,12 +7,12 @@ import {
   traceRepeated,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
+import { drawCloudStreaks } from '@/art/layers/clouds';
 import { drawMoon } from '@/art/layers/moon';
-import { drawCloudBands } from '@/art/layers/moonlitSky';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
 
 import type { CardArt } from '../cardArt';
 
@@ -30,7 +30,7 @@ function drawRooftop(): Layer {
   const mortar =
     'M90 504h104M90 522h104M90 540h104M124 486v18M160 486v18M142 504v18M124 522v18M160 522v18';
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: ROOF,
       fill: createGradient(['#7A3445', '#2B1633']),
       rimColor: '#FFB27A',
@@ -52,14 +52,14 @@ export default function drawWaxingCrescent(): CardArt {
       drawStars({ seed: 2, count: 36, bounds: [0, 0, 200, 230] }),
       drawGlow({ x: 480, y: 530, radius: 280, color: '#FFE29A', opacity: 0.95 }),
       drawGlow({ x: 370, y: 256, radius: 150, color: '#FFF3D1', opacity: 0.35 }),
-      drawCloudBands(
+      drawCloudStreaks(
         [
-          [390, 396, 260],
-          [60, 420, 240],
+          [390, 396, 130],
+          [60, 420, 120],
         ],
         '#FFD9B8AA',
       ),
-      drawStreetFront({
+      drawBuildingRow({
         seed: 3,
         y: 580,
         height: 110,
@@ -67,7 +67,7 @@ export default function drawWaxingCrescent(): CardArt {
         fill: '#B8606A',
         windowColor: '#FFE3A3',
       }),
-      drawStreetFront({
+      drawBuildingRow({
         seed: 6,
         y: 700,
         height: 170,
@@ -88,7 +88,7 @@ export default function drawWaxingCrescent(): CardArt {
         shadowColor: '#1B4A73',
       }),
       strokePath(CAT_TAIL, '#17122E', 15),
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: CAT,
         fill: createGradient(['#17122E', '#33234A'], [0, 0], [1, 0]),
         rimColor: '#FFC48F',

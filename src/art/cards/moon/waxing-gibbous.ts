@@ -7,10 +7,10 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
 import { drawMoon } from '@/art/layers/moon';
 import { drawPerson } from '@/art/layers/person';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
 
 import type { CardArt } from '../cardArt';
 
@@ -60,7 +60,7 @@ export default function drawWaxingGibbous(): CardArt {
       drawSky('#1A1A5E', [0.45, '#3A3FA3'], [0.8, '#C77DB5']),
       drawStars({ seed: 6, count: 50, bounds: [0, 0, 500, 250] }),
       drawGlow({ x: 330, y: 376, radius: 250, color: '#FFEFD1', opacity: 0.7 }),
-      drawStreetFront({
+      drawBuildingRow({
         seed: 2,
         y: 700,
         height: 210,
@@ -69,7 +69,7 @@ export default function drawWaxingGibbous(): CardArt {
         fill: '#5A4699',
         windowColor: '#E8B8D1',
       }),
-      drawStreetFront({
+      drawBuildingRow({
         seed: 9,
         y: 720,
         height: 150,

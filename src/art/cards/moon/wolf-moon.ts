@@ -1,9 +1,10 @@
 import { createGradient, fillCircle, fillPath, strokePath, type Layer } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawGlowingMoon } from '@/art/layers/moonlitSky';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import { drawDots } from '@/art/layers/particles';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawPines, drawRidge } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawRidge } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -22,7 +23,7 @@ const CRAG_SNOW =
   'M0 516L120 490L180 483H372L398 498L340 506l-12 20-12-18-70 4-14 18-18-14L110 522L0 552Z';
 
 function drawWolf(): Layer {
-  return drawBacklitShape({
+  return drawRimLitShape({
     pathData: HOWLING_WOLF,
     fill: createGradient(['#33497F', '#0D1636']),
     rimColor: '#9CC7F5',

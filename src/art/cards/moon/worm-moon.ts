@@ -6,19 +6,16 @@ import {
   traceCircle,
   traceCircles,
   traceEllipse,
-  traceLine,
-  traceRect,
   transformLayer,
   type Layer,
   type Point,
-  type Transform,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
-import { drawGlowingMoon } from '@/art/layers/moonlitSky';
+import { drawCrocus } from '@/art/layers/crocus';
+import { drawGlowingMoon } from '@/art/layers/moon';
+import { drawDots } from '@/art/layers/particles';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -33,6 +30,7 @@ const ROBIN_BEAK = 'M254 234L284 250L254 250Z';
 const ROBIN_LEGS = 'M186 356l4 30h14M208 354l6 34h14';
 const SOIL = 'M0 400Q120 376 250 392T500 384V700H0Z';
 const SUBSOIL = 'M0 540Q140 580 280 540T500 520V700H0Z';
+const CROCUS_CORMS = traceEllipse(45, 413, 9, 8) + traceEllipse(425, 428, 13, 11);
 const MELTING_SNOW =
   'M0 388Q60 368 150 378q22 8-4 14q-30 0-40 10q-20 6-40-2L0 410ZM370 392Q430 378 500 372V400q-40 12-70 4t-60-12Z';
 const ROOTS =
@@ -65,7 +63,7 @@ function drawRobin(): Layer {
   return [
     strokePath(ROBIN_LEGS, '#4A2C24', 4),
     fillPath(ROBIN_BEAK, '#F5A623'),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: ROBIN,
       fill: createGradient(['#2B2B3D', '#5C5C70']),
       rimColor: '#C9D9B8',
@@ -75,19 +73,6 @@ function drawRobin(): Layer {
     fillPath(ROBIN_WING, createGradient(['#6B6B80', '#2B2B3D'])),
     fillPath(traceCircle(236, 234, 5.5), '#0F0F1A', { stroke: '#FFFFFF', strokeWidth: 2 }),
   ];
-}
-
-function drawCrocus(transform: Transform): Layer {
-  const leaves = [-112, -98, -72].map((angleDeg) => traceLeaf([0, 0], 92, angleDeg, 8));
-  const frontPetals = [-112, -68].map((angleDeg) => traceLeaf([0, -62], 76, angleDeg, 35));
-  const stemAndCorm = traceRect(-3, -66, 6, 96) + traceEllipse(0, 32, 14, 12);
-  return transformLayer(transform, [
-    fillPath(leaves.join(''), '#4FB286'),
-    fillPath(stemAndCorm, createGradient(['#E9E2FF', '#C99A63'])),
-    fillPath(traceLeaf([0, -62], 86, -90, 43), '#6B3FC4'),
-    strokePath(traceLine([-5, -124], [0, -96], [5, -126]), '#FFB627', 4),
-    fillPath(frontPetals.join(''), createGradient(['#DCC0FF', '#8250DF'])),
-  ]);
 }
 
 export default function drawWormMoon(): CardArt {
@@ -104,7 +89,7 @@ export default function drawWormMoon(): CardArt {
         mariaColor: '#7FA08C',
       }),
       drawHills({ seed: 5, y: 390, height: 60, fill: '#4C9580' }),
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: SOIL,
         fill: createGradient(['#5E3728', '#2A1618']),
         rimColor: '#7CC47A',
@@ -123,8 +108,9 @@ export default function drawWormMoon(): CardArt {
       fillPath(MELTING_SNOW, '#E4F5EE'),
     ],
     subject: [
-      drawCrocus({ x: 44, y: 392, scale: 0.65, rotationDeg: -3 }),
-      drawCrocus({ x: 428, y: 398, scale: 0.95, rotationDeg: 6 }),
+      drawCrocus({ x: 42, y: 354, scale: 0.3, rotationDeg: -3 }, '#DCC0FF', '#6B3FC4'),
+      drawCrocus({ x: 433, y: 346, scale: 0.42, rotationDeg: 6 }, '#DCC0FF', '#6B3FC4'),
+      fillPath(CROCUS_CORMS, '#C99A63'),
       drawRobin(),
       drawWorm(),
     ],

@@ -9,13 +9,13 @@ import {
   type Layer,
   type Transform,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceBillows } from '@/art/layers/billows';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
-import { traceLobeChain } from '@/art/layers/lobeChain';
 import { drawMoon } from '@/art/layers/moon';
 import { drawPerson } from '@/art/layers/person';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { tracePine } from '@/art/layers/terrain';
+import { tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -31,7 +31,7 @@ function drawFlowerpotRock(placement: Transform): Layer {
     tracePine(26, -284, 80) +
     tracePine(54, -278, 54);
   return transformLayer(placement, [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: stack,
       fill: createGradient(['#C8643E', '#6A2E3A'], [0, 0], [1, 0.3]),
       rimColor: '#FFB878',
@@ -42,7 +42,7 @@ function drawFlowerpotRock(placement: Transform): Layer {
       ],
     }),
     fillPath(
-      trees + traceLobeChain(2, [-72, -282, 9], [0, -290, 11], [68, -280, 9]),
+      trees + traceBillows(2, [-72, -282, 9], [0, -290, 11], [68, -280, 9]),
       createGradient(['#4A9450', '#123E3A'], [0, 0], [1, 0.6]),
     ),
   ]);

@@ -13,13 +13,13 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { drawBillows } from '@/art/layers/billows';
+import { traceCloud } from '@/art/layers/clouds';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
 import { traceMarkGrid } from '@/art/layers/markGrid';
 import { drawPerson } from '@/art/layers/person';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSun } from '@/art/layers/sky';
-import { traceCloud } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -108,7 +108,7 @@ function drawSerpentHead(): Layer {
   const fangs = 'M-42-34l5 14 5-13ZM-26-32l4 11 5-10Z';
   return transformLayer({ x: 148, y: 544 }, [
     drawGlow({ x: 0, y: -30, radius: 90, color: '#FFC850' }),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: head,
       fill: createGradient(['#FFD060', '#D0802E']),
       rimColor: '#FFF4C4',

@@ -14,13 +14,13 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { getBezierOffsetPoint } from '@/art/layers/bezierCurves';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
-import { getBezierOffsetPoint } from '@/art/layers/organicPaths';
+import { drawDots } from '@/art/layers/particles';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -70,7 +70,7 @@ function drawHorse(): Layer {
   return transformLayer({ x: 276, y: 556, scale: 1.14 }, [
     fillPath(farLegs + mane + tail, '#2A1428'),
     fillPath(nearLegs, createAbsoluteGradient(['#6A2C2A', '#2A1428'], [0, -90], [0, -10])),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: body,
       fill: createGradient(['#B4562E', [0.85, '#6A2C2A']]),
       rimColor: '#FFD08A',
@@ -118,7 +118,7 @@ export default function drawChinookWind(): CardArt {
       }),
       fillPath(tracePatches(9, 7), '#8FE0DC'),
       fillPath(tracePatches(4, 13), createGradient(['#FFF6EE', '#E0D0E8'])),
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: grainElevator,
         fill: '#8E2434',
         rimColor: '#E85A40',

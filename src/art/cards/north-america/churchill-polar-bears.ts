@@ -12,10 +12,10 @@ import {
   type Layer,
   type Transform,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { traceAngularOutline } from '@/art/layers/irregularOutline';
+import { drawDots } from '@/art/layers/particles';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSun } from '@/art/layers/sky';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -29,7 +29,7 @@ function drawPolarBear(placement: Transform): Layer {
   const face = `${traceCircle(143, -120, 3.2)}M170-114L180-110Q182-102 176-100Q168-104 170-114Z${traceEllipse(117, -146, 2.6, 3.4)}`;
   return transformLayer(placement, [
     fillPath(farLegs, '#98A2CC'),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: body,
       fill: createGradient(['#FFF4E0', [0.5, '#E6E2EA'], '#AAB6DE'], [0.6, 0], [0.45, 1]),
       rimColor: '#FFFFFF',

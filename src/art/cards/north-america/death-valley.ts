@@ -6,41 +6,17 @@ import {
   fillRect,
   strokePath,
   traceCircle,
-  traceLine,
-  traceRepeated,
   traceScattered,
   type Layer,
-  type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSun } from '@/art/layers/sky';
-import { drawRidge } from '@/art/layers/terrain';
+import { drawRidge, traceMudCracks } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
 const HORIZON_Y = 318;
-
-/** A jittered hexagonal lattice of mud cracks, in perspective. */
-function traceMudCracks(): string {
-  const getVertex = (column: number, row: number): Point => {
-    const zigzag = (column + row) % 2 === 0 ? 0.17 : -0.17;
-    const depth = 22 * 1.27 ** (row + zigzag + 0.14 * Math.sin(column * 7.3 + row * 3.1));
-    return [
-      250 + (column - 16 + 0.3 * Math.sin(column * 4.7 + row * 9.2)) * (13 + depth * 0.15),
-      HORIZON_Y + depth,
-    ];
-  };
-  return traceRepeated(13, (row) => {
-    const rowCrack = traceLine(
-      ...Array.from({ length: 33 }, (_, column) => getVertex(column, row)),
-    );
-    const links = traceRepeated(16, (index) =>
-      traceLine(getVertex(index * 2 + (row % 2), row), getVertex(index * 2 + (row % 2), row + 1)),
-    );
-    return rowCrack + links;
-  });
-}
 
 const STONE_TRACK =
   'M130 520C150 440 400 430 370 392C350 370 270 366 330 336L352 326H358L338 338C300 364 384 362 402 388C440 440 290 460 290 530Z';
@@ -50,7 +26,7 @@ function drawSailingStone(): Layer {
   const topFace = 'M104 452L144 408L220 396L272 428L244 456L170 468Z';
   const sideFace = 'M244 456L272 428L298 492L284 536L232 545Z';
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: outline,
       fill: createGradient(['#5E3440', '#2E1A2E']),
       rimColor: '#FFE9B0',
@@ -79,7 +55,7 @@ export default function drawDeathValley(): CardArt {
       heatRings,
       drawSun({ x: 290, y: 164, radius: 64 }),
       drawRidge({ seed: 8, y: 300, height: 66, peakCount: 4, fill: '#E8804A' }),
-      drawBacklitShape({
+      drawRimLitShape({
         pathData:
           'M-20 200L40 226L70 218L130 272L160 268L240 320H380L440 280L470 286L520 250V330H-20Z',
         fill: createGradient(['#8A2E38', '#C4563E']),
@@ -88,7 +64,7 @@ export default function drawDeathValley(): CardArt {
       }),
       fillRect(0, HORIZON_Y, 500, 382, createGradient(['#FFF0C0', [0.3, '#F5C480'], '#B8683E'])),
       strokePath(
-        traceMudCracks(),
+        traceMudCracks(HORIZON_Y),
         createAbsoluteGradient(['#A5583400', '#8A422CDD'], [0, 330], [0, 520]),
         2.4,
       ),

@@ -12,12 +12,12 @@ import {
   type Point,
   type Transform,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { getBezierPoint } from '@/art/layers/bezierCurves';
 import { drawBillows } from '@/art/layers/billows';
+import { drawFogBand } from '@/art/layers/clouds';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
-import { drawFogBand } from '@/art/layers/fogBand';
 import { traceMarkGrid } from '@/art/layers/markGrid';
-import { getBezierPoint } from '@/art/layers/organicPaths';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSun } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
@@ -35,7 +35,7 @@ function drawBridgeTower(placement: Transform): Layer {
     .join('');
   return transformLayer(placement, [
     fillPath(struts, '#D03A28'),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: legs,
       fill: createGradient(['#E8442A', '#A0242E']),
       rimColor: '#FFA060',

@@ -14,9 +14,9 @@ import {
   type Point,
   type StopInput,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { drawBillows } from '@/art/layers/billows';
 import { drawPerson } from '@/art/layers/person';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSun } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -54,7 +54,7 @@ function drawCanyonWalls(
     { seed: 7, count: 26, bounds: [0, 240, 500, 260] },
     (x, y) => `M${x} ${y}l5 34 12 12 3 30 16 22h-52l10-24 2-36Z`,
   );
-  return drawBacklitShape({
+  return drawRimLitShape({
     pathData,
     fill: createGradient(stops),
     rimColor,

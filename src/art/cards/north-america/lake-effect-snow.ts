@@ -9,30 +9,30 @@ import {
   traceRepeated,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawFogBand } from '@/art/layers/fogBand';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { traceBillows } from '@/art/layers/billows';
+import { drawFogBand } from '@/art/layers/clouds';
 import { traceMarkGrid } from '@/art/layers/markGrid';
+import { drawDots, drawRain } from '@/art/layers/particles';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSun } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
-import { drawDots, drawRain } from '@/art/layers/weather';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
 function drawSnowBand(): Layer {
   const tiers = [
     {
-      outline: traceLobeChain(4, [470, 300, 20], [340, 210, 48], [180, 130, 70], [0, 100, 84]),
+      outline: traceBillows(4, [470, 300, 20], [340, 210, 48], [180, 130, 70], [0, 100, 84]),
       stops: ['#F5E6F0', '#8088BC'],
       rimColor: '#FFF8E6',
     },
     {
-      outline: traceLobeChain(9, [490, 322, 14], [320, 276, 34], [150, 232, 52], [-10, 220, 60]),
+      outline: traceBillows(9, [490, 322, 14], [320, 276, 34], [150, 232, 52], [-10, 220, 60]),
       stops: ['#A8A8D4', '#4E5890'],
       rimColor: '#F5DCE0',
     },
     {
-      outline: traceLobeChain(2, [470, 330, 10], [260, 312, 24], [-10, 296, 38]),
+      outline: traceBillows(2, [470, 330, 10], [260, 312, 24], [-10, 296, 38]),
       stops: ['#59629C', '#343E74'],
       rimColor: '#9498C8',
     },
@@ -48,7 +48,7 @@ function drawSnowBand(): Layer {
       strokeWidth: 2.5,
     }),
     tiers.map(({ outline, stops, rimColor }) =>
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: outline,
         fill: createGradient(stops),
         rimColor,
@@ -109,13 +109,13 @@ export default function drawLakeEffectSnow(): CardArt {
       drawSun({ x: 470, y: 410, radius: 18 }),
       drawSnowBand(),
       fillRect(0, 452, 500, 248, createGradient(['#2A7C98', '#0A2444'])),
-      drawReflection({ seed: 3, x: 468, y: 462, width: 70, height: 100, color: '#FFE6B0AA' }),
+      drawWaterHighlights({ seed: 3, x: 468, y: 462, width: 70, height: 100, color: '#FFE6B0AA' }),
       drawFogBand(452, 50, '#FFFFFFAA'),
       drawCatwalk(),
     ],
     subject: drawPierLight(),
     foreground: [
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: snowyPier,
         fill: createGradient(['#DCE6FA', '#7C90C8']),
         rimColor: '#FFFFFF',

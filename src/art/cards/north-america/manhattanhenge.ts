@@ -12,8 +12,8 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { drawPerson } from '@/art/layers/person';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSun, traceRays } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -70,7 +70,7 @@ function drawChryslerBuilding(): Layer {
   const crownArches =
     'M-21 130Q0 84 21 130M-16 104Q0 66 16 104M-10 78Q0 50 10 78M-14 156V330M0 140V330M14 156V330';
   return transformLayer({ x: 372, y: 78 }, [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: outline,
       fill: createGradient(['#7A4A8C', '#8A3458']),
       rimColor: '#FFD08A',
@@ -84,7 +84,7 @@ function drawTaxi(): Layer {
   const body = 'M-56-10V-36Q-54-46-44-48L-34-74Q0-80 34-74L44-48Q54-46 56-36V-10Z';
   return transformLayer({ x: 216, y: 572, scale: 0.92 }, [
     fillPath(traceRect(-52, -14, 20, 18, 4) + traceRect(32, -14, 20, 18, 4), '#140C20'),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: body + traceRect(-13, -88, 26, 12, 3),
       fill: createGradient(['#FBBF24', '#C8700E']),
       rimColor: '#FFF6C8',

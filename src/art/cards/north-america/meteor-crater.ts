@@ -15,13 +15,13 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
 import { traceMarkGrid } from '@/art/layers/markGrid';
+import { drawDots } from '@/art/layers/particles';
 import { drawPerson } from '@/art/layers/person';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
 import { drawRidge } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -86,7 +86,7 @@ function drawFireball(): Layer {
 
 function drawViewingPlatform(): Layer {
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: 'M250 710L290 590L326 552H510V710Z',
       fill: '#2A1832',
       rimColor: '#B8644A',

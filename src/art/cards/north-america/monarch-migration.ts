@@ -13,11 +13,12 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { getBezierOffsetPoint, getBezierPoint } from '@/art/layers/bezierCurves';
 import { traceMarkGrid } from '@/art/layers/markGrid';
-import { getBezierOffsetPoint, getBezierPoint } from '@/art/layers/organicPaths';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawHills, drawPines, drawRidge, tracePine } from '@/art/layers/terrain';
+import { drawHills, drawRidge } from '@/art/layers/terrain';
+import { drawPines, tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

@@ -8,10 +8,10 @@ import {
   traceScattered,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceCloud } from '@/art/layers/clouds';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSun } from '@/art/layers/sky';
-import { traceCloud } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -23,14 +23,14 @@ function drawWestMitten(): Layer {
     'M110 206L116 300L108 404L104 310ZM140 196L148 270L142 380L136 280ZM168 220L174 330L170 408L162 320ZM220 290L226 404L216 380Z';
   const strata = 'M70 426Q160 440 254 426M46 464Q170 476 280 456M16 486Q180 498 314 484';
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: talus,
       fill: createGradient(['#A53A34', '#6E2438']),
       rimColor: '#F98A44',
       shadowOffset: [-16, 0],
     }),
     strokePath(strata, '#4E183566', 3),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: tower,
       fill: createGradient(['#6B1F3A', '#C8482F'], [0, 0.6], [1, 0.4]),
       rimColor: '#FFB05A',
@@ -44,7 +44,7 @@ function drawEastMitten(): Layer {
   const outline =
     'M322 506L366 458L384 434L386 366L392 362L396 408H402L406 340L416 330H446L458 340L464 434L486 466L520 506Z';
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: outline,
       fill: createGradient(['#C9503E', '#A03A48']),
       rimColor: '#FFBE6A',

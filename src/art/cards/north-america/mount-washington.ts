@@ -11,12 +11,12 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { drawBillows } from '@/art/layers/billows';
 import { traceAngularOutline } from '@/art/layers/irregularOutline';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { traceMarkGrid } from '@/art/layers/markGrid';
 import { drawPerson } from '@/art/layers/person';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSun } from '@/art/layers/sky';
 import { drawRidge } from '@/art/layers/terrain';
 
@@ -125,7 +125,7 @@ export default function drawMountWashington(): CardArt {
         'M0 500L120 524L220 486Q300 474 380 490L500 500V700H0Z',
         createGradient(['#FFF0F0', [0.3, '#B4B8E6'], '#4A5090']),
       ),
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: boulders,
         fill: '#3E4478',
         rimColor: '#FFFFFF',

@@ -13,12 +13,11 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBillows } from '@/art/layers/billows';
+import { getBezierPoint } from '@/art/layers/bezierCurves';
+import { drawBillows, traceBillows } from '@/art/layers/billows';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
-import { traceLobeChain } from '@/art/layers/lobeChain';
 import { traceMarkGrid } from '@/art/layers/markGrid';
-import { getBezierPoint } from '@/art/layers/organicPaths';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -91,7 +90,7 @@ export default function drawNiagaraFalls(): CardArt {
       fillRect(0, 450, 500, 250, createGradient(['#8FD8D8', [0.3, '#128094'], '#08304E'])),
       drawGlow({ x: 250, y: 360, radius: 130, radiusY: 270, color: '#FFFFFF', opacity: 0.85 }),
       fillPath(
-        traceLobeChain(
+        traceBillows(
           4,
           [-10, 490, 50],
           [130, 430, 38],
@@ -113,7 +112,7 @@ export default function drawNiagaraFalls(): CardArt {
     ],
     subject: drawTourBoat(),
     foreground: fillPath(
-      traceLobeChain(3, [40, 570, 3], [130, 564, 8], [320, 550, 7], [350, 534, 10]),
+      traceBillows(3, [40, 570, 3], [130, 564, 8], [320, 550, 7], [350, 534, 10]),
       '#F0FCFF',
     ),
     silhouette: [

@@ -9,11 +9,11 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawFogBand } from '@/art/layers/fogBand';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
-import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/organicPaths';
+import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { drawFogBand } from '@/art/layers/clouds';
 import { drawPerson } from '@/art/layers/person';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
@@ -60,7 +60,7 @@ function drawGiantRedwood(): Layer {
     traceBough([150, 56], [24, 88]) +
     traceBough([144, 146], [40, 174]);
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: trunk,
       fill: createGradient(
         [

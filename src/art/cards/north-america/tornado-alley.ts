@@ -11,11 +11,11 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceBillows } from '@/art/layers/billows';
 import { traceAngularOutline, traceRoundedOutline } from '@/art/layers/irregularOutline';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { drawRain } from '@/art/layers/particles';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawRain } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -51,7 +51,7 @@ function drawFunnel(): Layer {
     13,
     (index) => `M150 ${196 + index * 23}q100 44 220-14q-110 ${44 - (index % 3) * 5}-220 14Z`,
   );
-  return drawBacklitShape({
+  return drawRimLitShape({
     pathData: FUNNEL,
     fill: createGradient(
       [
@@ -134,7 +134,7 @@ export default function drawTornadoAlley(): CardArt {
     foreground: [
       drawSupercell(),
       fillPath(
-        traceLobeChain(6, [140, 462, 16], [180, 502, 14], [240, 504, 14], [296, 456, 18]),
+        traceBillows(6, [140, 462, 16], [180, 502, 14], [240, 504, 14], [296, 456, 18]),
         createGradient(['#B8925A00', '#8A6438CC', '#54381F']),
       ),
       strokePath(dustSwirls, '#F5DCA0AA', 2.5),

@@ -18,11 +18,12 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
-import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
+import { drawGrassBlades } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawHills, drawPines } from '@/art/layers/terrain';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -80,20 +81,20 @@ function drawBison(): Layer {
   );
   return transformLayer({ x: 290, y: 562, scale: 1.22 }, [
     fillPath(`${farLegs}M100-100Q122-84 118-52L110-62Q112-80 100-90Z`, '#21131A'),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: hindquarters,
       fill: createGradient(['#54302A', '#2A181C']),
       rimColor: '#E8A868',
       shadowOffset: [0, 3],
     }),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: cape,
       fill: createGradient(['#9A5A2E', '#54301F', '#2A181C']),
       rimColor: '#FFD890',
       shadowOffset: [2, 4],
     }),
     strokePath(fur, '#2A181C66', 2),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: head,
       fill: '#2A181C',
       rimColor: '#C8884E',

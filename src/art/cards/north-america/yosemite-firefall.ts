@@ -10,12 +10,13 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
-import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/organicPaths';
+import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { drawDots } from '@/art/layers/particles';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawPines, drawRidge, tracePine } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawRidge } from '@/art/layers/terrain';
+import { drawPines, tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -74,7 +75,7 @@ function drawFall(): Layer {
 }
 
 export default function drawYosemiteFirefall(): CardArt {
-  const framingPines = drawBacklitShape({
+  const framingPines = drawRimLitShape({
     pathData: tracePine(60, 640, 330) + tracePine(444, 650, 300),
     fill: '#0C1028',
     rimColor: '#8A88C4',

@@ -4,16 +4,16 @@ import {
   fillRect,
   strokePath,
   traceCircle,
-  traceEllipse,
   transformLayer,
   type Layer,
   type Transform,
 } from '@/art/drawing';
-import { drawCloudStreaks } from '@/art/layers/cloudStreaks';
-import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawCloudStreaks } from '@/art/layers/clouds';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { drawGrassBlades } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars } from '@/art/layers/sky';
+import { drawAcacia } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -25,18 +25,18 @@ function drawElephant(transform: Transform): Layer {
   const ear = 'M54-196C20-222-22-200-16-160Q-8-120 24-102Q56-116 60-150Z';
   return transformLayer(transform, [
     fillPath(farLegs + 'M-136-140Q-162-110-158-66l-6 16 12-6Q-152-100-136-118Z', '#2E2038'),
-    drawWithOffsetEdge(
-      body,
-      createGradient(['#9A7482', '#3E2C48'], [0.9, 0.2], [0.2, 0.9]),
-      '#FFCF80',
-      [3, -1],
-    ),
-    drawWithOffsetEdge(
-      ear,
-      createGradient(['#A07886', '#5E4260'], [1, 0], [0, 1]),
-      '#3A2842',
-      [-4, 4],
-    ),
+    drawRimLitShape({
+      pathData: body,
+      fill: createGradient(['#9A7482', '#3E2C48'], [0.9, 0.2], [0.2, 0.9]),
+      rimColor: '#FFCF80',
+      shadowOffset: [-3, 1],
+    }),
+    drawRimLitShape({
+      pathData: ear,
+      fill: createGradient(['#A07886', '#5E4260'], [1, 0], [0, 1]),
+      rimColor: '#3A2842',
+      shadowOffset: [4, -4],
+    }),
     fillPath('M104-142Q134-124 168-138Q140-106 100-128Z', '#FFF3D9'),
     strokePath(
       traceCircle(90, -174, 2) + 'M146-186l14 8M151-204l14 4M152-222h13M44-52h20M-130-44h20',
@@ -47,10 +47,6 @@ function drawElephant(transform: Transform): Layer {
 }
 
 export default function drawEveningJupiter(): CardArt {
-  const acacia = [
-    strokePath('M440 530V480L414 446M440 486L470 444M440 480V444', '#7A3A2E', 5),
-    fillPath(traceEllipse(440, 440, 62, 11) + traceEllipse(448, 428, 38, 10), '#7A3A2E'),
-  ];
   return {
     background: [
       drawSky([0, '#24204A'], [0.36, '#6A3E5A'], [0.6, '#D9803E'], [0.75, '#FFCB5C']),
@@ -70,7 +66,7 @@ export default function drawEveningJupiter(): CardArt {
         ],
         '#FFC27A59',
       ),
-      acacia,
+      drawAcacia({ x: 446, y: 524, scale: 1.1 }, '#7A3A34'),
       fillRect(0, 520, 500, 180, createGradient(['#C27A30', [0.5, '#4A2622']])),
     ],
     subject: [drawElephant({ x: 182, y: 556 }), drawElephant({ x: 366, y: 560, scale: 0.4 })],

@@ -7,11 +7,12 @@ import {
   traceCircle,
   type Layer,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars } from '@/art/layers/sky';
-import { drawPines, drawRidge, tracePine } from '@/art/layers/terrain';
+import { drawRidge } from '@/art/layers/terrain';
+import { drawPines, tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -24,12 +25,12 @@ function drawFox(): Layer {
   const tail =
     'M410 470C470 480 466 556 384 560C320 564 250 560 200 512C250 524 280 500 330 510Q400 526 410 470Z';
   return [
-    drawWithOffsetEdge(
-      body,
-      createGradient(['#FF8E3C', '#A02E22'], [0.1, 0.2], [1, 0.8]),
-      '#FFD2A0',
-      [-3, -2],
-    ),
+    drawRimLitShape({
+      pathData: body,
+      fill: createGradient(['#FF8E3C', '#A02E22'], [0.1, 0.2], [1, 0.8]),
+      rimColor: '#FFD2A0',
+      shadowOffset: [3, 2],
+    }),
     fillPath(bib, createGradient(['#FFF6E8', '#E8BFB0'])),
     fillPath(
       'M334 230L340 266 322 266ZM373 256Q374 280 360 294L354 278Z' +
@@ -39,7 +40,12 @@ function drawFox(): Layer {
     ),
     fillPath(forelegs, createGradient(['#2E142400', [0.6, '#2E1424']])),
     strokePath('M400 440Q352 444 356 500', '#7A221E80', 3.5),
-    drawWithOffsetEdge(tail, createGradient(['#F57A30', '#A83222']), '#FFC48A', [-1, -3]),
+    drawRimLitShape({
+      pathData: tail,
+      fill: createGradient(['#F57A30', '#A83222']),
+      rimColor: '#FFC48A',
+      shadowOffset: [1, 3],
+    }),
     clipLayer(
       tail,
       fillPath('M190 500H262L280 520 260 526 282 540 262 544 276 566H190Z', '#FFF0E0'),
@@ -48,12 +54,12 @@ function drawFox(): Layer {
 }
 
 export default function drawEveningMars(): CardArt {
-  const boulder = drawWithOffsetEdge(
-    'M130 700L168 560 220 520H460L500 544V700Z',
-    '#2A1630',
-    '#A8504A',
-    [-4, -2],
-  );
+  const boulder = drawRimLitShape({
+    pathData: 'M130 700L168 560 220 520H460L500 544V700Z',
+    fill: '#2A1630',
+    rimColor: '#A8504A',
+    shadowOffset: [4, 2],
+  });
   return {
     background: [
       drawSky([0, '#1A1030'], [0.4, '#4A1A44'], [0.62, '#96304A'], [0.76, '#E8683E']),

@@ -7,11 +7,11 @@ import {
   traceRepeated,
   type Layer,
 } from '@/art/drawing';
-import { drawCloudStreaks } from '@/art/layers/cloudStreaks';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
+import { drawCloudStreaks } from '@/art/layers/clouds';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
 
 import type { CardArt } from '../cardArt';
 
@@ -23,12 +23,12 @@ function drawCat(): Layer {
     'M132 290q20 4 32 20q-22-6-42-10ZM110 316q26 2 42 22q-26-8-48-10ZM94 348q24-2 40 14q-22-4-44-2ZM140 226l26 8-24 4Z';
   return [
     strokePath(tail, '#2E2448', 18),
-    drawWithOffsetEdge(
-      body,
-      createGradient(['#241C40', '#5E4468'], [0, 0], [1, 0.3]),
-      '#FFC48A',
-      [4, 1],
-    ),
+    drawRimLitShape({
+      pathData: body,
+      fill: createGradient(['#241C40', '#5E4468'], [0, 0], [1, 0.3]),
+      rimColor: '#FFC48A',
+      shadowOffset: [-4, -1],
+    }),
     fillPath(stripes, '#17122E'),
     fillPath(
       'M212 268C224 294 221 322 215 352Q186 316 194 268ZM190 424q-2-16 20-16q18 4 14 16Z',
@@ -54,8 +54,18 @@ function drawRooftop(): Layer {
   return [
     fillRect(90, 440, 140, 160, createGradient(['#4E2238', '#B4523E'], [0, 0], [1, 0])),
     strokePath(mortar, '#2A142E73', 2),
-    drawWithOffsetEdge(traceRect(78, 424, 164, 22, 3), '#5A4460', '#FFC48A', [4, 0]),
-    drawWithOffsetEdge('M0 540L500 638V700H0Z', '#4A1E34', '#F08A5A', [0, -4]),
+    drawRimLitShape({
+      pathData: traceRect(78, 424, 164, 22, 3),
+      fill: '#5A4460',
+      rimColor: '#FFC48A',
+      shadowOffset: [-4, 0],
+    }),
+    drawRimLitShape({
+      pathData: 'M0 540L500 638V700H0Z',
+      fill: '#4A1E34',
+      rimColor: '#F08A5A',
+      shadowOffset: [0, 4],
+    }),
     strokePath(tiles, '#96443E', 2.5),
   ];
 }
@@ -73,7 +83,7 @@ export default function drawEveningMercury(): CardArt {
         '#F7A98C59',
       ),
       drawGlowingPlanet({ planet: 'mercury', x: 372, y: 356, radius: 76, sunAngleDeg: 65 }),
-      drawStreetFront({
+      drawBuildingRow({
         seed: 12,
         y: 650,
         height: 150,

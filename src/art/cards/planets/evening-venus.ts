@@ -8,9 +8,9 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawGrassBlades, drawScatteredLeaves } from '@/art/layers/leavesAndGrass';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { drawGrassBlades, drawScatteredLeaves } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
@@ -26,12 +26,12 @@ function drawChildOnSwing(): Layer {
     strokePath('M34-10L62-8 96 20', '#C98064', 14),
     strokePath('M34-16L66-20 112-12M-26-96l4 16', '#F2B088', 14),
     strokePath('M114-10l8-14M97 23l14-8', '#35205A', 13),
-    drawWithOffsetEdge(
-      dress,
-      createGradient(['#E89420', '#FFD95A'], [0, 0], [1, 0]),
-      '#FFF6D0',
-      [2, -1],
-    ),
+    drawRimLitShape({
+      pathData: dress,
+      fill: createGradient(['#E89420', '#FFD95A'], [0, 0], [1, 0]),
+      rimColor: '#FFF6D0',
+      shadowOffset: [-2, 1],
+    }),
     fillPath(traceCircle(-27, -112, 24) + traceCircle(-3, -112, 4), '#F2B088'),
     fillPath(hair, '#3A1A3A'),
     strokePath('M-13-119v2M-16-103q5 3 9 0', '#3A1A3A', 3),
@@ -45,7 +45,12 @@ function drawOak(): Layer {
   const trunkAndLimb =
     'M0 620V0H44Q40 60 62 78Q150 76 300 30L304 42Q180 104 72 122Q42 200 46 400Q46 560 100 620Z';
   return [
-    drawWithOffsetEdge(trunkAndLimb, '#24123A', '#C2608A', [3, 2]),
+    drawRimLitShape({
+      pathData: trunkAndLimb,
+      fill: '#24123A',
+      rimColor: '#C2608A',
+      shadowOffset: [-3, -2],
+    }),
     drawScatteredLeaves({ seed: 3, count: 110, bounds: [-10, -10, 340, 80] }, 46, '#2E1C58'),
     drawScatteredLeaves({ seed: 8, count: 60, bounds: [-10, 30, 110, 150] }, 44, '#1C1240'),
   ];

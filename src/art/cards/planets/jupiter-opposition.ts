@@ -17,7 +17,7 @@ import {
   type Color,
   type Layer,
 } from '@/art/drawing';
-import { drawCloudStreaks } from '@/art/layers/cloudStreaks';
+import { drawCloudStreaks } from '@/art/layers/clouds';
 import { drawPlanet } from '@/art/layers/planets';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
 

@@ -10,9 +10,9 @@ import {
   type Transform,
 } from '@/art/drawing';
 import { drawGlobe } from '@/art/layers/globe';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawPlanet } from '@/art/layers/planets';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars, drawSun } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -21,17 +21,17 @@ function drawMartianMoon(transform: Transform): Layer {
   const outline = 'M-40-6C-42-28-14-36 8-32S46-18 42 6S16 34-8 30S-38 16-40-6Z';
   return transformLayer(transform, [
     fillPath(outline, createGradient(['#D9BCA4', '#54404A'], [0.2, 1], [0.8, 0])),
-    drawWithOffsetEdge(
-      traceCircles([
+    drawRimLitShape({
+      pathData: traceCircles([
         [-16, -4, 13],
         [18, 10, 6],
         [14, -16, 4],
         [0, 20, 3],
       ]),
-      '#6A5254',
-      '#E6CDB4',
-      [1, -1.5],
-    ),
+      fill: '#6A5254',
+      rimColor: '#E6CDB4',
+      shadowOffset: [-1, 1.5],
+    }),
   ]);
 }
 

@@ -13,8 +13,8 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky, drawSparkles } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';

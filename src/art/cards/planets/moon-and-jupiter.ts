@@ -10,12 +10,11 @@ import {
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
 import { drawMoon } from '@/art/layers/moon';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawDots } from '@/art/layers/particles';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
-import { drawRippleRings } from '@/art/layers/waterDrops';
-import { drawDots } from '@/art/layers/weather';
+import { drawRippleRings, drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -32,7 +31,12 @@ function drawWhaleTail(): Layer {
     strokePath(runoff, createGradient(['#E0F7FFE6', '#E0F7FF1A']), 2.6, {
       dashPattern: [22, 7, 3, 7],
     }),
-    drawWithOffsetEdge(flukes, createGradient(['#24407A', '#0A1438']), '#D9F0FF', [0, -4]),
+    drawRimLitShape({
+      pathData: flukes,
+      fill: createGradient(['#24407A', '#0A1438']),
+      rimColor: '#D9F0FF',
+      shadowOffset: [0, 4],
+    }),
     fillPath(
       paleMarkings,
       createGradient(
@@ -79,7 +83,7 @@ export default function drawMoonAndJupiter(): CardArt {
       }),
       fillRect(0, 490, 500, 210, createGradient(['#1F78B8', [0.5, '#08245A']])),
       [100, 390].map((x) =>
-        drawReflection({ seed: x, x, y: 496, width: 120, height: 50, color: '#E6F6FFB3' }),
+        drawWaterHighlights({ seed: x, x, y: 496, width: 120, height: 50, color: '#E6F6FFB3' }),
       ),
       drawRippleRings([[256, 570, 190]], '#BFE8FF99'),
     ],

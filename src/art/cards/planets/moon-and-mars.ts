@@ -8,12 +8,12 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawMoon } from '@/art/layers/moon';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -37,7 +37,12 @@ function drawOwl(): Layer {
     (index) => `M${-38 + ((index * 20) % 70)} ${4 + Math.floor((index * 20) / 70) * 24}l7 9 7-9`,
   );
   return transformLayer({ x: 186, y: 380 }, [
-    drawWithOffsetEdge(body, createGradient(['#96684A', '#4E3234']), '#FFF3D6', [0, -3]),
+    drawRimLitShape({
+      pathData: body,
+      fill: createGradient(['#96684A', '#4E3234']),
+      rimColor: '#FFF3D6',
+      shadowOffset: [0, 3],
+    }),
     fillEllipse(0, 46, 56, 74, createGradient(['#EBCFA6', '#A87C5C'])),
     strokePath(breastFeathers, '#6A4434', 3),
     drawOwlHalf(false),
@@ -64,7 +69,12 @@ export default function drawMoonAndMars(): CardArt {
       drawMoon({ x: 176, y: 226, radius: 136 }),
       drawGlowingPlanet({ planet: 'mars', x: 404, y: 290, radius: 60, tiltDeg: 14 }),
       drawPines({ seed: 8, fromX: -20, toX: 520, y: 720, height: 230, count: 10, fill: '#0C2630' }),
-      drawWithOffsetEdge(branch, '#241A24', '#8FA8B0', [0, -3]),
+      drawRimLitShape({
+        pathData: branch,
+        fill: '#241A24',
+        rimColor: '#8FA8B0',
+        shadowOffset: [0, 3],
+      }),
       fillPath(leaves, createGradient(['#5AA874', '#1E5A4A'])),
     ],
     subject: drawOwl(),

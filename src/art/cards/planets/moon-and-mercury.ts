@@ -16,10 +16,10 @@ import {
   type Point,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawMoon } from '@/art/layers/moon';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -45,12 +45,12 @@ function drawGiraffe(): Layer {
   return [
     strokePath('M332 178L328 142M354 178L360 142', '#C98A48', 10),
     fillPath(mane + traceCircle(328, 138, 9) + traceCircle(361, 138, 9), '#4E2824'),
-    drawWithOffsetEdge(
-      neckAndHead,
-      createGradient(['#FFDA94', '#C98A54'], [0.2, 0], [0.9, 0.5]),
-      '#FFF3CF',
-      [-3, 1],
-    ),
+    drawRimLitShape({
+      pathData: neckAndHead,
+      fill: createGradient(['#FFDA94', '#C98A54'], [0.2, 0], [0.9, 0.5]),
+      rimColor: '#FFF3CF',
+      shadowOffset: [3, -1],
+    }),
     clipLayer(
       neckAndHead,
       fillPath(

@@ -7,12 +7,12 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawFogBand } from '@/art/layers/fogBand';
+import { drawFogBand } from '@/art/layers/clouds';
 import { drawMoon } from '@/art/layers/moon';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -32,12 +32,12 @@ function drawCableCar(): Layer {
       stroke: '#E2E8FA',
       strokeWidth: 4,
     }),
-    drawWithOffsetEdge(
-      cabin,
-      createGradient(['#FF5A4A', '#8F1638'], [1, 0], [0, 1]),
-      '#FFE0CF',
-      [3, -2],
-    ),
+    drawRimLitShape({
+      pathData: cabin,
+      fill: createGradient(['#FF5A4A', '#8F1638'], [1, 0], [0, 1]),
+      rimColor: '#FFE0CF',
+      shadowOffset: [-3, 2],
+    }),
     fillPath(windows, createGradient(['#FFF3BE', '#FFBE4A'])),
     fillPath(passengers, '#5A2438'),
     strokePath('M-89 178H89', '#FFF0E6', 8, { lineCap: 'butt' }),

@@ -1,10 +1,10 @@
 import { createGradient, fillPath, fillRect, strokePath, type Layer } from '@/art/drawing';
 import { drawMoon } from '@/art/layers/moon';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawPerson } from '@/art/layers/person';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -18,18 +18,23 @@ function drawDhow(): Layer {
     strokePath(sailSeams, '#9A4E7A59', 2),
     strokePath('M48 464Q128 278 284 160', '#3A1A3A', 6),
     drawPerson({ x: 300, y: 492, height: 52, pose: 'pointing', color: '#2A1438' }),
-    drawWithOffsetEdge(hull, createGradient(['#7A3444', '#2A1438']), '#FFC49A', [3, -2]),
+    drawRimLitShape({
+      pathData: hull,
+      fill: createGradient(['#7A3444', '#2A1438']),
+      rimColor: '#FFC49A',
+      shadowOffset: [-3, 2],
+    }),
     strokePath('M78 502Q170 524 314 508', '#4FD6D0', 4),
   ];
 }
 
 export default function drawMoonAndVenus(): CardArt {
-  const nearWaves = drawWithOffsetEdge(
-    'M-20 536' + 'q34 18 68 0'.repeat(8) + 'V700H-20Z',
-    createGradient(['#5A2468', '#1A1040']),
-    '#FF9EA8',
-    [2, -3],
-  );
+  const nearWaves = drawRimLitShape({
+    pathData: 'M-20 536' + 'q34 18 68 0'.repeat(8) + 'V700H-20Z',
+    fill: createGradient(['#5A2468', '#1A1040']),
+    rimColor: '#FF9EA8',
+    shadowOffset: [-2, 3],
+  });
   return {
     background: [
       drawSky([0, '#240C3E'], [0.34, '#6A1458'], [0.56, '#CC3462'], [0.7, '#FF9068']),
@@ -52,7 +57,7 @@ export default function drawMoonAndVenus(): CardArt {
         shadowColor: '#8A2A5E',
       }),
       fillRect(0, 486, 500, 214, createGradient(['#E8607A', [0.35, '#6A2468']])),
-      drawReflection({ seed: 3, x: 396, y: 492, width: 90, height: 50, color: '#FFF0CF' }),
+      drawWaterHighlights({ seed: 3, x: 396, y: 492, width: 90, height: 50, color: '#FFF0CF' }),
     ],
     subject: drawDhow(),
     foreground: nearWaves,

@@ -12,8 +12,8 @@ import {
   type Transform,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';

@@ -12,9 +12,9 @@ import {
   type Circle,
   type Layer,
 } from '@/art/drawing';
-import { drawFogBand } from '@/art/layers/fogBand';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawFogBand } from '@/art/layers/clouds';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars } from '@/art/layers/sky';
 import { drawRidge } from '@/art/layers/terrain';
 
@@ -45,7 +45,12 @@ function drawLocomotive(): Layer {
     ),
     fillRect(180, 358, 128, 68, createGradient(['#7AE0B4', [0.3, '#1E9470'], '#0C4444'])),
     fillPath(cabAndTender, createGradient(['#1E9470', '#0C4444'])),
-    drawWithOffsetEdge(ironwork, '#1A1C34', '#FFD2A0', [2, -1]),
+    drawRimLitShape({
+      pathData: ironwork,
+      fill: '#1A1C34',
+      rimColor: '#FFD2A0',
+      shadowOffset: [-2, 1],
+    }),
     fillPath(traceRect(124, 346, 44, 34, 7), '#FFDE8A'),
     strokePath('M204 360v64M258 360v64M302 360v64M298 314h38M12 392H84V416H12Z', '#F5BE4A', 3),
     fillPath(traceCircles(wheels), '#1A1C34', { stroke: '#E0443A', strokeWidth: 6 }),

@@ -9,13 +9,13 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawFogBand } from '@/art/layers/fogBand';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawFogBand } from '@/art/layers/clouds';
+import { drawDots } from '@/art/layers/particles';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -36,12 +36,12 @@ function drawLeapingHare(): Layer {
       ]),
       '#FFF8EC',
     ),
-    drawWithOffsetEdge(
-      body,
-      createGradient(['#D49A5E', '#7E5040'], [0.9, 0.3], [0.1, 0.8]),
-      '#FFF3C4',
-      [3, -2],
-    ),
+    drawRimLitShape({
+      pathData: body,
+      fill: createGradient(['#D49A5E', '#7E5040'], [0.9, 0.3], [0.1, 0.8]),
+      rimColor: '#FFF3C4',
+      shadowOffset: [-3, 2],
+    }),
     fillPath(paleFur, '#FAE6C8'),
     fillPath(traceLeaf([98, -60], 90, 224, 15), '#E8A79C'),
     strokePath('M-76-20Q-26-20-36 30M52-6Q46 22 58 44', '#5E383459', 3.5),

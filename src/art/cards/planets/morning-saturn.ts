@@ -14,11 +14,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawCloudStreaks } from '@/art/layers/cloudStreaks';
-import { drawFogBand } from '@/art/layers/fogBand';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawCloudStreaks, drawFogBand } from '@/art/layers/clouds';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -110,7 +109,12 @@ export default function drawMorningSaturn(): CardArt {
       fillRect(0, 446, 500, 120, '#5A9A6A'),
       drawTulipFields(),
       drawFogBand(450, 150, '#FFF0D6E6'),
-      drawWithOffsetEdge(traceRect(0, 556, 500, 144), '#24483E', '#A8C46A', [0, -4]),
+      drawRimLitShape({
+        pathData: traceRect(0, 556, 500, 144),
+        fill: '#24483E',
+        rimColor: '#A8C46A',
+        shadowOffset: [0, 4],
+      }),
     ],
     subject: drawBicycle(),
     foreground: drawGrassBlades(

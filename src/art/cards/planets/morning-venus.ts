@@ -8,13 +8,13 @@ import {
   traceRepeated,
   type Layer,
 } from '@/art/drawing';
-import { drawFogBand } from '@/art/layers/fogBand';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawFogBand } from '@/art/layers/clouds';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky } from '@/art/layers/sky';
-import { drawPines, drawReflection } from '@/art/layers/terrain';
-import { drawRippleRings } from '@/art/layers/waterDrops';
+import { drawPines } from '@/art/layers/trees';
+import { drawRippleRings, drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -27,12 +27,12 @@ function drawHeron(): Layer {
   return [
     strokePath('M346 410L352 480 344 566M368 418L396 470 360 492l-4 16', '#2A3358', 5.5),
     fillPath('M274 192L196 196 272 212Z', '#F7B23E'),
-    drawWithOffsetEdge(
-      body,
-      createGradient(['#F1ECF5', '#8A98C4'], [0, 0], [0.8, 1]),
-      '#FFE9C9',
-      [-3, 0],
-    ),
+    drawRimLitShape({
+      pathData: body,
+      fill: createGradient(['#F1ECF5', '#8A98C4'], [0, 0], [0.8, 1]),
+      rimColor: '#FFE9C9',
+      shadowOffset: [3, 0],
+    }),
     fillPath(neckAndHead, createGradient(['#FFF8F0', '#D2D4E8'], [0, 0], [1, 0])),
     fillPath(wing, createGradient(['#7F92C4', '#36427A'], [0, 0], [1, 1])),
     strokePath(
@@ -68,7 +68,7 @@ export default function drawMorningVenus(): CardArt {
       drawPines({ seed: 9, fromX: -10, toX: 510, y: 466, height: 96, count: 22, fill: '#94A4D0' }),
       fillRect(0, 456, 500, 244, createGradient(['#FBDDCE', [0.35, '#8AA8D8'], '#2A4484'])),
       drawFogBand(456, 90, '#FFF1EAE6'),
-      drawReflection({ seed: 5, x: 122, y: 480, width: 90, height: 70, color: '#FFFBEA' }),
+      drawWaterHighlights({ seed: 5, x: 122, y: 480, width: 90, height: 70, color: '#FFFBEA' }),
       drawRippleRings([[344, 566, 74]], '#FFFFFFA6'),
       lilyPads,
       waterLily,

@@ -10,8 +10,8 @@ import {
 } from '@/art/drawing';
 import { drawGlowingPlanet } from '@/art/layers/planets';
 import { drawSky, drawStars } from '@/art/layers/sky';
-import { drawHills, drawReflection } from '@/art/layers/terrain';
-import { drawRippleRings } from '@/art/layers/waterDrops';
+import { drawHills } from '@/art/layers/terrain';
+import { drawRippleRings, drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -38,7 +38,7 @@ export default function drawPlanetConjunction(): CardArt {
       drawStars({ seed: 88, count: 60, bounds: [0, 0, 500, 300] }),
       drawHills({ seed: 5, y: 498, height: 30, fill: '#4A8A9A' }),
       fillRect(0, 496, 500, 204, createGradient(['#9AD8C8', [0.4, '#1C6484'], '#101C4A'])),
-      drawReflection({ seed: 7, x: 250, y: 504, width: 130, height: 90, color: '#FFF6DC' }),
+      drawWaterHighlights({ seed: 7, x: 250, y: 504, width: 130, height: 90, color: '#FFF6DC' }),
       drawRippleRings(
         [
           [136, 574, 56],

@@ -8,10 +8,10 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawDots } from '@/art/layers/particles';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -45,7 +45,12 @@ function drawRingIce(): Layer {
       maxRadius: 1.8,
       color: '#F5EBFFB3',
     }),
-    drawWithOffsetEdge(chunks, '#8474BE', '#FFF3DC', [-1.5, -3]),
+    drawRimLitShape({
+      pathData: chunks,
+      fill: '#8474BE',
+      rimColor: '#FFF3DC',
+      shadowOffset: [1.5, 3],
+    }),
   ]);
 }
 

@@ -11,10 +11,10 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -29,26 +29,31 @@ function drawObserver(): Layer {
     ),
     fillPath('M-44-16H6Q-2 0-14 0Q-28 6-20 22L-30 36Q-54 20-44-16Z', '#4A2628'),
     strokePath('M20 26q8 5 14 1', '#8A3A3A', 3),
-    drawWithOffsetEdge(
-      'M-46-20C-52-76 40-80 42-28Z' + traceCircle(-8, -72, 14),
-      '#E0445A',
-      '#BDF3F5',
-      [3, 0],
-    ),
+    drawRimLitShape({
+      pathData: 'M-46-20C-52-76 40-80 42-28Z' + traceCircle(-8, -72, 14),
+      fill: '#E0445A',
+      rimColor: '#BDF3F5',
+      shadowOffset: [-3, 0],
+    }),
     strokePath('M-44-16L38-28', '#FFE9DC', 15),
-    drawWithOffsetEdge(barrel, createGradient(['#6A7AAE', '#20264A']), '#39446E', [-4, -15]),
+    drawRimLitShape({
+      pathData: barrel,
+      fill: createGradient(['#6A7AAE', '#20264A']),
+      rimColor: '#39446E',
+      shadowOffset: [4, 15],
+    }),
     fillPath(traceEllipse(108, -21, 6, 19) + traceEllipse(113, -6, 6, 19), '#BFFAF8', {
       stroke: '#20264A',
       strokeWidth: 3,
     }),
   ]);
   return transformLayer({ x: 104, y: 486 }, [
-    drawWithOffsetEdge(
-      coat,
-      createGradient(['#F5A82E', '#96441E'], [1, 0], [0, 0.7]),
-      '#BDF3F5',
-      [3, -1],
-    ),
+    drawRimLitShape({
+      pathData: coat,
+      fill: createGradient(['#F5A82E', '#96441E'], [1, 0], [0, 0.7]),
+      rimColor: '#BDF3F5',
+      shadowOffset: [-3, 1],
+    }),
     headAndBinoculars,
     strokePath('M-20 48Q6 58 32 42', '#E0445A', 18),
     strokePath('M-8 86L62 54 54-16', '#FFBE45', 30),

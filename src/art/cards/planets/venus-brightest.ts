@@ -8,10 +8,10 @@ import {
   traceRect,
   type Layer,
 } from '@/art/drawing';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawPlanet, type PlanetOptions } from '@/art/layers/planets';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -39,12 +39,12 @@ function drawLighthouse(): Layer {
 }
 
 export default function drawVenusBrightest(): CardArt {
-  const rocks = drawWithOffsetEdge(
-    'M250 620L292 566 322 560 338 536H446L470 556 500 552V700H230Z',
-    '#0E1238',
-    '#B9A6B4',
-    [-3, -2],
-  );
+  const rocks = drawRimLitShape({
+    pathData: 'M250 620L292 566 322 560 338 536H446L470 556 500 552V700H230Z',
+    fill: '#0E1238',
+    rimColor: '#B9A6B4',
+    shadowOffset: [3, 2],
+  });
   const nightSide = fillCircle(
     VENUS.x,
     VENUS.y,
@@ -63,7 +63,7 @@ export default function drawVenusBrightest(): CardArt {
       drawPlanet(VENUS),
       nightSide,
       fillRect(0, 506, 500, 194, createGradient(['#5A5CA8', [0.4, '#141E60']])),
-      drawReflection({ seed: 9, x: 144, y: 512, width: 190, height: 130, color: '#FFF3CC' }),
+      drawWaterHighlights({ seed: 9, x: 144, y: 512, width: 190, height: 130, color: '#FFF3CC' }),
       beam,
     ],
     subject: [

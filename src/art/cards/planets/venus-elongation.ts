@@ -11,8 +11,8 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawPlanet } from '@/art/layers/planets';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -46,12 +46,12 @@ function drawArcade(): Layer {
     (index) => traceRect(61 + index * 37, 510, 8, 80) + traceEllipse(65 + index * 37, 558, 10, 20),
   );
   return [
-    drawWithOffsetEdge(
-      balusters + traceRect(0, 498, 500, 16) + traceRect(0, 584, 500, 116),
-      '#173A48',
-      '#F7C98A',
-      [1, -2],
-    ),
+    drawRimLitShape({
+      pathData: balusters + traceRect(0, 498, 500, 16) + traceRect(0, 584, 500, 116),
+      fill: '#173A48',
+      rimColor: '#F7C98A',
+      shadowOffset: [-1, 2],
+    }),
     fillPath(traceRect(0, 0, 500, 700) + arch, createGradient(['#4A2436', '#24162E']), {
       fillRule: 'evenodd',
     }),

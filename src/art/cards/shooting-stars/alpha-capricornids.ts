@@ -10,9 +10,9 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/bezierCurves';
 import { drawMeteors } from '@/art/layers/meteorShower';
-import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/organicPaths';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
 import { drawRidge } from '@/art/layers/terrain';
 
@@ -46,13 +46,13 @@ function drawIbex(): Layer {
   return [
     fillPath(FAR_LEGS, '#38241F'),
     transformLayer({ x: 14, y: 2 }, fillPath(traceTaperedCurve(HORN, 14, 3), '#4F3524')),
-    drawBacklitShape({
+    drawRimLitShape({
       ...lighting,
       pathData: horn,
       fill: '#B88A4A',
       markings: strokePath(hornRidges, '#4F3524', 2.5),
     }),
-    drawBacklitShape({
+    drawRimLitShape({
       ...lighting,
       pathData: IBEX,
       fill: createGradient(['#B07A3F', '#38241F'], [0.9, 0], [0.3, 0.9]),

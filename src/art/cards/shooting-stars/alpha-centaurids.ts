@@ -9,12 +9,12 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawConstellationStars } from '@/art/layers/constellations';
 import { drawMeteors } from '@/art/layers/meteorShower';
-import { drawGalacticBand } from '@/art/layers/moonlitSky';
+import { drawMilkyWayBand } from '@/art/layers/nightSky';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars } from '@/art/layers/sky';
-import { drawStarPattern } from '@/art/layers/starFigure';
 
 import type { CardArt } from '../cardArt';
 
@@ -38,7 +38,7 @@ const MONOLITH = 'M250 520L272 474Q280 460 310 460L440 454Q476 456 486 484L500 5
 
 function drawKangaroo(): Layer {
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: KANGAROO,
       fill: createGradient(['#D97B45', '#7A2F26']),
       rimColor: '#FFDDB0',
@@ -61,7 +61,7 @@ export default function drawAlphaCentaurids(): CardArt {
   return {
     background: [
       drawSky('#150A33', [0.45, '#46195E'], [0.75, '#B8455A']),
-      drawGalacticBand({
+      drawMilkyWayBand({
         seed: 4,
         x: 250,
         y: 190,
@@ -80,7 +80,7 @@ export default function drawAlphaCentaurids(): CardArt {
         colors: ['#9FD8FF', '#FFE08A'],
         trailFraction: 0.6,
       }),
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: MONOLITH,
         fill: '#66203F',
         rimColor: '#E87A62',
@@ -97,7 +97,7 @@ export default function drawAlphaCentaurids(): CardArt {
       drawGrassBlades({ seed: 5, count: 60, bounds: [0, 580, 500, 60], height: 36 }, '#8F3F3A'),
     ],
     subject: [
-      drawStarPattern(POINTERS_AND_CRUX, [
+      drawConstellationStars(POINTERS_AND_CRUX, [
         ['rigilKentaurus', 'hadar'],
         ['acrux', 'gacrux'],
         ['mimosa', 'imai'],

@@ -10,14 +10,14 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { getBezierPoint } from '@/art/layers/bezierCurves';
 import { drawBillows } from '@/art/layers/billows';
 import { drawFaintMeteors, drawMeteors } from '@/art/layers/meteorShower';
-import { getBezierPoint } from '@/art/layers/organicPaths';
+import { drawDots } from '@/art/layers/particles';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { drawRippleRings } from '@/art/layers/waterDrops';
-import { drawDots } from '@/art/layers/weather';
+import { drawRippleRings } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -80,7 +80,7 @@ export default function drawDeltaAquariids(): CardArt {
       drawRippleRings([[254, 538, 190]], '#A5F3FC99'),
       drawRunoff(),
     ],
-    subject: drawBacklitShape({
+    subject: drawRimLitShape({
       pathData: FLUKE,
       fill: createGradient(['#1F3F6B', '#08142E']),
       rimColor: '#B8F5FF',

@@ -11,12 +11,12 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { getBezierOffsetPoint, getBezierPoint, traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { drawConstellationStars } from '@/art/layers/constellations';
 import { drawFaintMeteors, drawMeteors } from '@/art/layers/meteorShower';
-import { getBezierOffsetPoint, getBezierPoint, traceTaperedCurve } from '@/art/layers/organicPaths';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawStarPattern } from '@/art/layers/starFigure';
 import { drawRidge } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
@@ -102,20 +102,20 @@ function drawDragon(): Layer {
   return [
     fillPath(traceSpines(NECK, -1, 44, 48) + traceSpines(TAIL, -1, 48, 14), '#FFB938'),
     strokePath(LEGS, '#1FA383', 11),
-    drawBacklitShape({
+    drawRimLitShape({
       ...skin,
       pathData: traceTaperedCurve(NECK, 50, 58) + traceTaperedCurve(TAIL, 58, 8),
       markings: strokePath(scales, '#064E4F66', 1.5),
     }),
     fillPath(mane + tailTuft, '#FF8A3D'),
     fillPath(HORNS.map((horn) => traceTaperedCurve(horn, 15, 2)).join('') + TEETH, '#FFF0C2'),
-    drawBacklitShape({ ...skin, pathData: HEAD }),
+    drawRimLitShape({ ...skin, pathData: HEAD }),
     strokePath(WHISKERS, '#FFD98A', 2.5),
     fillPath(traceLeaf([154, 198], 30, -28, 16), '#FFF3A3'),
     fillPath(traceEllipse(167, 191, 3, 7) + traceCircle(96, 217, 3), '#10202B'),
     fadeLayer(
       0.85,
-      drawStarPattern(DRACO, [
+      drawConstellationStars(DRACO, [
         [
           'grumium',
           'eltanin',

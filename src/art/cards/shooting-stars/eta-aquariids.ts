@@ -11,13 +11,13 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceFrondPalm } from '@/art/layers/frondPalm';
-import { drawFaintMeteors, drawMeteorSilhouettes, drawMeteors } from '@/art/layers/meteorShower';
-import { drawCloudBands } from '@/art/layers/moonlitSky';
+import { drawCloudStreaks } from '@/art/layers/clouds';
+import { drawConstellationStars } from '@/art/layers/constellations';
+import { drawFaintMeteors, drawMeteors, drawMeteorSilhouettes } from '@/art/layers/meteorShower';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawStarPattern } from '@/art/layers/starFigure';
-import { drawReflection } from '@/art/layers/terrain';
+import { tracePalm } from '@/art/layers/trees';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -46,14 +46,14 @@ function drawWaterJar(): Layer {
   return transformLayer({ x: 250, y: 262, rotationDeg: -124 }, [
     drawGlow({ x: 0, y: 110, radius: 190, color: '#5EEAD4', opacity: 0.45 }),
     strokePath(HANDLES, '#E8844F', 10),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: WATER_JAR,
       fill: createGradient(['#FFB066', '#B8433A'], [0, 0], [1, 0]),
       rimColor: '#FFF0D1',
       shadowOffset: [4, 1],
       markings: [fillRect(-90, 92, 180, 40, '#14306B'), fillPath(starFrieze, '#FFD98A')],
     }),
-    drawStarPattern(WATER_JAR_ASTERISM, [
+    drawConstellationStars(WATER_JAR_ASTERISM, [
       ['pi', 'zeta', 'sadachbia'],
       ['zeta', 'eta'],
     ]),
@@ -67,18 +67,18 @@ export default function drawEtaAquariids(): CardArt {
     background: [
       drawSky('#0B1A4F', [0.4, '#1C4A94'], [0.64, '#4A86B8'], [0.76, '#FFC79B']),
       drawStars({ seed: 204, count: 70, bounds: [0, 0, 500, 360] }),
-      drawCloudBands(
+      drawCloudStreaks(
         [
-          [300, 490, 260],
-          [70, 510, 180],
+          [300, 490, 130],
+          [70, 510, 90],
         ],
         '#FFD9C299',
       ),
       fillRect(0, 526, 500, 174, createGradient(['#7FC2CF', [0.4, '#1C5C8F']])),
-      drawReflection({ seed: 2, x: 170, y: 534, width: 260, height: 50, color: '#FFE3C2AA' }),
+      drawWaterHighlights({ seed: 2, x: 170, y: 534, width: 260, height: 50, color: '#FFE3C2AA' }),
       fillPath(BEACH, '#1A2447', { stroke: '#D6F5F5', strokeWidth: 3 }),
       fillPath(
-        traceFrondPalm([450, 570], [416, 410], 74) + traceFrondPalm([380, 570], [346, 484], 46),
+        tracePalm([450, 570], [416, 410], 74) + tracePalm([380, 570], [346, 484], 46),
         '#121A3A',
       ),
       drawFaintMeteors({

@@ -15,11 +15,11 @@ import {
   type Point,
   type Transform,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { drawConstellationStars } from '@/art/layers/constellations';
 import { drawFaintMeteors, drawMeteors } from '@/art/layers/meteorShower';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars } from '@/art/layers/sky';
-import { drawStarPattern } from '@/art/layers/starFigure';
-import { drawPines } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -46,7 +46,7 @@ function drawTwin(transform: Transform, coatColor: Color, woolColor: Color): Lay
   const shadowColor = mixColors(coatColor, '#1A1447', 0.55);
   return transformLayer(transform, [
     strokePath(RAISED_ARM, coatColor, 25),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: COAT,
       fill: createGradient([coatColor, shadowColor]),
       rimColor: '#F0F4FF',
@@ -90,7 +90,7 @@ export default function drawGeminids(): CardArt {
         colors: ['#FF8FB8', '#FFE066', '#6BF5A8', '#6BC9FF'],
         trailFraction: 0.66,
       }),
-      drawStarPattern(GEMINI, [
+      drawConstellationStars(GEMINI, [
         ['pollux', 'wasat', 'mekbuda', 'alhena'],
         ['castor', 'tau', 'mebsuta', 'tejat'],
         ['wasat', 'tau'],

@@ -12,11 +12,11 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
 import { drawFaintMeteors, drawMeteors } from '@/art/layers/meteorShower';
 import { drawPerson } from '@/art/layers/person';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
 
 import type { CardArt } from '../cardArt';
 
@@ -128,7 +128,7 @@ export default function drawLeonids(): CardArt {
         ],
         colors: ['#8FF5DB', '#FFE08A'],
       }),
-      drawStreetFront({
+      drawBuildingRow({
         seed: 5,
         y: 610,
         height: 84,

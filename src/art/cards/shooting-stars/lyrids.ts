@@ -13,11 +13,12 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { drawConstellationStars } from '@/art/layers/constellations';
 import { drawFaintMeteors, drawMeteors } from '@/art/layers/meteorShower';
-import { getBezierOffsetPoint, traceBlossoms, traceTaperedCurve } from '@/art/layers/organicPaths';
+import { traceBlossoms } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawStarPattern } from '@/art/layers/starFigure';
 import { drawHills } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
@@ -51,7 +52,7 @@ function drawLyre(): Layer {
     [false, true].map((isMirrored) =>
       transformLayer(
         { isMirrored },
-        drawBacklitShape({
+        drawRimLitShape({
           pathData: LYRE_ARM,
           fill: gold,
           rimColor: '#FFF8DC',
@@ -111,7 +112,7 @@ export default function drawLyrids(): CardArt {
         trailFraction: 0.52,
       }),
       drawHills({ seed: 6, y: 580, height: 70, fill: '#1F5C6B' }),
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: traceTaperedCurve(BOUGH, 44, 10),
         fill: '#331C33',
         rimColor: '#A8707E',
@@ -119,7 +120,7 @@ export default function drawLyrids(): CardArt {
       }),
     ],
     subject: [
-      drawStarPattern(LYRA, [['vega', 'zeta', 'delta', 'sulafat', 'sheliak', 'zeta']]),
+      drawConstellationStars(LYRA, [['vega', 'zeta', 'delta', 'sulafat', 'sheliak', 'zeta']]),
       drawLyre(),
     ],
     foreground: [drawCherryBlossoms(1, '#F08FBA'), drawCherryBlossoms(5, '#FFE0EE')],

@@ -10,10 +10,10 @@ import {
   type Paint,
   type Point,
 } from '@/art/drawing';
-import { drawFaintMeteors, drawMeteorSilhouettes, drawMeteors } from '@/art/layers/meteorShower';
-import { drawGalacticBand } from '@/art/layers/moonlitSky';
+import { drawFaintMeteors, drawMeteors, drawMeteorSilhouettes } from '@/art/layers/meteorShower';
+import { drawMilkyWayBand } from '@/art/layers/nightSky';
 import { drawStars } from '@/art/layers/sky';
-import { tracePine } from '@/art/layers/terrain';
+import { tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -52,7 +52,7 @@ export default function drawMoonlessPeak(): CardArt {
           0.7,
         ),
       ),
-      drawGalacticBand({
+      drawMilkyWayBand({
         seed: 9,
         x: 250,
         y: 310,

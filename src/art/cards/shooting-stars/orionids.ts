@@ -11,10 +11,10 @@ import {
   type Point,
   type Transform,
 } from '@/art/drawing';
-import { drawScatteredLeaves } from '@/art/layers/leavesAndGrass';
+import { drawConstellationStars } from '@/art/layers/constellations';
 import { drawFaintMeteors, drawMeteors } from '@/art/layers/meteorShower';
+import { drawScatteredLeaves } from '@/art/layers/plants';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawStarPattern } from '@/art/layers/starFigure';
 import { drawHills } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
@@ -86,7 +86,7 @@ export default function drawOrionids(): CardArt {
       drawGlow({ x: 190, y: 552, radius: 250, radiusY: 60, color: '#FF8A2A', opacity: 0.8 }),
     ],
     subject: [
-      drawStarPattern(ORION, [
+      drawConstellationStars(ORION, [
         [
           'alnitak',
           'betelgeuse',

@@ -6,11 +6,12 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawFaintMeteors, drawMeteorSilhouettes, drawMeteors } from '@/art/layers/meteorShower';
-import { drawGalacticBand } from '@/art/layers/moonlitSky';
+import { drawFaintMeteors, drawMeteors, drawMeteorSilhouettes } from '@/art/layers/meteorShower';
+import { drawMilkyWayBand } from '@/art/layers/nightSky';
 import { drawPerson } from '@/art/layers/person';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawHills, drawPines } from '@/art/layers/terrain';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -42,7 +43,7 @@ export default function drawPerseids(): CardArt {
   return {
     background: [
       drawSky('#080C30', [0.45, '#142670'], [0.76, '#1F7A9E']),
-      drawGalacticBand({
+      drawMilkyWayBand({
         seed: 7,
         x: 260,
         y: 230,

@@ -13,9 +13,9 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawFaintMeteors, drawMeteors } from '@/art/layers/meteorShower';
 import { drawPerson } from '@/art/layers/person';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
 import { drawHills, drawRidge } from '@/art/layers/terrain';
 

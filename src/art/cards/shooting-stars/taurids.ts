@@ -2,24 +2,23 @@ import {
   createGradient,
   fillEllipse,
   fillPath,
-  getPolarPoint,
   strokePath,
   traceCircles,
-  traceLine,
   transformLayer,
   type Circle,
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawFogBand } from '@/art/layers/fogBand';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { drawFogBand } from '@/art/layers/clouds';
+import { drawConstellationStars } from '@/art/layers/constellations';
 import { drawMeteors } from '@/art/layers/meteorShower';
-import { traceTaperedCurve } from '@/art/layers/organicPaths';
+import { drawDots } from '@/art/layers/particles';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawStarPattern } from '@/art/layers/starFigure';
 import { drawHills } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { traceForkedBranch } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -70,7 +69,7 @@ function drawBull(): Layer {
     fillPath(FAR_HIND_LEG, '#6B1836', { stroke: '#D9784A', strokeWidth: 1.5 }),
     strokePath(TAIL, '#D1492E', 6),
     fillPath(traceLeaf([454, 134], 38, -124), '#FFC27A'),
-    drawBacklitShape({
+    drawRimLitShape({
       ...hide,
       pathData: BODY,
       markings: [
@@ -88,7 +87,7 @@ function drawBull(): Layer {
     drawSparkles(PLEIADES, '#E0F2FE'),
     transformLayer({ x: 182, y: 244, rotationDeg: -26, scale: 0.92 }, [
       fillPath(horns.join(''), createGradient(['#FFF6DC', '#E8A85C'])),
-      drawBacklitShape({
+      drawRimLitShape({
         ...hide,
         pathData: HEAD,
         markings: [
@@ -103,22 +102,11 @@ function drawBull(): Layer {
         ],
       }),
       drawGlow({ x: -24, y: 0, radius: 44, color: '#FFC233', opacity: 1 }),
-      drawStarPattern(HYADES_AND_HORNS, [
+      drawConstellationStars(HYADES_AND_HORNS, [
         ['tianguan', 'aldebaran', 'primaHyadum', 'ain', 'elnath'],
       ]),
     ]),
   ];
-}
-
-function traceBareTree(base: Point, length: number, angleDeg: number, depth: number): string {
-  if (depth === 0) return '';
-  const tip = getPolarPoint(base, length, angleDeg);
-  return (
-    traceLine(base, tip) +
-    [-28, 24]
-      .map((turnDeg) => traceBareTree(tip, length * 0.72, angleDeg + turnDeg, depth - 1))
-      .join('')
-  );
 }
 
 export default function drawTaurids(): CardArt {
@@ -150,7 +138,7 @@ export default function drawTaurids(): CardArt {
       drawFogBand(566, 60, '#F0905C80'),
       drawHills({ seed: 6, y: 590, height: 36, peakCount: 2, fill: '#1F0A1A' }),
       [2, 4, 6].map((depth) =>
-        strokePath(traceBareTree([410, 590], 52, -90, depth), '#1F0A1A', 13 - depth * 1.9),
+        strokePath(traceForkedBranch([410, 590], 48, -90, depth - 1), '#1F0A1A', 13 - depth * 1.9),
       ),
     ],
     subject: transformLayer({ x: 56, y: 10, scale: 0.88 }, drawBull()),

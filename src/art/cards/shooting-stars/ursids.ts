@@ -11,13 +11,13 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { getBezierPoint } from '@/art/layers/bezierCurves';
+import { drawConstellationStars } from '@/art/layers/constellations';
 import { drawMeteors } from '@/art/layers/meteorShower';
-import { getBezierPoint } from '@/art/layers/organicPaths';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawStarPattern } from '@/art/layers/starFigure';
 import { drawRidge } from '@/art/layers/terrain';
-import { drawRippleRings } from '@/art/layers/waterDrops';
+import { drawRippleRings } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -42,7 +42,7 @@ const FLOE_EDGE = 'M50 534L130 560L400 556L452 530V550L402 580L128 584L50 554Z';
 
 function drawBearCub(): Layer {
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: BEAR_CUB,
       fill: createGradient(['#FBFDF5', [0.5, '#CFE6EB'], '#7A9FC4'], [0.8, 0], [0.2, 1]),
       rimColor: '#C2FFE3',
@@ -110,7 +110,7 @@ export default function drawUrsids(): CardArt {
       fillEllipse(232, 537, 130, 9, '#4A7FA880'),
     ],
     subject: [
-      drawStarPattern(URSA_MINOR, [
+      drawConstellationStars(URSA_MINOR, [
         ['polaris', 'yildun', 'epsilon', 'zeta', 'eta', 'pherkad', 'kochab', 'zeta'],
       ]),
       drawBearCub(),

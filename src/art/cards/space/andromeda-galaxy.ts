@@ -7,11 +7,12 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { drawPerson } from '@/art/layers/person';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { traceArmStars, traceSpiralArms, type SpiralArm } from '@/art/layers/spiralArms';
-import { drawPines, drawRidge } from '@/art/layers/terrain';
+import { traceArmStars, traceSpiralArms, type SpiralArm } from '@/art/layers/spirals';
+import { drawRidge } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -66,7 +67,7 @@ function drawStargazer(): Layer {
     strokePath('M356 486L334 540M356 486L378 538M356 486V540', '#0A0C24', 4),
     transformLayer(
       { x: 356, y: 478, rotationDeg: 52 },
-      drawBacklitShape({
+      drawRimLitShape({
         pathData:
           traceRect(-52, -9, 72, 18, 2) +
           traceRect(-62, -12, 20, 24, 2) +

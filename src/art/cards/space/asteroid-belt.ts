@@ -13,9 +13,9 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { getBezierOffsetPoint } from '@/art/layers/bezierCurves';
 import { traceAngularOutline, traceRoundedOutline } from '@/art/layers/irregularOutline';
-import { getBezierOffsetPoint } from '@/art/layers/organicPaths';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSparkles, drawStars, drawSun } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -50,7 +50,7 @@ function drawAsteroid([x, y, radius]: Circle, rotationDeg: number): Layer {
       ]),
     );
   return transformLayer({ x, y, rotationDeg }, [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: outline,
       fill: createRadialGradient(['#E0B490', [0.5, '#8E6A6C'], '#3A2C50'], [0.2, 0.15], 0.9),
       rimColor: '#FFEBC4',
@@ -109,7 +109,7 @@ export default function drawAsteroidBelt(): CardArt {
       drawSparkles([[84, 156, 46]], '#FFFBEB'),
       fillCircle(206, 152, 5, '#F8764A'),
       fillPath(traceBelt(2, 90, 4.5), '#A88C8C'),
-      drawBacklitShape({
+      drawRimLitShape({
         pathData: traceBelt(6, 22, 17),
         fill: '#5E4A68',
         rimColor: '#E8C0A0',

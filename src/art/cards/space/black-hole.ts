@@ -14,8 +14,8 @@ import {
   type Layer,
   type Transform,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
-import { traceTaperedCurve } from '@/art/layers/organicPaths';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky, drawStars, drawSun } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';

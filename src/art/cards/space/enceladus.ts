@@ -13,11 +13,11 @@ import {
   type Point,
   type Transform,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawDots } from '@/art/layers/particles';
 import { drawPlanet } from '@/art/layers/planets';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -75,7 +75,7 @@ function drawIceMoon(): Layer {
     [300, 532, 10],
   ]);
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: disc,
       fill: createRadialGradient(
         ['#FFFFFF', [0.45, '#CDE6F8'], [0.75, '#5C84C4'], '#1A2658'],

@@ -16,9 +16,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawReflection, drawRidge } from '@/art/layers/terrain';
+import { drawRidge } from '@/art/layers/terrain';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -34,7 +35,7 @@ function drawSiblingPlanet([x, y, radius]: Circle, color: Color): Layer {
       [x + radius, y + (index - 1) * radius * 0.5],
     ),
   );
-  return drawBacklitShape({
+  return drawRimLitShape({
     pathData: traceCircle(x, y, radius),
     fill: createGradient([mixColors(color, '#140C38', 0.7), color]),
     rimColor: '#FFC4A8',
@@ -85,7 +86,7 @@ export default function drawExoplanet(): CardArt {
       fillCircle(282, 360, 10, '#54204E'),
       drawRidge({ seed: 3, y: 456, height: 40, peakCount: 8, fill: '#A8386C' }),
       fillRect(0, 452, 500, 248, createGradient(['#E05A7C', [0.3, '#1C5C80'], '#081838'])),
-      drawReflection({ seed: 2, x: 250, y: 460, width: 190, height: 120, color: '#FFC890CC' }),
+      drawWaterHighlights({ seed: 2, x: 250, y: 460, width: 190, height: 120, color: '#FFC890CC' }),
     ],
     subject: [
       drawSiblingPlanet([160, 136, 58], '#2C8CA8'),

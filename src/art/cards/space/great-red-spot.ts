@@ -16,6 +16,7 @@ import {
 } from '@/art/drawing';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
 import { drawSky, drawStars } from '@/art/layers/sky';
+import { traceSpiral } from '@/art/layers/spirals';
 
 import type { CardArt } from '../cardArt';
 
@@ -55,17 +56,8 @@ function traceJet(baseY: number): string {
   );
 }
 
-function traceVortex([x, y]: Point, radius: number, startDeg: number): string {
-  return traceCurve(
-    ...Array.from({ length: 18 }, (_, index): Point => {
-      const [offsetX, offsetY] = getPolarPoint(
-        [0, 0],
-        (radius * (index + 1)) / 18,
-        startDeg + index * 34,
-      );
-      return [x + offsetX, y + offsetY * 0.66];
-    }),
-  );
+function traceVortex(center: Point, radius: number, startDeg: number): string {
+  return traceSpiral({ center, radius, radiusY: radius * 0.66, startDeg, turnCount: 1.6 });
 }
 
 function drawCloudBands(): Layer {

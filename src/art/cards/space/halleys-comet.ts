@@ -9,10 +9,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
 import { drawGlobe } from '@/art/layers/globe';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
-import { traceTaperedCurve } from '@/art/layers/organicPaths';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -71,7 +71,7 @@ function drawNucleus(): Layer {
     'M-70 4C-76-26-46-44-18-32Q0-26 16-36C48-52 80-26 74 6C70 38 36 46 10 34Q-4 28-20 36C-46 44-66 30-70 4Z';
   return transformLayer({ x: HEAD[0], y: HEAD[1], rotationDeg: 24, scale: 0.72 }, [
     drawGlow({ x: 0, y: 22, radius: 130, radiusY: 84, color: '#FFFFFF', opacity: 1 }),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: outline,
       fill: createGradient(['#1A1C3C', '#626484']),
       rimColor: '#F0FFFA',

@@ -11,7 +11,7 @@ import {
 } from '@/art/drawing';
 import { drawMapPin } from '@/art/layers/mapPin';
 import { drawGlow, drawSky, drawStars, drawSun } from '@/art/layers/sky';
-import { traceArmStars, traceSpiralArms, type SpiralArm } from '@/art/layers/spiralArms';
+import { traceArmStars, traceSpiralArms, type SpiralArm } from '@/art/layers/spirals';
 
 import type { CardArt } from '../cardArt';
 

@@ -11,8 +11,8 @@ import {
   type Layer,
   type Transform,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars, drawSun } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -81,7 +81,7 @@ function drawTritonSurface(): Layer {
     traceEllipse(x, y, (y - 490) * 0.2, (y - 500) * 0.06),
   );
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: surface,
       fill: createGradient([
         [0, '#E0C0CC'],
@@ -91,7 +91,7 @@ function drawTritonSurface(): Layer {
       shadowOffset: [0, 3],
       markings: fillPath(dimples, '#54487C44'),
     }),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: iceRidges,
       fill: createGradient(['#54508C', '#1E1C48']),
       rimColor: '#E6D6F0',

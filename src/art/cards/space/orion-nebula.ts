@@ -10,10 +10,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { traceBillows } from '@/art/layers/billows';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
-import { traceLobeChain } from '@/art/layers/lobeChain';
-import { traceTaperedCurve } from '@/art/layers/organicPaths';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -52,20 +52,20 @@ function drawGasCloud([x, y, radius]: Circle, colors: readonly Color[]): Layer {
 }
 
 function drawDustLanes(): Layer {
-  const darkBay = traceLobeChain(3, [500, 220, 52], [380, 236, 32], [310, 246, 20], [278, 268, 8]);
-  const westernLane = traceLobeChain(6, [-10, 120, 44], [100, 200, 24], [200, 232, 8]);
+  const darkBay = traceBillows(3, [500, 220, 52], [380, 236, 32], [310, 246, 20], [278, 268, 8]);
+  const westernLane = traceBillows(6, [-10, 120, 44], [100, 200, 24], [200, 232, 8]);
   const pillars =
-    traceLobeChain(2, [20, 640, 80], [84, 520, 34], [128, 456, 14]) +
-    traceLobeChain(8, [160, 660, 70], [330, 640, 64], [500, 590, 76]) +
-    traceLobeChain(5, [410, 590, 40], [366, 500, 13]);
+    traceBillows(2, [20, 640, 80], [84, 520, 34], [128, 456, 14]) +
+    traceBillows(8, [160, 660, 70], [330, 640, 64], [500, 590, 76]) +
+    traceBillows(5, [410, 590, 40], [366, 500, 13]);
   return [
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: darkBay + westernLane,
       fill: createGradient(['#160C34', '#3A1450']),
       rimColor: '#FF9AA8',
       shadowOffset: [0, -4],
     }),
-    drawBacklitShape({
+    drawRimLitShape({
       pathData: pillars,
       fill: createGradient(['#5A1C50', [0.5, '#160C30']]),
       rimColor: '#FFB890',

@@ -11,8 +11,8 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -54,7 +54,7 @@ function drawDwarfPlanet(): Layer {
   ]);
   const iceCells =
     'M196 366l20-10 20 12 20-8M216 356l2-24M236 368l-2 26-24 8M234 394l22 14 14-16M256 408l-4 30-16 4';
-  return drawBacklitShape({
+  return drawRimLitShape({
     pathData: DISC,
     fill: createGradient(['#EAD8B4', [0.35, '#D0A070'], [0.65, '#B8724C'], '#B89A88']),
     rimColor: '#FFF4E0',

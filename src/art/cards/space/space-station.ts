@@ -9,8 +9,8 @@ import {
   type Bounds,
   type Layer,
 } from '@/art/drawing';
+import { drawOrbitalClouds } from '@/art/layers/clouds';
 import { drawGlobe } from '@/art/layers/globe';
-import { drawOrbitalClouds } from '@/art/layers/orbitalClouds';
 import { drawSky, drawStars, drawSun } from '@/art/layers/sky';
 import { drawSolarArrays } from '@/art/layers/solarArrays';
 

@@ -8,8 +8,8 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
+import { drawOrbitalClouds } from '@/art/layers/clouds';
 import { drawGlobe } from '@/art/layers/globe';
-import { drawOrbitalClouds } from '@/art/layers/orbitalClouds';
 import { drawSky, drawStars, drawSun } from '@/art/layers/sky';
 import { drawSpacesuit } from '@/art/layers/spacesuit';
 

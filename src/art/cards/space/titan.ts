@@ -10,13 +10,14 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawBacklitShape } from '@/art/layers/backlitShape';
-import { drawFogBand } from '@/art/layers/fogBand';
+import { drawFogBand } from '@/art/layers/clouds';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
+import { drawRain } from '@/art/layers/particles';
 import { drawPlanet } from '@/art/layers/planets';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky } from '@/art/layers/sky';
-import { drawHills, drawReflection, drawRidge } from '@/art/layers/terrain';
-import { drawRain } from '@/art/layers/weather';
+import { drawHills, drawRidge } from '@/art/layers/terrain';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -68,7 +69,7 @@ export default function drawTitan(): CardArt {
         stroke: '#F5C060',
         strokeWidth: 2,
       }),
-      drawReflection({ seed: 3, x: 366, y: 452, width: 150, height: 110, color: '#FAD47088' }),
+      drawWaterHighlights({ seed: 3, x: 366, y: 452, width: 150, height: 110, color: '#FAD47088' }),
       drawRain({
         seed: 4,
         count: 50,
@@ -78,7 +79,7 @@ export default function drawTitan(): CardArt {
       }),
     ],
     subject: drawHuygensProbe(),
-    foreground: drawBacklitShape({
+    foreground: drawRimLitShape({
       pathData: icePebbles,
       fill: '#4A2616',
       rimColor: '#E8A850',

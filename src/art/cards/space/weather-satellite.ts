@@ -12,10 +12,11 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { traceCloud } from '@/art/layers/clouds';
 import { drawGlobe } from '@/art/layers/globe';
+import { drawRain } from '@/art/layers/particles';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
 import { drawSolarArrays } from '@/art/layers/solarArrays';
-import { drawRain, traceCloud } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

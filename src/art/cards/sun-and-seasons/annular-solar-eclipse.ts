@@ -8,11 +8,11 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawCloudStreaks } from '@/art/layers/cloudStreaks';
-import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawCloudStreaks } from '@/art/layers/clouds';
+import { drawGrassBlades } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -31,14 +31,14 @@ function drawNearMoai(): Layer {
     (x, y, getRandom) => traceCircle(x, y, getRandom(1, 3.6)),
   );
   return transformLayer({ x: 130, y: 580, scale: 1.06, rotationDeg: -4 }, [
-    drawWithOffsetEdge(
-      MOAI,
-      createGradient(['#9A5A44', '#4E2C34', '#22162A'], [1, 0.2], [0, 0.6]),
-      '#FFC15E',
-      [4, -3],
-    ),
+    drawRimLitShape({
+      pathData: MOAI,
+      fill: createGradient(['#9A5A44', '#4E2C34', '#22162A'], [1, 0.2], [0, 0.6]),
+      rimColor: '#FFC15E',
+      shadowOffset: [-4, 3],
+    }),
     fillPath(recesses, '#1E1022B3'),
-    drawWithOffsetEdge(ear, '#5E3638', '#1E1022', [-4, 3]),
+    drawRimLitShape({ pathData: ear, fill: '#5E3638', rimColor: '#1E1022', shadowOffset: [4, -3] }),
     strokePath('M62-150L22-148M30-186Q26-204 44-204', '#24132499', 4),
     fillPath(pores, '#1E10224D'),
   ]);
@@ -48,7 +48,12 @@ export default function drawAnnularSolarEclipse(): CardArt {
   const distantMoai = [300, 358, 416].map((x) =>
     transformLayer(
       { x, y: 532, scale: 0.5 - x / 1700 },
-      drawWithOffsetEdge(MOAI, '#4A2430', '#FFB04E', [5, -7]),
+      drawRimLitShape({
+        pathData: MOAI,
+        fill: '#4A2430',
+        rimColor: '#FFB04E',
+        shadowOffset: [-5, 7],
+      }),
     ),
   );
   return {
@@ -64,14 +69,14 @@ export default function drawAnnularSolarEclipse(): CardArt {
         '#FFB45E4D',
       ),
       fillRect(0, 478, 500, 222, createGradient(['#C9702E', [0.3, '#4A2A3A']])),
-      drawReflection({ seed: 3, x: 350, y: 484, width: 220, height: 40, color: '#FFD27A' }),
+      drawWaterHighlights({ seed: 3, x: 350, y: 484, width: 220, height: 40, color: '#FFD27A' }),
       distantMoai,
-      drawWithOffsetEdge(
-        'M0 520Q140 540 260 528T500 532V700H0Z',
-        createGradient(['#4A4424', '#161A1A']),
-        '#D9A03A',
-        [0, -3],
-      ),
+      drawRimLitShape({
+        pathData: 'M0 520Q140 540 260 528T500 532V700H0Z',
+        fill: createGradient(['#4A4424', '#161A1A']),
+        rimColor: '#D9A03A',
+        shadowOffset: [0, 3],
+      }),
     ],
     subject: [
       strokePath(RING, '#FFB02E66', 28),

@@ -9,9 +9,9 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawGlobe } from '@/art/layers/globe';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawMoon } from '@/art/layers/moon';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars, drawSun } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -24,12 +24,12 @@ function drawMeasuringTape(): Layer {
     return traceLine([x, halfWidth], [x, halfWidth * (index % 4 === 0 ? -0.3 : 0.35)]);
   });
   return transformLayer({ x: 200, y: 384, rotationDeg: -50 }, [
-    drawWithOffsetEdge(
-      tape,
-      createGradient(['#F5B21B', '#FFF2A8'], [0, 0], [1, 0]),
-      '#A8640F',
-      [0, 3],
-    ),
+    drawRimLitShape({
+      pathData: tape,
+      fill: createGradient(['#F5B21B', '#FFF2A8'], [0, 0], [1, 0]),
+      rimColor: '#A8640F',
+      shadowOffset: [0, -3],
+    }),
     strokePath(ticks, '#4A2C12', 1.8, { lineCap: 'butt' }),
   ]);
 }

@@ -9,11 +9,12 @@ import {
   type Layer,
   type Transform,
 } from '@/art/drawing';
-import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
+import { drawConstellationFigure, drawConstellationStars } from '@/art/layers/constellations';
+import { drawDots } from '@/art/layers/particles';
+import { drawGrassBlades } from '@/art/layers/plants';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawStarFigure, drawStarPattern } from '@/art/layers/starFigure';
-import { drawHills, drawReflection } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawHills } from '@/art/layers/terrain';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -54,14 +55,14 @@ function drawMilkyWayBand(): Layer {
 }
 
 export default function drawCygnus(): CardArt {
-  const pattern = drawStarPattern(STARS, [
+  const pattern = drawConstellationStars(STARS, [
     ['deneb', 'sadr', 'eta', 'albireo'],
     ['zeta', 'aljanah', 'sadr', 'fawaris', 'iota', 'kappa'],
   ]);
   const lake = [
     drawHills({ seed: 9, y: 552, height: 44, fill: '#0A3440' }),
     fillRect(0, 552, 500, 148, createGradient(['#3FA89A', '#06222E'])),
-    drawReflection({ seed: 6, x: 360, y: 560, width: 120, height: 60, color: '#CFFAF099' }),
+    drawWaterHighlights({ seed: 6, x: 360, y: 560, width: 120, height: 60, color: '#CFFAF099' }),
   ];
   const cattails = [
     drawGrassBlades({ seed: 5, count: 26, bounds: [-10, 660, 150, 40], height: 220 }, '#03161E'),
@@ -86,7 +87,7 @@ export default function drawCygnus(): CardArt {
       drawStars({ seed: 63, count: 80 }),
     ],
     subject: transformLayer(FIGURE_TRANSFORM, [
-      drawStarFigure(SWAN, FEATHER_LINES, '#D5FFF6'),
+      drawConstellationFigure(SWAN, FEATHER_LINES, '#D5FFF6'),
       pattern,
     ]),
     foreground: [lake, cattails, fireflies],

@@ -8,7 +8,7 @@ import {
   traceRepeated,
   type Layer,
 } from '@/art/drawing';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSun, traceRays } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
@@ -29,19 +29,24 @@ function drawRooster(): Layer {
   const openBeak = 'M336 158L372 146 350 172 378 176 342 188Z';
   const wing = 'M304 336C312 384 254 410 178 376L200 370 176 354 204 352 192 338Q260 312 304 336Z';
   return [
-    drawWithOffsetEdge(rearTail, createGradient(['#14506A', '#10233F']), '#FFE9A8', [2, -3]),
+    drawRimLitShape({
+      pathData: rearTail,
+      fill: createGradient(['#14506A', '#10233F']),
+      rimColor: '#FFE9A8',
+      shadowOffset: [-2, 3],
+    }),
     fillPath(frontTail, createGradient(['#22B59A', '#0F4A5E'])),
     strokePath(
       'M238 446L242 492M280 446L284 492M226 498l16-6 20 4M270 498l14-6 22 4',
       '#D9821E',
       8,
     ),
-    drawWithOffsetEdge(
-      body,
-      createGradient(['#9A2C22', '#3C1428'], [0.8, 0], [0.3, 1]),
-      '#FFF0B8',
-      [4, 0],
-    ),
+    drawRimLitShape({
+      pathData: body,
+      fill: createGradient(['#9A2C22', '#3C1428'], [0.8, 0], [0.3, 1]),
+      rimColor: '#FFF0B8',
+      shadowOffset: [-4, 0],
+    }),
     fillPath(wing, createGradient(['#E0582A', '#7C1F26'], [1, 0], [0, 1])),
     strokePath(
       'M284 352Q256 372 214 366M270 340Q246 352 216 350M286 372Q264 388 232 384',
@@ -82,7 +87,12 @@ export default function drawEarliestSunrise(): CardArt {
       drawHills({ seed: 5, y: 496, height: 36, fill: '#B9BC4E' }),
       barn,
       drawHills({ seed: 2, y: 560, height: 50, fill: createGradient(['#6FA23C', '#1F5236']) }),
-      drawWithOffsetEdge(fence, '#5A3028', '#FFD58A', [2, -4]),
+      drawRimLitShape({
+        pathData: fence,
+        fill: '#5A3028',
+        rimColor: '#FFD58A',
+        shadowOffset: [-2, 4],
+      }),
       crowArcs,
     ],
     subject: drawRooster(),

@@ -10,10 +10,10 @@ import {
   traceRepeated,
   type Layer,
 } from '@/art/drawing';
-import { drawCloudStreaks } from '@/art/layers/cloudStreaks';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
+import { drawCloudStreaks } from '@/art/layers/clouds';
+import { drawDots } from '@/art/layers/particles';
 import { drawGlow, drawSky, drawSun } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -69,7 +69,7 @@ export default function drawEarliestSunset(): CardArt {
       ),
       drawSun({ x: 358, y: 498, radius: 36, color: '#FFE2A0', glowColor: '#FFB060' }),
       clockTower,
-      drawStreetFront({
+      drawBuildingRow({
         seed: 3,
         y: 600,
         height: 84,
@@ -77,7 +77,7 @@ export default function drawEarliestSunset(): CardArt {
         fill: '#6A2462',
         windowColor: '#FFC978',
       }),
-      drawStreetFront({
+      drawBuildingRow({
         seed: 8,
         y: 700,
         height: 140,

@@ -12,10 +12,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawDots } from '@/art/layers/particles';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawSun, traceRays } from '@/art/layers/sky';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -68,12 +68,12 @@ function drawHourglassFrame(): Layer {
     strokePath(GLASS, '#F0FFFA', 4),
     strokePath('M168 152Q166 204 192 240M170 474Q174 430 200 400', '#FFFFFF8C', 7),
     fillPath(posts, createGradient(['#8A4A22', '#E8A24E', '#8A4A22'])),
-    drawWithOffsetEdge(
-      plates,
-      createGradient(['#7A3E1E', '#C97C36', '#7A3E1E'], [0, 0], [1, 0]),
-      '#FFD98A',
-      [0, -3],
-    ),
+    drawRimLitShape({
+      pathData: plates,
+      fill: createGradient(['#7A3E1E', '#C97C36', '#7A3E1E'], [0, 0], [1, 0]),
+      rimColor: '#FFD98A',
+      shadowOffset: [0, 3],
+    }),
   ];
 }
 

@@ -15,10 +15,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawScatteredLeaves, traceLeaf } from '@/art/layers/leavesAndGrass';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawScatteredLeaves, traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -57,23 +57,23 @@ function drawSquirrel(): Layer {
     ),
   );
   return [
-    drawWithOffsetEdge(
-      tail,
-      createGradient(['#F08334', '#8F2C1C'], [0.8, 0], [0.3, 1]),
-      '#FFD68A',
-      [3, -3],
-    ),
+    drawRimLitShape({
+      pathData: tail,
+      fill: createGradient(['#F08334', '#8F2C1C'], [0.8, 0], [0.3, 1]),
+      rimColor: '#FFD68A',
+      shadowOffset: [-3, 3],
+    }),
     strokePath(
       'M70 290Q120 262 148 310M108 300Q146 330 124 396M156 340Q154 376 134 416M104 430Q98 474 134 498',
       '#FFB86666',
       4,
     ),
-    drawWithOffsetEdge(
-      body,
-      createGradient(['#EE7A30', '#9C341C'], [1, 0], [0, 1]),
-      '#FFD68A',
-      [3, -2],
-    ),
+    drawRimLitShape({
+      pathData: body,
+      fill: createGradient(['#EE7A30', '#9C341C'], [1, 0], [0, 1]),
+      rimColor: '#FFD68A',
+      shadowOffset: [-3, 2],
+    }),
     fillPath(chest, '#FFE8C6'),
     fillPath(haunch, createGradient(['#D9622A', '#8A2A1A'])),
     drawGlow({ x: 362, y: 410, radius: 100, color: '#FFD05A', opacity: 0.8 }),
@@ -106,7 +106,12 @@ export default function drawHourOfLightLost(): CardArt {
         fill: '#4E3A5AB3',
       }),
       drawPines({ seed: 7, fromX: -20, toX: 520, y: 720, height: 240, count: 8, fill: '#2A2442' }),
-      drawWithOffsetEdge(branch, '#2E1A24', '#D98A4E', [0, -3]),
+      drawRimLitShape({
+        pathData: branch,
+        fill: '#2E1A24',
+        rimColor: '#D98A4E',
+        shadowOffset: [0, 3],
+      }),
     ],
     subject: [drawSunDial(), drawSquirrel()],
     foreground: [

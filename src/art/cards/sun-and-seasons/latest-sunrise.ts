@@ -14,9 +14,9 @@ import {
   type Point,
 } from '@/art/drawing';
 import { drawSnowCrystals } from '@/art/layers/iceCrystals';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars, drawSun } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -52,7 +52,12 @@ function drawWindowFrame(): Layer {
   return [
     fillPath(traceRect(0, 0, 500, 700) + opening, '#171A48', { fillRule: 'evenodd' }),
     strokePath(opening + 'M270 56V520M42 206H458', '#4A4F9A', 13),
-    drawWithOffsetEdge(curtains, createGradient(['#0F5E6E', '#123A58']), '#58B4B8', [0, 9]),
+    drawRimLitShape({
+      pathData: curtains,
+      fill: createGradient(['#0F5E6E', '#123A58']),
+      rimColor: '#58B4B8',
+      shadowOffset: [0, -9],
+    }),
     fillPath('M20 520H480L520 580H-20Z', createGradient(['#B58AB4', '#5C4A8E'])),
     fillEllipse(180, 548, 130, 13, '#1A164880'),
   ];
@@ -82,12 +87,12 @@ function drawAlarmClock(): Layer {
     strokePath('M134 490L110 542M258 490L282 542M196 282V250m-12 0h24', '#E8A93A', 13),
     drawBell(-34),
     drawBell(34),
-    drawWithOffsetEdge(
-      traceCircle(...DIAL_CENTER, 118),
-      createGradient(['#FF6A5A', '#9C1638'], [1, 0.2], [0, 0.8]),
-      '#FFD0B0',
-      [4, 0],
-    ),
+    drawRimLitShape({
+      pathData: traceCircle(...DIAL_CENTER, 118),
+      fill: createGradient(['#FF6A5A', '#9C1638'], [1, 0.2], [0, 0.8]),
+      rimColor: '#FFD0B0',
+      shadowOffset: [-4, 0],
+    }),
     fillPath(
       traceCircle(...DIAL_CENTER, 96),
       createGradient(['#FFFAEA', '#D9C9DC'], [1, 0.2], [0, 0.8]),

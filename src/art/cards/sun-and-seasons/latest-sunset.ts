@@ -12,12 +12,12 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawCloudStreaks } from '@/art/layers/cloudStreaks';
+import { drawCloudStreaks } from '@/art/layers/clouds';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
 import { drawPerson } from '@/art/layers/person';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSun } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -70,7 +70,12 @@ function drawPier(): Layer {
   return [
     strokePath(piles, '#34143F', 5),
     strokePath(railing, STEEL_COLOR, 2),
-    drawWithOffsetEdge(traceRect(0, 506, 420, 14), '#34143F', '#FFD08A', [2, -2]),
+    drawRimLitShape({
+      pathData: traceRect(0, 506, 420, 14),
+      fill: '#34143F',
+      rimColor: '#FFD08A',
+      shadowOffset: [-2, 2],
+    }),
     drawPerson({ x: 378, y: 506, height: 48, pose: 'pointing', color: '#34143F' }),
   ];
 }
@@ -91,7 +96,7 @@ export default function drawLatestSunset(): CardArt {
       ),
       drawSun({ x: 420, y: 462, radius: 54 }),
       sea,
-      drawReflection({ seed: 4, x: 430, y: 484, width: 120, height: 120, color: '#FFEDB8' }),
+      drawWaterHighlights({ seed: 4, x: 430, y: 484, width: 120, height: 120, color: '#FFEDB8' }),
       drawDistantBirds(
         [
           [440, 120, 15],

@@ -9,10 +9,11 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
+import { traceCloud } from '@/art/layers/clouds';
+import { drawConstellationFigure, drawConstellationStars } from '@/art/layers/constellations';
+import { drawDots } from '@/art/layers/particles';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawStarFigure, drawStarPattern } from '@/art/layers/starFigure';
 import { drawHills } from '@/art/layers/terrain';
-import { drawDots, traceCloud } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -89,7 +90,7 @@ function drawOrchard(): Layer {
 }
 
 export default function drawLeo(): CardArt {
-  const pattern = drawStarPattern(STARS, [
+  const pattern = drawConstellationStars(STARS, [
     [
       'epsilon',
       'rasalas',
@@ -110,7 +111,7 @@ export default function drawLeo(): CardArt {
       drawGlow({ x: 340, y: 270, radius: 230, color: '#F59E0B', opacity: 0.4 }),
       drawStars({ seed: 62, count: 120 }),
     ],
-    subject: [drawStarFigure(LION, MANE_AND_FACE_LINES, '#FFC247'), pattern],
+    subject: [drawConstellationFigure(LION, MANE_AND_FACE_LINES, '#FFC247'), pattern],
     foreground: [drawOrchard(), drawBlossomBranch()],
     silhouette: fillPath(LION, '#FFFFFF'),
   };

@@ -10,7 +10,7 @@ import {
   type Point,
   type Transform,
 } from '@/art/drawing';
-import { drawCloudStreaks } from '@/art/layers/cloudStreaks';
+import { drawCloudStreaks } from '@/art/layers/clouds';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
 import { drawPerson } from '@/art/layers/person';
 import { drawGlow, drawSky, drawSun, traceRays } from '@/art/layers/sky';

@@ -9,12 +9,12 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawCloudStreaks } from '@/art/layers/cloudStreaks';
+import { drawCloudStreaks } from '@/art/layers/clouds';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawDots } from '@/art/layers/particles';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSun } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -41,12 +41,12 @@ function drawPuffin(): Layer {
   const feet = 'M-30-26h10v18L4 2H-34ZM2-28h10v18L42 0H0Z';
   return transformLayer({ x: 150, y: 520, scale: 1.1 }, [
     fillPath(feet, '#FF6F24'),
-    drawWithOffsetEdge(
-      body,
-      createGradient(['#35304E', '#14122A'], [1, 0], [0, 0.6]),
-      '#FFE7A0',
-      [4, -1],
-    ),
+    drawRimLitShape({
+      pathData: body,
+      fill: createGradient(['#35304E', '#14122A'], [1, 0], [0, 0.6]),
+      rimColor: '#FFE7A0',
+      shadowOffset: [-4, 1],
+    }),
     fillPath(belly + face, createGradient(['#C7BAD4', '#FFF9E8'], [0.1, 0], [0.8, 0])),
     fillPath(wing, createGradient(['#45405E', '#1A1730'])),
     fillPath(bill, '#F4401E'),
@@ -81,7 +81,7 @@ export default function drawMidnightSun(): CardArt {
       drawSunSequence(),
       headlands,
       sea,
-      drawReflection({ seed: 8, x: 366, y: 446, width: 110, height: 150, color: '#FFE9A8' }),
+      drawWaterHighlights({ seed: 8, x: 366, y: 446, width: 110, height: 150, color: '#FFE9A8' }),
       drawDistantBirds(
         [
           [350, 200, 16],
@@ -89,7 +89,12 @@ export default function drawMidnightSun(): CardArt {
         ],
         '#4A2A44',
       ),
-      drawWithOffsetEdge(cliff, '#2A1C38', '#F79A54', [5, 0]),
+      drawRimLitShape({
+        pathData: cliff,
+        fill: '#2A1C38',
+        rimColor: '#F79A54',
+        shadowOffset: [-5, 0],
+      }),
       turf,
     ],
     subject: drawPuffin(),

@@ -1,8 +1,9 @@
 import { createGradient, fillCircle, fillPath, type Circle } from '@/art/drawing';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawConstellationFigure, drawConstellationStars } from '@/art/layers/constellations';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawStarFigure, drawStarPattern } from '@/art/layers/starFigure';
-import { drawHills, tracePine } from '@/art/layers/terrain';
+import { drawHills } from '@/art/layers/terrain';
+import { tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -32,7 +33,7 @@ const ARMOR_LINES =
   'M208 350L276 320M206 382L290 348M214 388l-8 24M238 378l-2 36M260 370l12 38M280 362l20 36M204 262Q226 282 246 264Q266 282 288 264M224 158Q246 142 270 146M184 470l28 10M310 476l28-4';
 
 export default function drawOrion(): CardArt {
-  const pattern = drawStarPattern(STARS, [
+  const pattern = drawConstellationStars(STARS, [
     [
       'betelgeuse',
       'meissa',
@@ -57,12 +58,12 @@ export default function drawOrion(): CardArt {
       [247, 424, 5],
     ]),
   ];
-  const snowyPines = drawWithOffsetEdge(
-    tracePine(40, 610, 230) + tracePine(100, 610, 130) + tracePine(462, 610, 200),
-    '#0A1A44',
-    '#BFDDFF',
-    [0, -5],
-  );
+  const snowyPines = drawRimLitShape({
+    pathData: tracePine(40, 610, 230) + tracePine(100, 610, 130) + tracePine(462, 610, 200),
+    fill: '#0A1A44',
+    rimColor: '#BFDDFF',
+    shadowOffset: [0, 5],
+  });
   return {
     background: [
       drawSky('#040A2A', '#0E2A70', '#2F7AC0'),
@@ -70,7 +71,7 @@ export default function drawOrion(): CardArt {
       drawStars({ seed: 61, count: 150 }),
     ],
     subject: [
-      drawStarFigure(HUNTER + SHIELD, ARMOR_LINES, '#7DD3FC'),
+      drawConstellationFigure(HUNTER + SHIELD, ARMOR_LINES, '#7DD3FC'),
       drawGlow({ x: 176, y: 214, radius: 58, color: '#FF7A2E', opacity: 1 }),
       drawGlow({ x: 326, y: 466, radius: 58, color: '#A5D8FF', opacity: 1 }),
       swordNebula,

@@ -14,8 +14,8 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { traceLeaf } from '@/art/layers/plants';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, traceRays } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
@@ -35,18 +35,18 @@ function drawChild(): Layer {
   );
   const jumper = 'M-170 330C-170 170-120 130-40 120H40C120 130 170 170 170 330Z';
   return [
-    drawWithOffsetEdge(
-      hair,
-      createGradient(['#45242E', '#1E1224'], [1, 0], [0.2, 0.8]),
-      '#FFCF7A',
-      [3, -4],
-    ),
-    drawWithOffsetEdge(
-      jumper,
-      createGradient(['#FF6A4A', '#A81E48'], [0.8, 0], [0.3, 0.7]),
-      '#FFD9A0',
-      [3, -3],
-    ),
+    drawRimLitShape({
+      pathData: hair,
+      fill: createGradient(['#45242E', '#1E1224'], [1, 0], [0.2, 0.8]),
+      rimColor: '#FFCF7A',
+      shadowOffset: [-3, 4],
+    }),
+    drawRimLitShape({
+      pathData: jumper,
+      fill: createGradient(['#FF6A4A', '#A81E48'], [0.8, 0], [0.3, 0.7]),
+      rimColor: '#FFD9A0',
+      shadowOffset: [-3, 3],
+    }),
     fillPath('M-32 80H32L38 122Q0 160-38 122Z', '#8A4C32'),
     strokePath('M-44 122Q0 168 44 122', '#FFD25A', 13),
     fillPath(
@@ -65,12 +65,12 @@ function drawChild(): Layer {
 function drawEclipseGlasses(): Layer {
   const frame = 'M-98-48H98V2Q98 14 84 14H22Q12-10 0-10T-22 14H-84Q-98 14-98 2Z';
   return [
-    drawWithOffsetEdge(
-      frame,
-      createGradient(['#D5ECF5', '#FFFFFF'], [0, 0], [1, 0]),
-      '#7A3E28',
-      [-1, 4],
-    ),
+    drawRimLitShape({
+      pathData: frame,
+      fill: createGradient(['#D5ECF5', '#FFFFFF'], [0, 0], [1, 0]),
+      rimColor: '#7A3E28',
+      shadowOffset: [1, -4],
+    }),
     fillPath(
       traceRect(-84, -37, 62, 40, 10) + traceRect(22, -37, 62, 40, 10),
       createGradient(['#0E0E26', '#2E2A58']),

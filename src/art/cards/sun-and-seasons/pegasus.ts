@@ -1,16 +1,8 @@
-import {
-  createGradient,
-  fillPath,
-  strokePath,
-  traceEllipse,
-  transformLayer,
-  type Circle,
-  type Layer,
-  type Transform,
-} from '@/art/drawing';
+import { fillPath, type Circle } from '@/art/drawing';
+import { drawConstellationFigure, drawConstellationStars } from '@/art/layers/constellations';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawStarFigure, drawStarPattern } from '@/art/layers/starFigure';
 import { drawHills } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -40,30 +32,20 @@ const WING_AND_FACE_LINES =
   'M232 254Q240 300 296 274M402 134Q330 156 286 196M380 172Q320 186 280 220M352 206Q306 214 274 242M322 236L268 262M100 196l8-2M134 238Q142 222 134 208M130 170Q186 200 208 262M404 284Q440 284 440 336';
 
 export default function drawPegasus(): CardArt {
-  const pattern = drawStarPattern(STARS, [
+  const pattern = drawConstellationStars(STARS, [
     ['enif', 'biham', 'homam', 'markab', 'algenib', 'alpheratz', 'scheat', 'markab'],
     ['pi', 'matar', 'scheat', 'sadalbari', 'iota', 'kappa'],
   ]);
-  const drawPumpkin = (transform: Transform): Layer =>
-    transformLayer(transform, [
-      strokePath('M0-28q0-12 8-16', '#5E7A32', 7),
-      fillPath(
-        traceEllipse(-18, 0, 24, 28) + traceEllipse(18, 0, 24, 28) + traceEllipse(0, 0, 20, 30),
-        createGradient(['#FF9A3C', '#8F2F1C']),
-      ),
-      strokePath('M-8-26Q-26 0-8 28M8-26Q26 0 8 28', '#7A2A1A80', 2.5),
-    ]);
   return {
     background: [
       drawSky([0, '#0E0C34'], [0.5, '#2E2678'], [0.72, '#6A3E8A'], [0.82, '#D9784E']),
       drawGlow({ x: 290, y: 290, radius: 260, color: '#818CF8', opacity: 0.4 }),
       drawStars({ seed: 64, count: 130 }),
     ],
-    subject: [drawStarFigure(HORSE, WING_AND_FACE_LINES, '#DDC8FF'), pattern],
+    subject: [drawConstellationFigure(HORSE, WING_AND_FACE_LINES, '#DDC8FF'), pattern],
     foreground: [
       drawHills({ seed: 12, y: 580, height: 40, peakCount: 2, fill: '#2A1636' }),
-      drawPumpkin({ x: 74, y: 556, scale: 1.1 }),
-      drawPumpkin({ x: 152, y: 572, scale: 0.7, rotationDeg: 10 }),
+      drawPines({ seed: 4, fromX: 0, toX: 190, y: 590, height: 96, count: 6, fill: '#1E1230' }),
     ],
     silhouette: fillPath(HORSE, '#FFFFFF'),
   };

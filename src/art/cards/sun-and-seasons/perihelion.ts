@@ -17,7 +17,7 @@ import {
   type Point,
 } from '@/art/drawing';
 import { drawGlobe } from '@/art/layers/globe';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky, drawStars, traceRays } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';

@@ -10,9 +10,9 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawMoon } from '@/art/layers/moon';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawRippleRings } from '@/art/layers/waterDrops';
+import { drawRippleRings } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -30,12 +30,12 @@ function drawWalrus(): Layer {
   const whiskers =
     'M298 294l-20 10M304 302l-14 16M312 304l-6 14M296 286l-22 2M352 292l22 8M348 301l15 14M339 304l6 13M354 284l22 0';
   return [
-    drawWithOffsetEdge(
-      body,
-      createGradient(['#B88484', '#6A4A6E', '#33284E'], [0.9, 0], [0.3, 1]),
-      '#CFF3FF',
-      [3, -4],
-    ),
+    drawRimLitShape({
+      pathData: body,
+      fill: createGradient(['#B88484', '#6A4A6E', '#33284E'], [0.9, 0], [0.3, 1]),
+      rimColor: '#CFF3FF',
+      shadowOffset: [-3, 4],
+    }),
     fillPath(flippers, createGradient(['#6E4C6E', '#35284C'])),
     strokePath(skinFolds, '#2E214666', 4),
     fillPath(tusks, createGradient(['#E6D6BE', '#FFFFFF'])),
@@ -52,12 +52,12 @@ function drawWalrus(): Layer {
 }
 
 function drawIceFloe(): Layer {
-  return drawWithOffsetEdge(
-    'M14 512L90 478H400L484 506 440 540 250 552 70 542Z',
-    createGradient(['#8FB4EA', '#EAF8FF'], [0, 0], [1, 0.6]),
-    '#2F7FC0',
-    [0, 22],
-  );
+  return drawRimLitShape({
+    pathData: 'M14 512L90 478H400L484 506 440 540 250 552 70 542Z',
+    fill: createGradient(['#8FB4EA', '#EAF8FF'], [0, 0], [1, 0.6]),
+    rimColor: '#2F7FC0',
+    shadowOffset: [0, -22],
+  });
 }
 
 export default function drawPolarNight(): CardArt {

@@ -9,10 +9,10 @@ import {
   traceCircles,
   type Layer,
 } from '@/art/drawing';
-import { drawWithOffsetEdge } from '@/art/layers/offsetEdge';
+import { drawDots } from '@/art/layers/particles';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSun } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -47,12 +47,12 @@ function drawRobin(): Layer {
     ),
     fillPath(tail, '#5E4238'),
     fillPath('M298 188L336 198 302 210Z', '#33222A'),
-    drawWithOffsetEdge(
-      body,
-      createGradient(['#A47C58', '#6E4E3E'], [1, 0], [0, 0.6]),
-      '#FFE6BE',
-      [4, 1],
-    ),
+    drawRimLitShape({
+      pathData: body,
+      fill: createGradient(['#A47C58', '#6E4E3E'], [1, 0], [0, 0.6]),
+      rimColor: '#FFE6BE',
+      shadowOffset: [-4, -1],
+    }),
     clipLayer(body, [
       fillEllipse(
         232,
@@ -104,7 +104,12 @@ function drawBerryBranch(): Layer {
   return [
     strokePath(twigs, '#33284A', 6),
     strokePath('M510 89Q432 92 366 127', '#FFFFFF', 8),
-    drawWithOffsetEdge(berries, '#D6253C', '#FFB3A0', [1, 2]),
+    drawRimLitShape({
+      pathData: berries,
+      fill: '#D6253C',
+      rimColor: '#FFB3A0',
+      shadowOffset: [-1, -2],
+    }),
   ];
 }
 
@@ -114,7 +119,12 @@ export default function drawShortestDay(): CardArt {
     'M0 462Q250 476 500 466V700H0Z',
     createGradient(['#FFEDE6', [0.4, '#B9C2EE'], '#6672B8']),
   );
-  const rail = drawWithOffsetEdge('M0 520L500 556V590L0 554Z', '#44344E', '#FFFFFF', [0, -10]);
+  const rail = drawRimLitShape({
+    pathData: 'M0 520L500 556V590L0 554Z',
+    fill: '#44344E',
+    rimColor: '#FFFFFF',
+    shadowOffset: [0, 10],
+  });
   return {
     background: [
       sky,

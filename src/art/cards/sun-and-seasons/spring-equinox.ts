@@ -1,20 +1,14 @@
 import {
   createAbsoluteGradient,
   createGradient,
-  fillEllipse,
   fillPath,
   fillRect,
-  mixColors,
-  setAlpha,
-  strokePath,
-  traceCircle,
-  transformLayer,
-  type Color,
   type Layer,
-  type Transform,
 } from '@/art/drawing';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawBee } from '@/art/layers/bee';
+import { drawCrocus } from '@/art/layers/crocus';
 import { drawMoon } from '@/art/layers/moon';
+import { drawGrassBlades } from '@/art/layers/plants';
 import { drawSky, drawStars, drawSun } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
@@ -44,42 +38,6 @@ function drawDayAndNightSky(): Layer {
     drawStars({ seed: 4, count: 60, bounds: [0, 0, 220, 440] }),
     drawMoon({ x: 92, y: 140, radius: 40, phaseDeg: 90 }),
   ];
-}
-
-function drawCrocus(transform: Transform, lightColor: Color, darkColor: Color): Layer {
-  const stem = 'M-13-16Q-4 60-8 190H8Q6 60 13-16Z';
-  const rearPetals =
-    'M0 0C-70-40-84-130-50-178Q-28-166-20-148Q-14-180 0-194Q16-180 22-148Q32-168 52-178C84-130 70-40 0 0Z';
-  const stigma = 'M0-80V-160M0-100L-20-150M0-100L22-152';
-  const leftPetal = 'M0 6C-70-10-112-80-102-152C-40-140 4-80 0 6Z';
-  const rightPetal = 'M0 6C70-10 112-80 102-152C40-140-4-80 0 6Z';
-  const frontPetal = 'M0 10C-62-24-56-100 0-134C56-100 62-24 0 10Z';
-  const veins =
-    'M0 0V-104M-4-8Q-26-50-20-88M4-8Q26-50 20-88M-44-40Q-78-76-86-124M44-40Q78-76 86-124';
-  const midColor = mixColors(lightColor, darkColor, 0.5);
-  return transformLayer(transform, [
-    fillPath(stem, createGradient([darkColor, '#F3F0DC', '#9AD47E'])),
-    fillPath(rearPetals, createGradient([midColor, [0.45, darkColor]])),
-    strokePath(stigma, '#FFA51F', 10),
-    fillPath(
-      leftPetal + rightPetal,
-      createGradient([lightColor, midColor, darkColor], [0.9, 0], [0.2, 0.9]),
-    ),
-    fillPath(frontPetal, createGradient([lightColor, midColor], [0.8, 0.1], [0.2, 1])),
-    strokePath(veins, setAlpha(darkColor, 0.4), 2.5),
-  ]);
-}
-
-function drawBee(): Layer {
-  return transformLayer({ x: 412, y: 266, rotationDeg: -14 }, [
-    fillPath(traceLeaf([0, -8], 34, -70, 20) + traceLeaf([2, -8], 30, -34, 16), '#FFFFFFD9'),
-    fillEllipse(0, 0, 21, 15, '#FFC21F'),
-    fillPath(
-      traceCircle(-22, 1, 9) +
-        'M-7-14h7q4 14 0 29l-7-1q4-14 0-28ZM8-14l7 3q3 11 0 22l-7 3q4-14 0-28Z',
-      '#33234A',
-    ),
-  ]);
 }
 
 export default function drawSpringEquinox(): CardArt {
@@ -115,6 +73,6 @@ export default function drawSpringEquinox(): CardArt {
       drawCrocus({ x: 366, y: 486, scale: 0.58, rotationDeg: 24 }, '#FFF3A3', '#F08C0C'),
       drawCrocus({ x: 250, y: 398, scale: 1.06 }, '#F0CCFF', '#7A24CC'),
     ],
-    foreground: [meltingSnow, drawBee()],
+    foreground: [meltingSnow, drawBee({ x: 416, y: 266, scale: 0.9, rotationDeg: -14 })],
   };
 }

@@ -8,10 +8,10 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawCloudStreaks } from '@/art/layers/cloudStreaks';
+import { drawCloudStreaks } from '@/art/layers/clouds';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -96,9 +96,9 @@ export default function drawWhiteNights(): CardArt {
       drawCathedral(),
       river,
       [96, 404].map((x) =>
-        drawReflection({ seed: x, x, y: 546, width: 130, height: 90, color: '#4E4A7899' }),
+        drawWaterHighlights({ seed: x, x, y: 546, width: 130, height: 90, color: '#4E4A7899' }),
       ),
-      drawReflection({ seed: 2, x: 252, y: 552, width: 70, height: 60, color: '#E0446299' }),
+      drawWaterHighlights({ seed: 2, x: 252, y: 552, width: 70, height: 60, color: '#E0446299' }),
     ],
     subject: [drawBridgeHalf(false), drawBridgeHalf(true), drawSailingShip()],
   };

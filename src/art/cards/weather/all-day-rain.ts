@@ -9,11 +9,11 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
+import { drawRain } from '@/art/layers/particles';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
-import { drawWaterBeads, generateBeads } from '@/art/layers/waterDrops';
-import { drawRain } from '@/art/layers/weather';
+import { drawWaterBeads, generateBeads } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -62,7 +62,7 @@ function drawRainyView(): Layer {
   return [
     drawSky('#3E5C86', '#7FA3C2', '#B4CFD9', '#B4CFD9'),
     drawBillows({ seed: 2, from: [40, 130], to: [480, 140], radius: 64 }, '#3E5680', '#6584A9'),
-    drawStreetFront({
+    drawBuildingRow({
       seed: 6,
       y: 510,
       height: 170,

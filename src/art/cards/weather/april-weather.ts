@@ -12,11 +12,11 @@ import {
   type Point,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawDots, drawRain } from '@/art/layers/particles';
 import { drawPerson } from '@/art/layers/person';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawSun } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { drawDots, drawRain } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

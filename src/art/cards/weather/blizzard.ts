@@ -12,10 +12,10 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawDots, drawRain } from '@/art/layers/particles';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
-import { drawDots, drawRain } from '@/art/layers/weather';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

@@ -13,11 +13,11 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawRain } from '@/art/layers/particles';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawSky, drawSun, traceRays } from '@/art/layers/sky';
-import { drawHills, drawReflection } from '@/art/layers/terrain';
-import { drawRippleRings, traceDrip } from '@/art/layers/waterDrops';
-import { drawRain } from '@/art/layers/weather';
+import { drawHills } from '@/art/layers/terrain';
+import { drawRippleRings, drawWaterHighlights, traceDrip } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -95,7 +95,7 @@ export default function drawClearingSky(): CardArt {
   const sea = [
     drawHills({ seed: 3, y: 482, height: 30, fill: '#8CC0C4' }),
     fillRect(0, 480, 500, 220, createGradient(['#8FDAD2', '#16809A', '#0B3B5E'])),
-    drawReflection({ seed: 3, x: 396, y: 486, width: 130, height: 120, color: '#FFF6D0CC' }),
+    drawWaterHighlights({ seed: 3, x: 396, y: 486, width: 130, height: 120, color: '#FFF6D0CC' }),
     drawRippleRings([[251, 576, 76]], '#D9FBF588'),
   ];
   const drips = traceScattered({ seed: 5, count: 12, bounds: [70, 410, 360, 60] }, (x, y) =>

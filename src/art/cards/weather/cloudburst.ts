@@ -10,9 +10,9 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { drawDots, drawRain } from '@/art/layers/particles';
 import { drawSky } from '@/art/layers/sky';
-import { drawRippleRings, drawSplashCrown } from '@/art/layers/waterDrops';
-import { drawDots, drawRain } from '@/art/layers/weather';
+import { drawRippleRings, drawSplashCrown } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 

@@ -14,7 +14,8 @@ import {
   type Point,
 } from '@/art/drawing';
 import { drawSky, drawSparkles, drawSun } from '@/art/layers/sky';
-import { drawPines, drawRidge } from '@/art/layers/terrain';
+import { drawRidge } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

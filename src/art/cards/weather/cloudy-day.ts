@@ -10,7 +10,8 @@ import {
 import { drawBillows } from '@/art/layers/billows';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawHills, drawPines } from '@/art/layers/terrain';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

@@ -15,10 +15,10 @@ import {
   type Point,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
+import { drawRain } from '@/art/layers/particles';
+import { drawGrassBlades } from '@/art/layers/plants';
 import { drawSky, drawSun } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { drawRain } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

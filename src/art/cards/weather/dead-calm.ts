@@ -10,7 +10,7 @@ import {
   type Bounds,
   type Layer,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky, drawSun } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';

@@ -11,9 +11,9 @@ import {
   type Point,
 } from '@/art/drawing';
 import { drawSnowCrystals, traceDendrite } from '@/art/layers/iceCrystals';
+import { drawDots } from '@/art/layers/particles';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

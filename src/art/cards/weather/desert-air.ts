@@ -13,7 +13,7 @@ import {
   type Layer,
   type Transform,
 } from '@/art/drawing';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
 import { drawSky, drawSun } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';

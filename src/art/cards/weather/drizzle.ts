@@ -16,10 +16,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
+import { drawDots, drawRain } from '@/art/layers/particles';
+import { drawGrassBlades } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawWaterBeads, traceDrip } from '@/art/layers/waterDrops';
-import { drawDots, drawRain } from '@/art/layers/weather';
+import { drawWaterBeads, traceDrip } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 

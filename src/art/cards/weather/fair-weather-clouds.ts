@@ -15,10 +15,11 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
+import { traceCloud } from '@/art/layers/clouds';
+import { drawDots } from '@/art/layers/particles';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { drawDots, traceCloud } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

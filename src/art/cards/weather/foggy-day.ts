@@ -9,8 +9,8 @@ import {
   traceRepeated,
   type Layer,
 } from '@/art/drawing';
+import { drawFogBand } from '@/art/layers/clouds';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
-import { drawFogBand } from '@/art/layers/fogBand';
 import { drawGlow, drawSky } from '@/art/layers/sky';
 import { drawRidge } from '@/art/layers/terrain';
 

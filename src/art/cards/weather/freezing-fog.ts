@@ -10,11 +10,11 @@ import {
   type Point,
   type Transform,
 } from '@/art/drawing';
-import { drawFogBand } from '@/art/layers/fogBand';
+import { drawFogBand } from '@/art/layers/clouds';
 import { traceFrostNeedles, traceIceSpikes } from '@/art/layers/iceCrystals';
+import { drawDots } from '@/art/layers/particles';
 import { drawSky, drawSparkles, drawSun } from '@/art/layers/sky';
-import { drawPines, tracePine } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawPines, tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

@@ -10,11 +10,11 @@ import {
   traceRect,
   type Layer,
 } from '@/art/drawing';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
 import { traceIceSpikes } from '@/art/layers/iceCrystals';
+import { drawRain } from '@/art/layers/particles';
 import { drawGlow, drawSky, drawSparkles } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
-import { drawReflection } from '@/art/layers/terrain';
-import { drawRain } from '@/art/layers/weather';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -85,7 +85,7 @@ function drawMastArm(): Layer {
 export default function drawFreezingRain(): CardArt {
   const street = [
     drawSky('#0B2238', '#17526B', '#4F9AA8', '#4F9AA8'),
-    drawStreetFront({
+    drawBuildingRow({
       seed: 13,
       y: 560,
       height: 150,
@@ -94,7 +94,7 @@ export default function drawFreezingRain(): CardArt {
       windowColor: '#FFDF9477',
     }),
     fillRect(0, 556, 500, 144, createGradient(['#7FC4D1', '#0B2238'])),
-    drawReflection({ seed: 3, x: 260, y: 566, width: 130, height: 70, color: '#FF6B6BAA' }),
+    drawWaterHighlights({ seed: 3, x: 260, y: 566, width: 130, height: 70, color: '#FF6B6BAA' }),
     drawRain({ seed: 4, count: 160, bounds: [0, 0, 520, 540], color: '#BDEEFB66' }),
   ];
   return {

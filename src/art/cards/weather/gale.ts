@@ -11,7 +11,7 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawGrassBlades, drawScatteredLeaves, traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawGrassBlades, drawScatteredLeaves, traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 

@@ -16,9 +16,9 @@ import {
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawDots, drawRain } from '@/art/layers/particles';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
 import { drawSky } from '@/art/layers/sky';
-import { drawDots, drawRain } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

@@ -11,9 +11,9 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
+import { drawDots } from '@/art/layers/particles';
 import { drawSky } from '@/art/layers/sky';
-import { drawPines, tracePine } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawPines, tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

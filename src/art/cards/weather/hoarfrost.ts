@@ -15,7 +15,8 @@ import {
 } from '@/art/drawing';
 import { traceFrostNeedles } from '@/art/layers/iceCrystals';
 import { drawSky, drawSparkles, drawSun } from '@/art/layers/sky';
-import { drawHills, drawPines, tracePine } from '@/art/layers/terrain';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines, tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

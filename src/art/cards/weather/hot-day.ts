@@ -16,10 +16,9 @@ import {
   type Layer,
   type Transform,
 } from '@/art/drawing';
-import { drawScatteredLeaves } from '@/art/layers/leavesAndGrass';
+import { drawScatteredLeaves } from '@/art/layers/plants';
 import { drawSky, drawSun, traceRays } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
-import { traceDrip } from '@/art/layers/waterDrops';
+import { drawWaterHighlights, traceDrip } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -96,7 +95,7 @@ export default function drawHotDay(): CardArt {
       fillPath(traceRays([410, 150], 720, 14), '#FFF6C426'),
       drawSun({ x: 410, y: 150, radius: 50 }),
       fillRect(0, 450, 500, 80, createGradient(['#1FA9C2', '#8FEBD9'])),
-      drawReflection({ seed: 2, x: 410, y: 456, width: 100, height: 40, color: '#FFFFFFBB' }),
+      drawWaterHighlights({ seed: 2, x: 410, y: 456, width: 100, height: 40, color: '#FFFFFFBB' }),
       fillPath(beach, createGradient(['#FFE9B8', '#E09A4F'])),
       drawParasol({ x: 436, y: 530, rotationDeg: 6 }),
       drawParasol({ x: 66, y: 524, scale: 0.72, rotationDeg: 6 }),

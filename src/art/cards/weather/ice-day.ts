@@ -14,9 +14,10 @@ import {
   type Point,
 } from '@/art/drawing';
 import { traceBillows } from '@/art/layers/billows';
+import { drawDots } from '@/art/layers/particles';
 import { drawGlow, drawSky, drawSparkles, drawSun } from '@/art/layers/sky';
-import { drawPines, drawRidge } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawRidge } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -26,7 +27,7 @@ function drawSkate(): Layer {
   const sole = 'M-112-92L-40-84Q0-62 50-64H134Q138-48 120-48H30Q-10-50-48-68V-46H-108Z';
   const boot =
     'M-104-290Q-60-274-14-296C-14-236-10-194 22-160C60-124 138-128 134-64H44Q0-64-40-84L-112-90C-128-130-98-168-100-204Z';
-  const cuff = traceBillows({ seed: 3, from: [-100, -290], to: [-16, -296], radius: 20 });
+  const cuff = traceBillows(3, [-100, -290, 20], [-16, -296, 20]);
   const eyelets: Point[] = [
     [-40, -256],
     [-38, -228],

@@ -13,10 +13,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
+import { traceCloud } from '@/art/layers/clouds';
 import { drawPerson } from '@/art/layers/person';
+import { drawGrassBlades } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { traceCloud } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

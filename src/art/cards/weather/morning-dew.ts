@@ -17,10 +17,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawDots } from '@/art/layers/particles';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSparkles } from '@/art/layers/sky';
-import { drawWaterBeads } from '@/art/layers/waterDrops';
-import { drawDots } from '@/art/layers/weather';
+import { drawWaterBeads } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 

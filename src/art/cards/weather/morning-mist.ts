@@ -11,9 +11,9 @@ import {
   type Layer,
   type Transform,
 } from '@/art/drawing';
-import { drawFogBand } from '@/art/layers/fogBand';
+import { drawFogBand } from '@/art/layers/clouds';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky, drawSun } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 

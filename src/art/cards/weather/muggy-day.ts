@@ -15,12 +15,11 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawBillows } from '@/art/layers/billows';
-import { drawFogBand } from '@/art/layers/fogBand';
-import { traceLobeChain } from '@/art/layers/lobeChain';
+import { drawBillows, traceBillows } from '@/art/layers/billows';
+import { drawFogBand } from '@/art/layers/clouds';
 import { drawSky, drawSun } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { drawWaterBeads, generateBeads } from '@/art/layers/waterDrops';
+import { drawWaterBeads, generateBeads } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -92,7 +91,7 @@ export default function drawMuggyDay(): CardArt {
     drawSky('#5F6F8F', '#A9AD9A', '#EBDDA0', '#EBDDA0'),
     drawSun({ x: 84, y: 120, radius: 34, color: '#FFF8DCCC', glowColor: '#FFEFB8' }),
     fillPath(
-      traceLobeChain(
+      traceBillows(
         4,
         [220, 330, 60],
         [330, 210, 46],

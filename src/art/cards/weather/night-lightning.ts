@@ -7,10 +7,10 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
 import { drawLightningBolt } from '@/art/layers/lightningBolt';
+import { drawRain } from '@/art/layers/particles';
 import { drawGlow, drawSky, drawSparkles } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
-import { drawRain } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -80,7 +80,7 @@ export default function drawNightLightning(): CardArt {
       sky,
       clouds,
       drawRain({ seed: 5, count: 90, bounds: [0, 160, 510, 360], color: '#B4C6FF44' }),
-      drawStreetFront({
+      drawBuildingRow({
         seed: 4,
         y: 580,
         height: 160,
@@ -94,7 +94,7 @@ export default function drawNightLightning(): CardArt {
     foreground: [
       drawGlow({ x: 270, y: 290, radius: 64, color: '#FFFFFF', opacity: 1 }),
       drawSparkles([[270, 290, 30]]),
-      drawStreetFront({
+      drawBuildingRow({
         seed: 9,
         y: 610,
         height: 110,

@@ -14,11 +14,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
+import { drawRain } from '@/art/layers/particles';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
-import { drawReflection } from '@/art/layers/terrain';
-import { drawRippleRings } from '@/art/layers/waterDrops';
-import { drawRain } from '@/art/layers/weather';
+import { drawRippleRings, drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -69,7 +68,7 @@ export default function drawNightRain(): CardArt {
   const lightCone = 'M240 240H284L470 560H60Z';
   const street = [
     drawSky('#141A4A', '#2E2F7A', '#5B3F8F', '#141A3A'),
-    drawStreetFront({
+    drawBuildingRow({
       seed: 11,
       y: 520,
       height: 260,
@@ -94,7 +93,7 @@ export default function drawNightRain(): CardArt {
         length: 26,
       }),
     ),
-    drawReflection({ seed: 4, x: 266, y: 562, width: 170, height: 80, color: '#FFD77AAA' }),
+    drawWaterHighlights({ seed: 4, x: 266, y: 562, width: 170, height: 80, color: '#FFD77AAA' }),
     drawRippleRings(
       [
         [80, 560, 32],

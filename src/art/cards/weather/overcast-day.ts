@@ -11,12 +11,11 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
+import { drawFogBand, traceCloud } from '@/art/layers/clouds';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
-import { drawFogBand } from '@/art/layers/fogBand';
 import { drawSky, drawSparkles, drawSun } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
 import { drawHills } from '@/art/layers/terrain';
-import { traceCloud } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -81,7 +80,7 @@ export default function drawOvercastDay(): CardArt {
   const sky = drawSky('#1769CF', [0.4, '#A5DDFB'], [0.56, '#6F7A8D'], [0.8, '#B5BCC4']);
   const farTown = [
     drawHills({ seed: 6, y: 540, height: 50, fill: '#8892A1' }),
-    drawStreetFront({
+    drawBuildingRow({
       seed: 2,
       y: 590,
       height: 66,
@@ -91,7 +90,7 @@ export default function drawOvercastDay(): CardArt {
     }),
   ];
   const nearTown = [
-    drawStreetFront({
+    drawBuildingRow({
       seed: 5,
       y: 616,
       height: 66,

@@ -9,9 +9,10 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { drawDots } from '@/art/layers/particles';
 import { drawSky, drawSparkles, drawSun } from '@/art/layers/sky';
-import { drawPines, drawRidge } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawRidge } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

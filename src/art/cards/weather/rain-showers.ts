@@ -9,11 +9,11 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
+import { traceCloud } from '@/art/layers/clouds';
+import { drawRain } from '@/art/layers/particles';
+import { drawGrassBlades } from '@/art/layers/plants';
 import { drawSky, drawSun } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
-import { drawRippleRings } from '@/art/layers/waterDrops';
-import { drawRain, traceCloud } from '@/art/layers/weather';
+import { drawRippleRings, drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -83,7 +83,7 @@ export default function drawRainShowers(): CardArt {
       ],
       '#FFFFFF88',
     ),
-    drawReflection({ seed: 5, x: 310, y: 516, width: 190, height: 50, color: '#12506688' }),
+    drawWaterHighlights({ seed: 5, x: 310, y: 516, width: 190, height: 50, color: '#12506688' }),
   ];
   return {
     background: [

@@ -10,10 +10,11 @@ import {
   type Point,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { drawRain } from '@/art/layers/particles';
 import { drawPerson } from '@/art/layers/person';
 import { drawSky } from '@/art/layers/sky';
-import { drawHills, drawReflection, drawRidge } from '@/art/layers/terrain';
-import { drawRain } from '@/art/layers/weather';
+import { drawHills, drawRidge } from '@/art/layers/terrain';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -82,7 +83,7 @@ export default function drawRainbowWeather(): CardArt {
       fill: createGradient(['#C4E35A', '#3F9E4A', '#14532D']),
     }),
     fillPath(river, createGradient(['#CDEFFA', '#2A7FC0'])),
-    drawReflection({ seed: 2, x: 248, y: 510, width: 100, height: 100, color: '#FFFFFF99' }),
+    drawWaterHighlights({ seed: 2, x: 248, y: 510, width: 100, height: 100, color: '#FFFFFF99' }),
   ];
   const bushes = [
     drawBillows({ seed: 3, from: [-10, 490], to: [130, 556], radius: 46 }, '#8FD14F', '#17603A'),

@@ -10,11 +10,10 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
+import { drawRain } from '@/art/layers/particles';
 import { drawSky } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
-import { drawReflection } from '@/art/layers/terrain';
-import { drawRippleRings, drawSplashCrown } from '@/art/layers/waterDrops';
-import { drawRain } from '@/art/layers/weather';
+import { drawRippleRings, drawSplashCrown, drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -63,7 +62,7 @@ export default function drawRainyDay(): CardArt {
     drawBillows({ seed: 5, from: [0, 16], to: [500, 20], radius: 62 }, '#203F5E', '#335D7D'),
   ];
   const street = [
-    drawStreetFront({
+    drawBuildingRow({
       seed: 8,
       y: 500,
       height: 190,
@@ -71,7 +70,7 @@ export default function drawRainyDay(): CardArt {
       fill: '#6BA3B8',
       windowColor: '#9CC8D2',
     }),
-    drawStreetFront({
+    drawBuildingRow({
       seed: 3,
       y: 504,
       height: 130,
@@ -81,7 +80,7 @@ export default function drawRainyDay(): CardArt {
     }),
     fillRect(0, 500, 500, 200, createGradient(['#2C5674', '#12263F'])),
     fillEllipse(250, 556, 190, 32, createGradient(['#9AD3DD', '#3F7F9F'])),
-    drawReflection({ seed: 2, x: 232, y: 556, width: 90, height: 40, color: '#FBBF24AA' }),
+    drawWaterHighlights({ seed: 2, x: 232, y: 556, width: 90, height: 40, color: '#FBBF24AA' }),
     drawRippleRings(
       [
         [230, 550, 76],

@@ -1,7 +1,6 @@
 import {
   createGradient,
   createRadialGradient,
-  createRandomGenerator,
   fillCircle,
   fillEllipse,
   fillPath,
@@ -10,16 +9,15 @@ import {
   getPolarPoint,
   strokePath,
   traceCircle,
-  tracePolygon,
   traceRect,
   traceRepeated,
   transformLayer,
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawRidge } from '@/art/layers/terrain';
+import { drawRidge, traceMudCracks } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
@@ -38,24 +36,6 @@ function drawThermometer(): Layer {
     strokePath(scaleMarks, '#7A1420', 3),
     strokePath(gloss, '#FFFFFFAA', 6),
   ]);
-}
-
-/** Plates of dried mud on a jittered grid whose rows grow towards the viewer. */
-function traceMudPlates(): string {
-  const getRandom = createRandomGenerator(5);
-  const rows = [452, 464, 482, 508, 546, 600, 690].map((y) => {
-    const spacing = (y - 400) * 0.62;
-    return Array.from({ length: 19 }, (_, index): Point => [
-      250 + (index - 9 + getRandom(-0.36, 0.36)) * spacing,
-      y + getRandom(-0.13, 0.13) * (y - 452),
-    ]);
-  });
-  return traceRepeated(rows.length - 1, (rowIndex) => {
-    const [farRow, nearRow] = rows.slice(rowIndex);
-    return traceRepeated(farRow.length - 1, (index) =>
-      tracePolygon(farRow[index], farRow[index + 1], nearRow[index + 1], nearRow[index]),
-    );
-  });
 }
 
 function drawWiltedFlower(): Layer {
@@ -91,10 +71,8 @@ export default function drawScorchingHeat(): CardArt {
       fillCircle(...sunCenter, 146, createRadialGradient(['#FFFFF0', '#FFF3A8', '#FFD23D'])),
       drawRidge({ seed: 4, y: 456, height: 34, peakCount: 4, fill: '#D1521F' }),
       fillRect(0, 452, 500, 248, '#6B2014'),
-      fillPath(traceMudPlates(), createGradient(['#FBB45A', '#C25A24', '#7A2A18']), {
-        stroke: createGradient(['#C25A24', [0.3, '#5A1812'], '#3A0F0F']),
-        strokeWidth: 4,
-      }),
+      fillRect(0, 452, 500, 248, createGradient(['#FBB45A', '#C25A24', '#7A2A18'])),
+      strokePath(traceMudCracks(432), '#6E2414CC', 2.4),
       strokePath(heatShimmer, createGradient(['#FFF6C400', '#FFF6C4CC']), 4),
       fillEllipse(226, 556, 84, 15, '#3A0F0F88'),
       drawWiltedFlower(),

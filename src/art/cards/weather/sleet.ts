@@ -15,11 +15,11 @@ import {
   type Transform,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
 import { drawSnowCrystals } from '@/art/layers/iceCrystals';
+import { drawDots, drawRain } from '@/art/layers/particles';
 import { drawSky } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
-import { drawRippleRings, drawSplashCrown, traceDrip } from '@/art/layers/waterDrops';
-import { drawDots, drawRain } from '@/art/layers/weather';
+import { drawRippleRings, drawSplashCrown, traceDrip } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -50,7 +50,7 @@ function drawBoot(transform: Transform, litColor: Color, shadowColor: Color): La
 export default function drawSleet(): CardArt {
   const street = [
     drawSky('#4A5C78', '#8CA0B5', '#C3CED6', '#C3CED6'),
-    drawStreetFront({
+    drawBuildingRow({
       seed: 7,
       y: 440,
       height: 220,

@@ -12,10 +12,11 @@ import {
   type Point,
 } from '@/art/drawing';
 import { drawSnowCrystals } from '@/art/layers/iceCrystals';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawDots } from '@/art/layers/particles';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawHills, drawPines } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

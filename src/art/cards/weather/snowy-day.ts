@@ -18,9 +18,10 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawSnowCrystals } from '@/art/layers/iceCrystals';
+import { drawDots } from '@/art/layers/particles';
 import { drawSky } from '@/art/layers/sky';
-import { drawHills, drawPines, tracePine } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines, tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

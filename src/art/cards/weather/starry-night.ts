@@ -5,7 +5,6 @@ import {
   roundCoordinate,
   strokePath,
   traceCircle,
-  traceCurve,
   traceLine,
   traceScattered,
   type Circle,
@@ -13,8 +12,9 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
+import { traceSpiral } from '@/art/layers/spirals';
 import { drawHills } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
@@ -30,10 +30,8 @@ const HALOED_STARS: Circle[] = [
 /** Dashed concentric spirals that imitate brush strokes. */
 function drawSkySwirl(center: Point, radius: number): Layer {
   return ['#3F73DBAA', '#8FD0F5B0', '#2A4FB8', '#E3F3E0A0'].map((color, armIndex) => {
-    const points = Array.from({ length: 30 }, (_, index) =>
-      getPolarPoint(center, (radius * (index + 1)) / 30, armIndex * 90 + index * 24),
-    );
-    return strokePath(traceCurve(...points), color, 5, { dashPattern: [20 + armIndex * 5, 11] });
+    const spiral = traceSpiral({ center, radius, startDeg: armIndex * 90, turnCount: 1.9 });
+    return strokePath(spiral, color, 5, { dashPattern: [20 + armIndex * 5, 11] });
   });
 }
 
@@ -83,7 +81,7 @@ export default function drawStarryNight(): CardArt {
       drawHills({ seed: 3, y: 520, height: 80, peakCount: 2, fill: '#22459A' }),
       drawHills({ seed: 6, y: 550, height: 50, fill: '#172F75' }),
       fillPath(church, '#0C1745'),
-      drawStreetFront({
+      drawBuildingRow({
         seed: 4,
         y: 590,
         height: 56,

@@ -18,7 +18,7 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSparkles } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';

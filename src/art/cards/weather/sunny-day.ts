@@ -1,5 +1,4 @@
 import {
-  clipLayer,
   createGradient,
   createRadialGradient,
   fillCircle,
@@ -8,18 +7,17 @@ import {
   strokePath,
   traceArc,
   traceCircle,
-  traceEllipse,
   traceRepeated,
   traceScattered,
-  transformLayer,
   type Layer,
   type Point,
   type ScatterOptions,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawBee } from '@/art/layers/bee';
+import { traceCloud } from '@/art/layers/clouds';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawSky, drawSun, traceRays } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { traceCloud } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 
@@ -71,26 +69,6 @@ function drawStalk(): Layer {
   ];
 }
 
-function drawBee(): Layer {
-  const abdomen = traceEllipse(4, 0, 25, 16);
-  const legs = 'M-14 10l-5 12M-4 14l-1 10M8 14l5 9M-27-6q-4-10-12-11';
-  return transformLayer({ x: 432, y: 356, rotationDeg: 14 }, [
-    fillPath(traceLeaf([-6, -10], 40, -80, 22) + traceLeaf([-4, -10], 40, -40, 20), '#FFFFFFD0'),
-    strokePath(legs, '#33200F', 2),
-    fillPath(abdomen, createGradient(['#FFE566', '#F59E0B'])),
-    clipLayer(
-      abdomen,
-      strokePath(
-        traceRepeated(3, (index) => `M${index * 15 - 8}-18q8 18 0 36`),
-        '#33200F',
-        7,
-      ),
-    ),
-    fillCircle(-23, 1, 10, '#33200F'),
-    fillCircle(-26, -2, 2.2, '#FFFFFF'),
-  ]);
-}
-
 function drawField(): Layer {
   const scatter: ScatterOptions = { seed: 4, count: 50, bounds: [0, 520, 500, 130] };
   return [
@@ -114,6 +92,6 @@ export default function drawSunnyDay(): CardArt {
   const clouds = fillPath(traceCloud(50, 456, 140) + traceCloud(450, 460, 120), '#FFFFFFC0');
   return {
     background: [sky, rays, sun, clouds, drawField()],
-    subject: [drawStalk(), drawFlowerHead(), drawBee()],
+    subject: [drawStalk(), drawFlowerHead(), drawBee({ x: 432, y: 356, rotationDeg: 14 })],
   };
 }

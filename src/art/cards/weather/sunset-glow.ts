@@ -15,9 +15,9 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
 import { drawSky, drawSun } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -83,7 +83,7 @@ export default function drawSunsetGlow(): CardArt {
   const sky = drawSky('#35207A', [0.28, '#B02F86'], [0.48, '#FA5F55'], [0.67, '#FFC857']);
   const sea = [
     fillRect(0, 470, 500, 230, createGradient(['#F5806B', [0.4, '#852C7A'], '#35207A'])),
-    drawReflection({ seed: 3, x: 400, y: 476, width: 130, height: 110, color: '#FFE9A8' }),
+    drawWaterHighlights({ seed: 3, x: 400, y: 476, width: 130, height: 110, color: '#FFE9A8' }),
   ];
   const clifftop = 'M0 536Q200 526 320 562Q400 600 500 620V700H0Z';
   return {

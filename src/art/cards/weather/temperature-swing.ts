@@ -9,13 +9,13 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { drawFogBand } from '@/art/layers/fogBand';
-import { drawScatteredLeaves } from '@/art/layers/leavesAndGrass';
+import { drawFogBand } from '@/art/layers/clouds';
 import { drawMoon } from '@/art/layers/moon';
+import { drawDots } from '@/art/layers/particles';
 import { drawPerson } from '@/art/layers/person';
+import { drawScatteredLeaves } from '@/art/layers/plants';
 import { drawSky, drawStars, drawSun, traceRays } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

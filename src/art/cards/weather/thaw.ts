@@ -10,10 +10,10 @@ import {
   type Point,
   type Transform,
 } from '@/art/drawing';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
 import { drawSky, drawSun } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
-import { drawRippleRings, traceDrip } from '@/art/layers/waterDrops';
+import { drawPines } from '@/art/layers/trees';
+import { drawRippleRings, traceDrip } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 

@@ -10,9 +10,10 @@ import {
 import { drawBillows } from '@/art/layers/billows';
 import { drawSnowCrystals } from '@/art/layers/iceCrystals';
 import { drawLightningBolt } from '@/art/layers/lightningBolt';
+import { drawDots } from '@/art/layers/particles';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawPines, drawRidge } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawRidge } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

@@ -1,9 +1,9 @@
 import { createGradient, fillPath, traceCircle, traceRect, type Layer } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawLightningBolt } from '@/art/layers/lightningBolt';
+import { drawRain } from '@/art/layers/particles';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawRain } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

@@ -15,11 +15,11 @@ import {
   type Point,
   type Transform,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
 import { drawMoon } from '@/art/layers/moon';
+import { drawDots } from '@/art/layers/particles';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -93,7 +93,7 @@ export default function drawTropicalNight(): CardArt {
       drawGlow({ x: 252, y: 206, radius: 140, color: '#FFE3C2' }),
       drawMoon({ x: 252, y: 206, radius: 38 }),
       fillRect(0, 440, 500, 130, createGradient(['#5A2F85', '#1F2A66'])),
-      drawReflection({ seed: 3, x: 252, y: 446, width: 180, height: 100, color: '#FFD9B888' }),
+      drawWaterHighlights({ seed: 3, x: 252, y: 446, width: 180, height: 100, color: '#FFD9B888' }),
       fillPath(beach, createGradient(['#6B3560', PALM_COLOR])),
     ],
     subject: [

@@ -10,10 +10,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawRain } from '@/art/layers/particles';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawSplashCrown, drawWaterBeads, traceDrip } from '@/art/layers/waterDrops';
-import { drawRain } from '@/art/layers/weather';
+import { drawSplashCrown, drawWaterBeads, traceDrip } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 

@@ -11,10 +11,10 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawSnowCrystals } from '@/art/layers/iceCrystals';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawRain } from '@/art/layers/particles';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky } from '@/art/layers/sky';
 import { drawHills, drawRidge } from '@/art/layers/terrain';
-import { drawRain } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

@@ -9,10 +9,12 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { traceCloud } from '@/art/layers/clouds';
 import { drawExplorerChild } from '@/art/layers/explorerChild';
+import { drawDots } from '@/art/layers/particles';
 import { drawSky, drawStars } from '@/art/layers/sky';
-import { drawHills, drawPines } from '@/art/layers/terrain';
-import { drawDots, traceCloud } from '@/art/layers/weather';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

@@ -11,12 +11,12 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
+import { traceCloud } from '@/art/layers/clouds';
 import { drawExplorerChild } from '@/art/layers/explorerChild';
 import { drawGlobe } from '@/art/layers/globe';
 import { drawMoon } from '@/art/layers/moon';
 import { drawGlow, drawSky, drawStars, drawSun } from '@/art/layers/sky';
-import { tracePine } from '@/art/layers/terrain';
-import { traceCloud } from '@/art/layers/weather';
+import { tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

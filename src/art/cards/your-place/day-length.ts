@@ -11,10 +11,10 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { traceCloud } from '@/art/layers/clouds';
 import { drawMoon } from '@/art/layers/moon';
 import { traceRadialTicks } from '@/art/layers/scaleMarks';
 import { drawGlow, drawSparkles, drawStars, drawSun } from '@/art/layers/sky';
-import { traceCloud } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

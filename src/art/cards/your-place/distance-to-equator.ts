@@ -8,19 +8,16 @@ import {
   fillRect,
   getPolarPoint,
   strokePath,
-  traceEllipse,
   tracePolygon,
   traceRepeated,
-  transformLayer,
-  type Color,
   type Layer,
   type Point,
-  type Transform,
 } from '@/art/drawing';
+import { traceCloud } from '@/art/layers/clouds';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky, drawSun } from '@/art/layers/sky';
-import { traceCloud } from '@/art/layers/weather';
+import { drawAcacia } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -63,13 +60,6 @@ function drawGiraffe(): Layer {
     ]),
     fillCircle(346, 147, 4, '#2A1410'),
   ];
-}
-
-function drawAcacia(transform: Transform, color: Color): Layer {
-  return transformLayer(transform, [
-    strokePath('M0 0L2-34L-26-66M2-34L28-68M2-40L0-70', color, 5),
-    fillPath(traceEllipse(0, -72, 62, 11) + traceEllipse(6, -84, 38, 10), color),
-  ]);
 }
 
 export default function drawDistanceToEquator(): CardArt {

@@ -13,9 +13,9 @@ import {
 } from '@/art/drawing';
 import { drawExplorerChild } from '@/art/layers/explorerChild';
 import { traceIceSpikes } from '@/art/layers/iceCrystals';
+import { drawDots } from '@/art/layers/particles';
 import { drawSky, drawSun } from '@/art/layers/sky';
 import { drawRidge } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

@@ -17,10 +17,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
+import { traceCloud } from '@/art/layers/clouds';
 import { traceRadialTicks } from '@/art/layers/scaleMarks';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { tracePine } from '@/art/layers/terrain';
-import { traceCloud } from '@/art/layers/weather';
+import { tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 

@@ -12,10 +12,10 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { traceCloud } from '@/art/layers/clouds';
 import { drawMoon } from '@/art/layers/moon';
 import { drawSky, drawStars } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { traceCloud } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

@@ -14,12 +14,11 @@ import {
   type Layer,
   type Transform,
 } from '@/art/drawing';
-import { traceFrondPalm } from '@/art/layers/frondPalm';
 import { traceLand } from '@/art/layers/globe';
 import { drawMapPin } from '@/art/layers/mapPin';
+import { drawDots } from '@/art/layers/particles';
 import { drawGlow, drawSky, drawSun } from '@/art/layers/sky';
-import { tracePine } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
+import { tracePalm, tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -74,7 +73,7 @@ function drawSunnyTown(): Layer {
     fillPath(roofs, '#E8603A'),
     fillPath(doors, '#2A66B8'),
     fillEllipse(0, 92, 130, 40, '#F7C65E'),
-    fillPath(traceFrondPalm([74, 66], [60, -30], 42), '#16804E'),
+    fillPath(tracePalm([74, 66], [60, -30], 42), '#16804E'),
   ];
 }
 

@@ -15,7 +15,7 @@ import {
   type Transform,
 } from '@/art/drawing';
 import { drawGlobe } from '@/art/layers/globe';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';

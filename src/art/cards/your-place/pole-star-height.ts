@@ -1,6 +1,5 @@
 import {
   createGradient,
-  createRandomGenerator,
   fillPath,
   fillRect,
   formatPoint,
@@ -8,33 +7,22 @@ import {
   strokePath,
   traceArc,
   traceLine,
-  traceRepeated,
-  type Color,
   type Layer,
   type Point,
 } from '@/art/drawing';
 import { drawExplorerChild } from '@/art/layers/explorerChild';
+import { traceStarTrails } from '@/art/layers/nightSky';
 import { traceRadialTicks } from '@/art/layers/scaleMarks';
 import { drawGlow, drawSky, drawSparkles } from '@/art/layers/sky';
-import { drawReflection, drawRidge, tracePine } from '@/art/layers/terrain';
+import { drawRidge } from '@/art/layers/terrain';
+import { tracePine } from '@/art/layers/trees';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
 const OBSERVER: Point = [140, 392];
 const ALTITUDE_DEG = 45;
 const POLE_STAR = getPolarPoint(OBSERVER, 360, -ALTITUDE_DEG);
-
-function drawStarArcs(seed: number, color: Color): Layer {
-  const getRandom = createRandomGenerator(seed);
-  return strokePath(
-    traceRepeated(56, (index) => {
-      const startDeg = index < 16 ? getRandom(0, 360) : getRandom(50, 200);
-      return traceArc(POLE_STAR, 26 + index * 8 + seed, startDeg, startDeg + 26);
-    }),
-    color,
-    1.7,
-  );
-}
 
 function drawAltitudeAngle(): Layer {
   const arc = traceArc(OBSERVER, 250, -ALTITUDE_DEG, 0);
@@ -62,7 +50,7 @@ function drawAltitudeAngle(): Layer {
 export default function drawPoleStarHeight(): CardArt {
   const lake = [
     fillRect(0, 392, 500, 308, createGradient(['#2A9A96', [0.5, '#0A3048']])),
-    drawReflection({ seed: 2, x: 394, y: 408, width: 60, height: 120, color: '#CFF0FF59' }),
+    drawWaterHighlights({ seed: 2, x: 394, y: 408, width: 60, height: 120, color: '#CFF0FF59' }),
   ];
   const cliff = [
     fillPath(
@@ -88,8 +76,16 @@ export default function drawPoleStarHeight(): CardArt {
   return {
     background: [
       drawSky([0, '#060F2E'], [0.32, '#0E3F5E'], [0.56, '#3FB8A8']),
-      drawStarArcs(1, '#BFE3FF80'),
-      drawStarArcs(5, '#FFE0B059'),
+      strokePath(
+        traceStarTrails({ seed: 1, pole: POLE_STAR, spacing: 8, sweepDeg: 56 }),
+        '#BFE3FF80',
+        1.7,
+      ),
+      strokePath(
+        traceStarTrails({ seed: 5, pole: POLE_STAR, spacing: 8, sweepDeg: 56 }),
+        '#FFE0B059',
+        1.7,
+      ),
       drawGlow({ x: POLE_STAR[0], y: POLE_STAR[1], radius: 100, color: '#CFF0FF', opacity: 0.85 }),
       drawRidge({ seed: 9, y: 394, height: 34, peakCount: 5, fill: '#14566A' }),
       lake,

@@ -15,7 +15,7 @@ import {
   type Point,
   type Transform,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { traceLeaf } from '@/art/layers/plants';
 import { traceRadialTicks } from '@/art/layers/scaleMarks';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';

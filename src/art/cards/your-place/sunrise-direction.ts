@@ -9,7 +9,7 @@ import {
   traceEllipse,
   type Layer,
 } from '@/art/drawing';
-import { drawFogBand } from '@/art/layers/fogBand';
+import { drawFogBand } from '@/art/layers/clouds';
 import { traceArrowTip } from '@/art/layers/scaleMarks';
 import { drawSky, drawSun, traceRays } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';

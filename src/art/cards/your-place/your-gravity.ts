@@ -11,11 +11,11 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawGrassBlades, drawScatteredLeaves, traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawDots } from '@/art/layers/particles';
+import { drawGrassBlades, drawScatteredLeaves, traceLeaf } from '@/art/layers/plants';
 import { traceRadialTicks } from '@/art/layers/scaleMarks';
 import { drawGlow, drawSky } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
 
 import type { CardArt } from '../cardArt';
 

@@ -7,12 +7,12 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
+import { traceCloud } from '@/art/layers/clouds';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
 import { drawExplorerChild } from '@/art/layers/explorerChild';
-import { traceFrondPalm } from '@/art/layers/frondPalm';
 import { drawSky, drawSun } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
-import { traceCloud } from '@/art/layers/weather';
+import { tracePalm } from '@/art/layers/trees';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -74,7 +74,7 @@ export default function drawYourHorizon(): CardArt {
     createGradient(['#7FE0D6', [0.3, '#1591B4'], '#0A2C62']),
   );
   const distantIsland = fillPath(
-    'M408 304Q440 282 478 313Z' + traceFrondPalm([442, 298], [448, 262], 20),
+    'M408 304Q440 282 478 313Z' + tracePalm([442, 298], [448, 262], 20),
     '#3F7F8A',
   );
   const rigging = strokePath(
@@ -95,7 +95,7 @@ export default function drawYourHorizon(): CardArt {
       distantIsland,
       sea,
       strokePath('M0 336Q250 270 500 316', '#FFFBE0', 3),
-      drawReflection({ seed: 3, x: 390, y: 316, width: 130, height: 230, color: '#FFF3C480' }),
+      drawWaterHighlights({ seed: 3, x: 390, y: 316, width: 130, height: 230, color: '#FFF3C480' }),
       sailingBoat,
       rigging,
       drawDistantBirds(

@@ -9,11 +9,11 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
 import { drawMoon } from '@/art/layers/moon';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
-import { traceDrip } from '@/art/layers/waterDrops';
+import { traceDrip } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
@@ -85,7 +85,7 @@ export default function drawYourTwilight(): CardArt {
         rotationDeg: 65,
         shadowColor: '#5A5FC0',
       }),
-      drawStreetFront({
+      drawBuildingRow({
         seed: 3,
         y: 560,
         height: 84,
@@ -93,7 +93,7 @@ export default function drawYourTwilight(): CardArt {
         fill: '#8A4682',
         windowColor: '#FFD98A',
       }),
-      drawStreetFront({
+      drawBuildingRow({
         seed: 8,
         y: 630,
         height: 116,

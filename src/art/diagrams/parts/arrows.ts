@@ -8,7 +8,7 @@ import {
   type Paint,
   type Point,
 } from '@/art/drawing';
-import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/organicPaths';
+import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/bezierCurves';
 import { traceArrowTip } from '@/art/layers/scaleMarks';
 
 /** The default colors of sunlight, warm air, cold air and other movement. */

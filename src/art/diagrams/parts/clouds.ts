@@ -11,7 +11,7 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { drawRain } from '@/art/layers/weather';
+import { drawRain } from '@/art/layers/particles';
 
 /** The colors of a cloud's sunlit top and of its base. */
 type CloudPalette = readonly [top: Color, base: Color];

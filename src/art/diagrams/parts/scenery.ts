@@ -15,8 +15,8 @@ import {
   type ScatterOptions,
   type Transform,
 } from '@/art/drawing';
-import { traceLobeChain } from '@/art/layers/lobeChain';
-import { traceDrip } from '@/art/layers/waterDrops';
+import { traceBillows } from '@/art/layers/billows';
+import { traceDrip } from '@/art/layers/water';
 
 /** A cottage that is 60 wide at `scale` 1, standing on the origin. */
 export function drawCottage(
@@ -86,7 +86,7 @@ export function drawSweatingChild(transform: Transform): Layer {
       'M-12-134h24l22 2v16l-13 4v40h-42v-34l-14-6Q-28-132-12-134Z',
       createGradient(['#FFFFFF', '#FFE3B8']),
     ),
-    fillPath(traceLobeChain(2, [-17, -164, 11], [0, -178, 13], [17, -166, 11]), '#2E1A16'),
+    fillPath(traceBillows(2, [-17, -164, 11], [0, -178, 13], [17, -166, 11]), '#2E1A16'),
     fillEllipse(0, -153, 20, 20, skinColor),
     fillPath(traceCircle(-12, -148, 5) + traceCircle(12, -148, 5), '#EF44448C'),
     fillPath(

@@ -11,9 +11,9 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
+import { traceCloud } from '@/art/layers/clouds';
 import { traceRadialTicks } from '@/art/layers/scaleMarks';
 import { drawHills } from '@/art/layers/terrain';
-import { traceCloud } from '@/art/layers/weather';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, MOTION_COLOR } from '../parts/arrows';

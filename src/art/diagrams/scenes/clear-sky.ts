@@ -1,6 +1,6 @@
 import { createAbsoluteGradient, fadeLayer } from '@/art/drawing';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
-import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
+import { drawGrassBlades } from '@/art/layers/plants';
 import { drawHills, drawRidge } from '@/art/layers/terrain';
 
 import type { Diagram } from '../diagram';

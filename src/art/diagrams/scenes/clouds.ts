@@ -9,7 +9,7 @@ import {
 } from '@/art/drawing';
 import { drawSun } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { drawWaterBeads } from '@/art/layers/waterDrops';
+import { drawWaterBeads } from '@/art/layers/water';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, drawGuide, drawRay, LIGHT_COLOR, WARM_COLOR } from '../parts/arrows';

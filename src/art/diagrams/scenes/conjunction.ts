@@ -3,7 +3,8 @@ import { drawMoon } from '@/art/layers/moon';
 import { drawPerson } from '@/art/layers/person';
 import { drawGlowingPlanet, drawPlanet } from '@/art/layers/planets';
 import { drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawHills, drawPines } from '@/art/layers/terrain';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, drawGuide, LIGHT_COLOR, MOTION_COLOR } from '../parts/arrows';

@@ -1,6 +1,6 @@
 import { createAbsoluteGradient, createGradient, fillPath, strokePath } from '@/art/drawing';
 import { drawStars, drawSun } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { Diagram } from '../diagram';
 import { COLD_COLOR, drawGuide, drawWave, WARM_COLOR } from '../parts/arrows';

@@ -10,7 +10,8 @@ import {
 } from '@/art/drawing';
 import { drawPerson } from '@/art/layers/person';
 import { drawSun } from '@/art/layers/sky';
-import { drawHills, drawPines } from '@/art/layers/terrain';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { Diagram } from '../diagram';
 import { drawBackdrop, drawGround } from '../parts/backdrops';

@@ -1,6 +1,7 @@
 import { createGradient, fillRect } from '@/art/drawing';
 import { drawGlow, drawSparkles, drawStars, drawSun } from '@/art/layers/sky';
-import { drawPines, drawRidge } from '@/art/layers/terrain';
+import { drawRidge } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, drawRay, drawWave } from '../parts/arrows';

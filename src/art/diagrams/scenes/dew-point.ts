@@ -12,9 +12,9 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { traceMarkGrid } from '@/art/layers/markGrid';
+import { drawDots } from '@/art/layers/particles';
 import { drawGlow } from '@/art/layers/sky';
-import { drawWaterBeads } from '@/art/layers/waterDrops';
-import { drawDots } from '@/art/layers/weather';
+import { drawWaterBeads } from '@/art/layers/water';
 
 import type { Diagram } from '../diagram';
 import {

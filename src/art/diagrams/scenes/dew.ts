@@ -1,8 +1,8 @@
 import { createGradient, fillPath, traceCircles, type Circle, type Point } from '@/art/drawing';
-import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
-import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/organicPaths';
+import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { drawGrassBlades } from '@/art/layers/plants';
 import { drawSparkles, drawStars, drawSun } from '@/art/layers/sky';
-import { drawWaterBeads } from '@/art/layers/waterDrops';
+import { drawWaterBeads } from '@/art/layers/water';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, drawWave, MOTION_COLOR } from '../parts/arrows';

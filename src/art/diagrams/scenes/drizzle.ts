@@ -9,9 +9,10 @@ import {
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
 import { drawExplorerChild } from '@/art/layers/explorerChild';
-import { drawHills, drawPines } from '@/art/layers/terrain';
-import { drawWaterBeads } from '@/art/layers/waterDrops';
-import { drawRain } from '@/art/layers/weather';
+import { drawRain } from '@/art/layers/particles';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
+import { drawWaterBeads } from '@/art/layers/water';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, MOTION_COLOR } from '../parts/arrows';

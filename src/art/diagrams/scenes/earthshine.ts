@@ -1,8 +1,8 @@
 import { createGradient, fillPath, transformLayer, type Layer } from '@/art/drawing';
+import { traceCloud } from '@/art/layers/clouds';
 import { drawMoon } from '@/art/layers/moon';
 import { drawPerson } from '@/art/layers/person';
 import { drawGlow } from '@/art/layers/sky';
-import { traceCloud } from '@/art/layers/weather';
 
 import type { Diagram } from '../diagram';
 import { drawRay, LIGHT_COLOR } from '../parts/arrows';

@@ -8,10 +8,10 @@ import {
   type Color,
   type Layer,
 } from '@/art/drawing';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
 import { drawExplorerChild } from '@/art/layers/explorerChild';
-import { traceTaperedCurve } from '@/art/layers/organicPaths';
 import { drawSun } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import { DIAGRAM_HEIGHT, DIAGRAM_WIDTH, type Diagram } from '../diagram';
 import { COLD_COLOR, drawArrow, MOTION_COLOR } from '../parts/arrows';

@@ -1,7 +1,8 @@
 import { createGradient, fillPath, fillRect, type Layer } from '@/art/drawing';
 import { drawBillows, traceBillows } from '@/art/layers/billows';
 import { drawGlow, drawStars, drawSun } from '@/art/layers/sky';
-import { drawHills, drawPines } from '@/art/layers/terrain';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, drawWave, MOTION_COLOR } from '../parts/arrows';
@@ -32,7 +33,7 @@ export default function drawFogDiagram(): Diagram {
       drawGround(['#2F5C7A', '#16304F'], [0, 176], [90, 170], [150, 290], [220, 340]),
       drawGround(['#9ACB6B', '#3A7F5C'], [290, 340], [380, 296], [450, 226], [500, 220]),
       fillPath(
-        traceBillows({ seed: 7, from: [140, 262], to: [380, 268], radius: 26 }),
+        traceBillows(7, [140, 262, 26], [380, 268, 26]),
         createGradient(['#FFFFFF', '#FFFFFFE6', '#FFFFFF00']),
       ),
       drawGlow({ x: 256, y: 300, radius: 220, radiusY: 70, color: '#FFFFFF', opacity: 1 }),

@@ -1,10 +1,10 @@
 import { createGradient, fillEllipse, fillPath, strokePath } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { drawFogBand } from '@/art/layers/fogBand';
+import { drawFogBand } from '@/art/layers/clouds';
 import { traceFrostNeedles, traceIceSpikes } from '@/art/layers/iceCrystals';
 import { drawGlow } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
-import { drawWaterBeads, generateBeads } from '@/art/layers/waterDrops';
+import { drawPines } from '@/art/layers/trees';
+import { drawWaterBeads, generateBeads } from '@/art/layers/water';
 
 import type { Diagram } from '../diagram';
 import { COLD_COLOR, drawArrow, MOTION_COLOR } from '../parts/arrows';

@@ -9,7 +9,7 @@ import {
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
 import { drawSnowCrystals, traceIceSpikes } from '@/art/layers/iceCrystals';
-import { drawPines } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { Diagram } from '../diagram';
 import { drawGuide } from '../parts/arrows';

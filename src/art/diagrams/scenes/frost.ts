@@ -1,10 +1,11 @@
 import { fillPath, strokePath, type Layer, type Point } from '@/art/drawing';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
 import { traceDendrite, traceFrostNeedles } from '@/art/layers/iceCrystals';
-import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
 import { drawMoon } from '@/art/layers/moon';
-import { traceTaperedCurve } from '@/art/layers/organicPaths';
+import { drawGrassBlades } from '@/art/layers/plants';
 import { drawGlow, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawHills, drawPines } from '@/art/layers/terrain';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, drawWave, MOTION_COLOR, WARM_COLOR } from '../parts/arrows';

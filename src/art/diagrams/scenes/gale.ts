@@ -10,10 +10,10 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { traceBillows } from '@/art/layers/billows';
 import { traceLand } from '@/art/layers/globe';
-import { drawScatteredLeaves } from '@/art/layers/leavesAndGrass';
-import { traceLobeChain } from '@/art/layers/lobeChain';
-import { traceTaperedCurve } from '@/art/layers/organicPaths';
+import { drawScatteredLeaves } from '@/art/layers/plants';
 import { drawGlow } from '@/art/layers/sky';
 
 import type { Diagram } from '../diagram';
@@ -47,7 +47,7 @@ function drawCloudBand(startDeg: number): Layer {
   return [
     fillPath(wisps, '#FFFFFF59'),
     strokePath(traceCurve(...spine), '#FFFFFF38', 46),
-    fillPath(traceLobeChain(startDeg, ...lobes), createGradient(['#FFFFFF', '#D5E4F7'])),
+    fillPath(traceBillows(startDeg, ...lobes), createGradient(['#FFFFFF', '#D5E4F7'])),
   ];
 }
 

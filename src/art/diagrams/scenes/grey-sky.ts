@@ -1,9 +1,9 @@
 import { createGradient, fillPath, fillRect, strokePath, traceCircle } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
+import { drawDots } from '@/art/layers/particles';
 import { drawSun } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
 import { drawHills } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
 
 import type { Diagram } from '../diagram';
 import { drawRay } from '../parts/arrows';
@@ -22,7 +22,7 @@ export default function drawGreySkyDiagram(): Diagram {
       drawBackdrop('#1670D1', [0.35, '#6FC2F5'], [0.6, '#77839B'], '#B4BDCB'),
       drawSun({ x: 130, y: 30, radius: 22 }),
       drawHills({ seed: 4, y: 320, height: 44, fill: '#7F8CA3' }),
-      drawStreetFront({
+      drawBuildingRow({
         seed: 3,
         y: 340,
         height: 46,

@@ -1,7 +1,7 @@
 import { fillPath, traceCircles, type Circle } from '@/art/drawing';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
+import { drawDots } from '@/art/layers/particles';
 import { drawHills } from '@/art/layers/terrain';
-import { drawDots } from '@/art/layers/weather';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, drawGuide, MOTION_COLOR, WARM_COLOR } from '../parts/arrows';

@@ -1,6 +1,6 @@
 import { createGradient, fillPath, fillRect, strokePath, transformLayer } from '@/art/drawing';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
 import { drawSun } from '@/art/layers/sky';
-import { drawStreetFront } from '@/art/layers/streetFront';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, drawRay, drawWave, MOTION_COLOR } from '../parts/arrows';
@@ -23,7 +23,7 @@ export default function drawHeatDiagram(): Diagram {
       drawSun({ x: 170, y: 36, radius: 24 }),
       transformLayer(
         { x: 262, y: 284, scale: 0.36 },
-        drawStreetFront({
+        drawBuildingRow({
           seed: 4,
           y: 0,
           height: 230,

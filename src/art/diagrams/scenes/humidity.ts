@@ -11,8 +11,8 @@ import {
   type Layer,
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
-import { traceLeaf } from '@/art/layers/leavesAndGrass';
-import { traceDrip } from '@/art/layers/waterDrops';
+import { traceLeaf } from '@/art/layers/plants';
+import { traceDrip } from '@/art/layers/water';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, drawWave, MOTION_COLOR } from '../parts/arrows';

@@ -8,7 +8,7 @@ import {
 } from '@/art/drawing';
 import { drawPlanet } from '@/art/layers/planets';
 import { drawGlow, drawSparkles } from '@/art/layers/sky';
-import { tracePine } from '@/art/layers/terrain';
+import { tracePine } from '@/art/layers/trees';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, drawGuide, MOTION_COLOR } from '../parts/arrows';

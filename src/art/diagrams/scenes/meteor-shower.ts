@@ -11,8 +11,8 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
+import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/bezierCurves';
 import { drawMeteors } from '@/art/layers/meteorShower';
-import { getBezierOffsetPoint, traceTaperedCurve } from '@/art/layers/organicPaths';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, drawGuide, LIGHT_COLOR, MOTION_COLOR } from '../parts/arrows';

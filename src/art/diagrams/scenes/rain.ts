@@ -1,8 +1,8 @@
 import { createGradient, fillPath, strokePath, traceCircle } from '@/art/drawing';
 import { drawSnowCrystals } from '@/art/layers/iceCrystals';
+import { drawDots } from '@/art/layers/particles';
 import { drawHills } from '@/art/layers/terrain';
-import { drawWaterBeads } from '@/art/layers/waterDrops';
-import { drawDots } from '@/art/layers/weather';
+import { drawWaterBeads } from '@/art/layers/water';
 
 import type { Diagram } from '../diagram';
 import { COLD_COLOR, drawArrow } from '../parts/arrows';

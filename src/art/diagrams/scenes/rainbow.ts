@@ -11,9 +11,9 @@ import {
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
 import { drawExplorerChild } from '@/art/layers/explorerChild';
+import { drawRain } from '@/art/layers/particles';
 import { drawSun } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { drawRain } from '@/art/layers/weather';
 
 import type { Diagram } from '../diagram';
 import { drawRay } from '../parts/arrows';

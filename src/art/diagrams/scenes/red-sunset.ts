@@ -1,7 +1,7 @@
 import { createAbsoluteGradient, createRadialGradient, fillCircle } from '@/art/drawing';
 import { drawPerson } from '@/art/layers/person';
 import { drawGlow } from '@/art/layers/sky';
-import { drawPines } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { Diagram } from '../diagram';
 import { drawRay, drawWave } from '../parts/arrows';

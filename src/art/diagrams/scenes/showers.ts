@@ -1,5 +1,5 @@
 import { fillEllipse } from '@/art/drawing';
-import { drawCloudStreaks } from '@/art/layers/cloudStreaks';
+import { drawCloudStreaks } from '@/art/layers/clouds';
 import { drawSun } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 

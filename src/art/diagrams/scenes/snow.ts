@@ -11,11 +11,12 @@ import {
 } from '@/art/drawing';
 import { drawBillows } from '@/art/layers/billows';
 import { drawSnowCrystals, traceDendrite } from '@/art/layers/iceCrystals';
+import { drawDots } from '@/art/layers/particles';
 import { traceRadialTicks } from '@/art/layers/scaleMarks';
 import { drawGlow } from '@/art/layers/sky';
-import { drawHills, drawPines } from '@/art/layers/terrain';
-import { drawWaterBeads } from '@/art/layers/waterDrops';
-import { drawDots } from '@/art/layers/weather';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
+import { drawWaterBeads } from '@/art/layers/water';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, MOTION_COLOR } from '../parts/arrows';

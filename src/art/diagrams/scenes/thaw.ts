@@ -10,12 +10,13 @@ import {
   transformLayer,
   type Layer,
 } from '@/art/drawing';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
-import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
-import { traceTaperedCurve } from '@/art/layers/organicPaths';
+import { drawGrassBlades } from '@/art/layers/plants';
 import { drawSun } from '@/art/layers/sky';
-import { drawHills, drawPines } from '@/art/layers/terrain';
-import { drawRippleRings, traceDrip } from '@/art/layers/waterDrops';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
+import { drawRippleRings, traceDrip } from '@/art/layers/water';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, drawRay, MOTION_COLOR, WARM_COLOR } from '../parts/arrows';

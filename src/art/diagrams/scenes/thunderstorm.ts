@@ -9,9 +9,9 @@ import {
   type Layer,
   type Point,
 } from '@/art/drawing';
+import { traceBillows } from '@/art/layers/billows';
 import { drawSnowCrystals } from '@/art/layers/iceCrystals';
 import { drawLightningBolt } from '@/art/layers/lightningBolt';
-import { traceLobeChain } from '@/art/layers/lobeChain';
 import { drawGlow, drawSparkles } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
@@ -71,7 +71,7 @@ export default function drawThunderstormDiagram(): Diagram {
       ),
       drawCloseUp({ x: 250, y: 108, radius: 35 }, [
         drawSnowCrystals([[-10, -11, 15]]),
-        fillPath(traceLobeChain(3, [8, 12, 9], [15, 13, 9]), '#E0EAFF'),
+        fillPath(traceBillows(3, [8, 12, 9], [15, 13, 9]), '#E0EAFF'),
         drawSparkles([[2, 1, 10]], LIGHT_COLOR),
       ]),
       drawArrow(WARM_COLOR, 13, [20, 292], [140, 294], [148, 160]),

@@ -12,7 +12,8 @@ import { drawExplorerChild } from '@/art/layers/explorerChild';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
 import { drawGlowingPlanet } from '@/art/layers/planets';
 import { drawGlow, drawSparkles } from '@/art/layers/sky';
-import { drawPines, drawRidge } from '@/art/layers/terrain';
+import { drawRidge } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 
 import type { Diagram } from '../diagram';
 import { drawRay } from '../parts/arrows';

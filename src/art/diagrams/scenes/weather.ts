@@ -1,7 +1,8 @@
 import { createAbsoluteGradient, createGradient, fillPath, fillRect } from '@/art/drawing';
-import { traceTaperedCurve } from '@/art/layers/organicPaths';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
 import { drawSun } from '@/art/layers/sky';
-import { drawPines, drawReflection } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { Diagram } from '../diagram';
 import { drawArrow, drawRay, drawWave, LIGHT_COLOR, MOTION_COLOR } from '../parts/arrows';
@@ -22,7 +23,7 @@ export default function drawWeatherDiagram(): Diagram {
   ];
   const sea = [
     fillRect(0, 258, 300, 82, WATER_GRADIENT),
-    drawReflection({ seed: 2, x: 66, y: 268, width: 110, height: 60, color: '#FFF7CCB3' }),
+    drawWaterHighlights({ seed: 2, x: 66, y: 268, width: 110, height: 60, color: '#FFF7CCB3' }),
   ];
   const land = [
     fillPath('M168 340Q190 280 262 256H330V340Z', '#F7E2A8'),

@@ -1,8 +1,8 @@
 import { createGradient, fillPath, fillRect, transformLayer, type Layer } from '@/art/drawing';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
-import { drawGrassBlades } from '@/art/layers/leavesAndGrass';
+import { drawGrassBlades } from '@/art/layers/plants';
 import { drawGlow, drawSun } from '@/art/layers/sky';
-import { drawReflection } from '@/art/layers/terrain';
+import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { Diagram } from '../diagram';
 import { COLD_COLOR, drawArrow, drawRay, MOTION_COLOR, WARM_COLOR } from '../parts/arrows';
@@ -23,7 +23,7 @@ export default function drawWindDiagram(): Diagram {
       drawBackdrop('#3A9FE8', [0.5, '#9ADAF7'], [0.8, '#F2FAF2']),
       drawSun({ x: 456, y: 42, radius: 24 }),
       fillRect(0, 268, 500, 72, createGradient(['#2FB7DE', '#0A62AE'])),
-      drawReflection({ seed: 4, x: 80, y: 280, width: 130, height: 56, color: '#FFFFFF66' }),
+      drawWaterHighlights({ seed: 4, x: 80, y: 280, width: 130, height: 56, color: '#FFFFFF66' }),
       drawGround(['#FFFFFF', '#D5F3FA'], [212, 340], [250, 280], [340, 260], [500, 262]),
       drawGround(['#FFE6A3', '#E9A94D'], [226, 340], [264, 276], [380, 248], [500, 254]),
       drawGlow({ x: 400, y: 256, radius: 120, radiusY: 50, color: WARM_COLOR }),

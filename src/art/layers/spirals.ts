@@ -1,11 +1,41 @@
 import {
   createRandomGenerator,
+  formatPoint,
   getPolarPoint,
   traceCurve,
   traceRepeated,
-  formatPoint,
   type Point,
 } from '../drawing';
+
+interface SpiralOptions {
+  center: Point;
+  radius: number;
+  radiusY?: number;
+  startDeg: number;
+  turnCount: number;
+}
+
+const SPIRAL_STEP_DEG = 30;
+
+/** Stroke data of an Archimedean spiral that runs clockwise from `center` out to `radius`. */
+export function traceSpiral({
+  center: [x, y],
+  radius,
+  radiusY = radius,
+  startDeg,
+  turnCount,
+}: SpiralOptions): string {
+  const pointCount = Math.round((turnCount * 360) / SPIRAL_STEP_DEG) + 1;
+  const points = Array.from({ length: pointCount }, (_, index): Point => {
+    const [unitX, unitY] = getPolarPoint(
+      [0, 0],
+      (index + 1) / pointCount,
+      startDeg + index * SPIRAL_STEP_DEG,
+    );
+    return [x + unitX * radius, y + unitY * radiusY];
+  });
+  return traceCurve(...points);
+}
 
 /** A logarithmic spiral about the origin. */
 export interface SpiralArm {

@@ -13,7 +13,7 @@ import {
 import { drawSparkles } from './sky';
 
 /** The translucent, outlined body of a constellation's mythical figure. */
-export function drawStarFigure(outline: string, detailLines: string, color: Color): Layer {
+export function drawConstellationFigure(outline: string, detailLines: string, color: Color): Layer {
   return [
     strokePath(outline, setAlpha(color, 0.12), 12),
     fillPath(outline, createGradient([setAlpha(color, 0.5), setAlpha(color, 0.2)]), {
@@ -25,7 +25,7 @@ export function drawStarFigure(outline: string, detailLines: string, color: Colo
 }
 
 /** Draws `stars` with halos, and joins the stars of each of `chains` with a line. */
-export function drawStarPattern<Name extends string>(
+export function drawConstellationStars<Name extends string>(
   stars: Record<Name, Circle>,
   chains: NoInfer<Name>[][],
 ): Layer {

@@ -11,7 +11,7 @@ import {
   type Point,
 } from '../drawing';
 
-interface StreetFrontOptions {
+interface BuildingRowOptions {
   seed: number;
   /** The y coordinate of the ground. */
   y: number;
@@ -28,7 +28,7 @@ const WINDOW_COLUMN_COUNT = 3;
 const LIT_WINDOW_FRACTION = 0.5;
 
 /** A full-width row of buildings with lit windows, in two shapes. */
-export function drawStreetFront({
+export function drawBuildingRow({
   seed,
   y,
   height,
@@ -36,7 +36,7 @@ export function drawStreetFront({
   roofPitch = 0.55,
   fill,
   windowColor,
-}: StreetFrontOptions): Layer {
+}: BuildingRowOptions): Layer {
   const getRandom = createRandomGenerator(seed);
   const width = CARD_WIDTH / count;
   const floorHeight = width * 0.36;

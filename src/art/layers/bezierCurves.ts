@@ -1,12 +1,4 @@
-import {
-  formatPoint,
-  getPolarPoint,
-  interpolatePoint,
-  traceCurve,
-  traceRepeated,
-  type Circle,
-  type Point,
-} from '../drawing';
+import { interpolatePoint, traceCurve, type Point } from '../drawing';
 
 const SEGMENTS_PER_CURVE_DEGREE = 3;
 
@@ -46,20 +38,4 @@ export function traceTaperedCurve(
     });
   const returnEdge = traceCurve(...sampleEdge(1).reverse()).replace('M', 'L');
   return `${traceCurve(...sampleEdge(-1))}${returnEdge}Z`;
-}
-
-/** Flowers with `petalCount` rounded petals; each flower's `x` also sets its rotation. */
-export function traceBlossoms(blossoms: readonly Circle[], petalCount = 5, scale = 1): string {
-  const spreadDeg = 190 / petalCount;
-  const controlRatio = (scale * 4) / 3 / Math.cos((spreadDeg * Math.PI) / 180);
-  const outlines = blossoms.map(([x, y, radius]) =>
-    traceRepeated(petalCount, (index) => {
-      const angleDeg = x + (index * 360) / petalCount;
-      const controls = [-spreadDeg, spreadDeg].map((offsetDeg) =>
-        formatPoint(getPolarPoint([x, y], radius * controlRatio, angleDeg + offsetDeg)),
-      );
-      return `M${x} ${y}C${controls.join(' ')} ${x} ${y}Z`;
-    }),
-  );
-  return outlines.join('');
 }

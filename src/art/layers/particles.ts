@@ -3,30 +3,11 @@ import {
   strokePath,
   traceCircle,
   traceLine,
-  traceRect,
   traceScattered,
-  type Circle,
   type Color,
   type Layer,
   type ScatterOptions,
 } from '../drawing';
-
-/** Lobes of a cumulus cloud of width 1 whose base is centered on the origin. */
-const CUMULUS_LOBES: Circle[] = [
-  [-0.39, -0.11, 0.11],
-  [-0.23, -0.18, 0.15],
-  [-0.02, -0.27, 0.2],
-  [0.2, -0.19, 0.16],
-  [0.38, -0.12, 0.12],
-];
-
-/** A flat-based cumulus cloud whose base is centered on `x`, `y`. */
-export function traceCloud(x: number, y: number, width: number): string {
-  const lobes = CUMULUS_LOBES.map(([offsetX, offsetY, radius]) =>
-    traceCircle(x + offsetX * width, y + offsetY * width, radius * width),
-  );
-  return lobes.join('') + traceRect(x - width * 0.39, y - width * 0.14, width * 0.77, width * 0.14);
-}
 
 interface RainOptions extends ScatterOptions {
   color?: Color;

@@ -7,6 +7,8 @@ import {
   traceCircle,
   traceCircles,
   traceEllipse,
+  traceLine,
+  traceRepeated,
   transformLayer,
   type Circle,
   type Color,
@@ -77,4 +79,35 @@ export function drawSplashCrown(transform: Transform, fill: Paint): Layer {
     [63, -40, 3.2],
   ]);
   return transformLayer(transform, fillPath(crown + droplets, fill));
+}
+
+interface WaterHighlightOptions {
+  seed: number;
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  color: Color;
+}
+
+const REFLECTION_LINE_SPACING = 10;
+
+/** Horizontal highlights on water, centered on `x` and running down from `y`. */
+export function drawWaterHighlights({
+  seed,
+  x,
+  y,
+  width,
+  height,
+  color,
+}: WaterHighlightOptions): Layer {
+  const getRandom = createRandomGenerator(seed);
+  const lines = traceRepeated(Math.round(height / REFLECTION_LINE_SPACING), (index) => {
+    const lineY = y + index * REFLECTION_LINE_SPACING;
+    return traceLine(
+      [x - width * getRandom(0.1, 0.5), lineY],
+      [x + width * getRandom(0.1, 0.5), lineY],
+    );
+  });
+  return strokePath(lines, color, 2.6);
 }

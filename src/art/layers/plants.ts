@@ -2,7 +2,9 @@ import {
   fillPath,
   formatPoint,
   getPolarPoint,
+  traceRepeated,
   traceScattered,
+  type Circle,
   type Layer,
   type Paint,
   type Point,
@@ -49,4 +51,20 @@ export function drawGrassBlades(options: GrassOptions, fill: Paint): Layer {
     return `M${x} ${y}Q${formatPoint([x, controlY])} ${tip}Q${formatPoint([rightX, controlY])} ${formatPoint([rightX, y])}Z`;
   });
   return fillPath(blades, fill);
+}
+
+/** Flowers with `petalCount` rounded petals; each flower's `x` also sets its rotation. */
+export function traceBlossoms(blossoms: readonly Circle[], petalCount = 5, scale = 1): string {
+  const spreadDeg = 190 / petalCount;
+  const controlRatio = (scale * 4) / 3 / Math.cos((spreadDeg * Math.PI) / 180);
+  const outlines = blossoms.map(([x, y, radius]) =>
+    traceRepeated(petalCount, (index) => {
+      const angleDeg = x + (index * 360) / petalCount;
+      const controls = [-spreadDeg, spreadDeg].map((offsetDeg) =>
+        formatPoint(getPolarPoint([x, y], radius * controlRatio, angleDeg + offsetDeg)),
+      );
+      return `M${x} ${y}C${controls.join(' ')} ${x} ${y}Z`;
+    }),
+  );
+  return outlines.join('');
 }
