@@ -25,6 +25,8 @@ export function DetailScreen(props: DetailScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View
+      // A flattened view receives no escape gesture and does not confine a negative `zIndex`.
+      collapsable={false}
       onAccessibilityEscape={onDismiss}
       style={[layoutStyles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >

@@ -98,7 +98,9 @@ export function SwitchRow({
         {...content}
         accessory={
           <Switch
-            aria-label={content.title}
+            // The native `Switch` ignores `aria-label`.
+            accessibilityLabel={content.title}
+            accessibilityHint={content.detail}
             value={isOn}
             disabled={isDisabled}
             onValueChange={onChange}

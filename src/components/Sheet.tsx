@@ -3,7 +3,14 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, use, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
@@ -11,6 +18,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useContentWidth, useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { VisibilityContext } from '@/hooks/useLoopProgress';
 import { createThemedStyles } from '@/hooks/useTheme';
 import {
   durationsMs,
@@ -95,6 +103,12 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
   const maxTitleScale = getMaxTitleScale(title, useContentWidth());
   const sheetRef = useRef<BottomSheet>(null);
   const closeSheet = (): void => (isReducedMotion ? onClose() : sheetRef.current?.close());
+  const isScreenVisible = use(VisibilityContext);
+
+  // `Modal` would cover a screen that a notification or a widget opens.
+  useEffect(() => {
+    if (!isScreenVisible) onClose();
+  }, [isScreenVisible, onClose]);
 
   return (
     <Modal
@@ -106,7 +120,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
       onRequestClose={closeSheet}
     >
       {/* Takes the initial keyboard focus; focusing a control that is sliding in would scroll the sheet. */}
-      <GestureHandlerRootView tabIndex={-1} onAccessibilityEscape={closeSheet}>
+      <GestureHandlerRootView tabIndex={-1} collapsable={false} onAccessibilityEscape={closeSheet}>
         <BottomSheet
           ref={sheetRef}
           enablePanDownToClose

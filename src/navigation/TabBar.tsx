@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { TabList } from '@/components/TabList';
 import { Touchable } from '@/components/Touchable';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
@@ -36,7 +37,7 @@ export function TabBar({ tabNames, selectedIndex, onSelect }: TabBarProps): Reac
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <TabList style={styles.tabs}>
         {tabNames.map((name, index) => {
           const isSelected = index === selectedIndex;
           const color = isSelected ? 'primary' : 'textMuted';
@@ -67,7 +68,7 @@ export function TabBar({ tabNames, selectedIndex, onSelect }: TabBarProps): Reac
             </Touchable>
           );
         })}
-      </View>
+      </TabList>
     </View>
   );
 }

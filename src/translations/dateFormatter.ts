@@ -42,12 +42,14 @@ export function createDateFormatter({ formatTag, uses24HourClock }: Locale): Dat
   }
 
   const twelveHourOptions: Intl.DateTimeFormatOptions = { hour: 'numeric', hourCycle: 'h12' };
-  const timeOptions: Intl.DateTimeFormatOptions = uses24HourClock
-    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-    : { ...twelveHourOptions, minute: '2-digit' };
+  const timeOptions: Intl.DateTimeFormatOptions = { ...twelveHourOptions, minute: '2-digit' };
 
   function formatHourOfDay(hourOfDay: number): string {
-    return formatUtc(Math.round(hourOfDay * HOUR_MS), timeOptions);
+    const time = Math.round(hourOfDay * HOUR_MS);
+    // Hermes on Android maps `hourCycle: 'h23'` to the ICU symbol `k`, which formats 00:30 as 24:30.
+    return uses24HourClock
+      ? new Date(time).toISOString().slice(11, 16)
+      : formatUtc(time, timeOptions);
   }
 
   return {

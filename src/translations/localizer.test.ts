@@ -88,6 +88,10 @@ describe('dates and times', () => {
     expect(metric.formatTime(time, 'Asia/Kathmandu')).toBe('20:56');
   });
 
+  it('formats the hour after midnight as 00 on a 24-hour clock', () => {
+    expect(metric.formatHourOfDay(0.5)).toBe('00:30');
+  });
+
   it('follows the 12-hour clock setting', () => {
     expect(normalizeSpaces(us.formatTime(time, 'Europe/Berlin'))).toBe('4:11 PM');
   });

@@ -62,6 +62,8 @@ export function HeroScreen(props: HeroScreenProps): ReactElement {
 
   return (
     <View
+      // A flattened view receives no escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onBack}
       style={[layoutStyles.fill, { paddingBottom: insets.bottom }]}
     >

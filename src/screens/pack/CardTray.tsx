@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CardCover } from '@/components/card/CardCover';
 import { CardThumbnail } from '@/components/card/CardThumbnail';
+import { TabList } from '@/components/TabList';
 import { Touchable } from '@/components/Touchable';
 import type { AwardedCard } from '@/domain/pack/awardedCards';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -22,7 +23,7 @@ export function CardTray({ awards, selectedIndex, onSelect }: CardTrayProps): Re
   const { t, formatContent } = useLocalizer();
   const { colors } = useTheme();
   return (
-    <View role="tablist" style={styles.tray}>
+    <TabList style={styles.tray}>
       {awards.map(({ slot, card, tier, isRevealed }, index) => (
         <Touchable
           key={slot}
@@ -39,7 +40,7 @@ export function CardTray({ awards, selectedIndex, onSelect }: CardTrayProps): Re
           )}
         </Touchable>
       ))}
-    </View>
+    </TabList>
   );
 }
 

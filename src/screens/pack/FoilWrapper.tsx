@@ -32,7 +32,8 @@ interface WrapperPartProps {
 
 /** Peels up around the tip of the cut, then falls away in the direction of the cut. */
 function Strip({ width, cutProgress, unwrapMs }: WrapperPartProps): ReactElement {
-  const height = (width * STRIP.height) / PACK_WIDTH;
+  // The native `Svg` truncates `height` to an integer, which would remove the overlap.
+  const height = Math.ceil((width * STRIP.height) / PACK_WIDTH);
   const stripStyle = useAnimatedStyle(() => {
     const cut = cutProgress.get();
     const fall = getProgress(unwrapMs.get(), UNWRAP.stripFall);

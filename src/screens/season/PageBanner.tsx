@@ -48,24 +48,24 @@ export function PageBanner({ page }: { page: SeasonPage }): ReactElement {
   );
 
   if (!page.isComplete) return banner;
+  // `LinearGradient` clips its own shadow on iOS.
   return (
-    <LinearGradient
-      colors={TIER_STYLES.gold.frameColors}
-      start={[0, 0]}
-      end={[1, 1]}
-      style={styles.frame}
-    >
-      {banner}
-    </LinearGradient>
+    <View style={styles.glow}>
+      <LinearGradient
+        colors={TIER_STYLES.gold.frameColors}
+        start={[0, 0]}
+        end={[1, 1]}
+        style={styles.frame}
+      >
+        {banner}
+      </LinearGradient>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    padding: FRAME_WIDTH,
-    borderRadius: radii.featured,
-    boxShadow: '0 2px 14px rgba(245, 158, 11, 0.4)',
-  },
+  frame: { padding: FRAME_WIDTH, borderRadius: radii.featured },
+  glow: { borderRadius: radii.featured, boxShadow: '0 2px 14px rgba(245, 158, 11, 0.4)' },
   banner: { overflow: 'hidden' },
   illustration: { aspectRatio: PAGE_WIDTH / PAGE_HEIGHT },
   // The overlap covers the antialiased bottom edge of the illustration.

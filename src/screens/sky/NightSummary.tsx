@@ -74,5 +74,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  column: { flexGrow: 1, minWidth: '45%' },
+  // Yoga resolves this percentage against the card's width, which includes the summary's margins.
+  column: { flexGrow: 1, minWidth: '40%' },
 });

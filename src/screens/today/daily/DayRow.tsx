@@ -67,7 +67,7 @@ export const DayRow = memo(function DayRow(props: DayRowProps): ReactElement {
         <AppText
           size={15}
           weight="medium"
-          style={[styles.name, { minWidth: NAME_WIDTH * fontScale }]}
+          style={[isNarrow && styles.twoLineName, { minWidth: NAME_WIDTH * fontScale }]}
         >
           {todayText || formatDate(day.date, 'weekdayShort')}
         </AppText>
@@ -104,6 +104,7 @@ const useStyles = createThemedStyles(({ colors }) =>
     row: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: spacing.lg },
     line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     twoLines: { paddingVertical: spacing.sm, borderTopWidth: 1, borderColor: colors.divider },
-    name: { flexGrow: 1 },
+    // In one line, `flexGrow` would make Yoga stretch the content-sized parent across the whole row.
+    twoLineName: { flexGrow: 1 },
   }),
 );
