@@ -12,6 +12,8 @@ const query = Object.fromEntries(new URLSearchParams(window.location.search));
 devSettings.setState(devSettingsSchema.parse(query));
 // React Navigation would otherwise read the dev settings as route parameters.
 window.history.replaceState(null, '', window.location.pathname);
+// The browser console and browser tests change settings through this global.
+Object.assign(window, { devSettings });
 
 const runtime = createDevRuntime({
   ...createStandInServices(),

@@ -15,16 +15,20 @@ async function findAxeViolations(page: Page) {
 }
 
 for (const [stateName, state] of Object.entries(SCREEN_STATES)) {
-  for (const variant of VARIANTS) {
-    test(`${stateName} in ${variant.name} is legible and accessible`, async ({ page }) => {
-      await showState(await createAppDriver(page, variant), state);
+  test(`${stateName} is legible and accessible in every variant`, async ({ page }) => {
+    const app = await createAppDriver(page);
+    await showState(app, state);
 
+    const defects = [];
+    for (const variant of VARIANTS) {
+      await app.applyVariant(variant);
       const textDefects = await page.evaluate(findTextDefects);
       const axeViolations = PALETTE_VARIANTS.includes(variant) ? await findAxeViolations(page) : [];
+      defects.push(...[...textDefects, ...axeViolations].map((text) => `${variant.name}: ${text}`));
+    }
 
-      expect([...textDefects, ...axeViolations]).toEqual([]);
-    });
-  }
+    expect(defects).toEqual([]);
+  });
 }
 
 for (const [expectedDefect, html] of [

@@ -1,35 +1,32 @@
 import type { Page } from '@playwright/test';
 
-import type { Language } from '@/domain/locale/locale';
 import { createTranslate, type MessageKey } from '@/translations/translate';
 
 import { launchApp } from './fixtures';
 import type { Variant } from './variants';
 
-const DOM_IDLE_MS = 450;
+const IDLE_FRAME_COUNT = 12;
 
-/** Resolves when the DOM has not changed for `DOM_IDLE_MS`; reduced motion stops idle animation. */
+/**
+ * Resolves after `IDLE_FRAME_COUNT` consecutive frames in which the main thread became idle and the
+ * DOM did not change. Unlike a fixed delay, this also holds on a busy machine.
+ */
 function waitForIdleDom(page: Page) {
-  return page.evaluate(
-    (idleMs) =>
-      new Promise((resolve) => {
-        let timer = setTimeout(resolve, idleMs);
-        new MutationObserver(() => {
-          clearTimeout(timer);
-          timer = setTimeout(resolve, idleMs);
-        }).observe(document.body, { subtree: true, childList: true, attributes: true });
-      }),
-    DOM_IDLE_MS,
-  );
+  return page.evaluate(async (requiredCount) => {
+    let idleCount = 0;
+    const observer = new MutationObserver(() => (idleCount = 0));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    for (; idleCount < requiredCount; idleCount += 1) {
+      await new Promise((resolve) => setTimeout(() => requestIdleCallback(resolve), 17));
+    }
+    observer.disconnect();
+  }, IDLE_FRAME_COUNT);
 }
 
-/** Drives the app in the language, size and palette of `variant`. Each step waits until it settles. */
-export async function createAppDriver(page: Page, { device, colorScheme, settings }: Variant) {
-  const t = createTranslate(settings.language as Language);
-  await page.setViewportSize({ width: device.width, height: device.height });
-  await page.emulateMedia({ colorScheme });
+/** Drives the app in English with reduced motion. Each step waits until the page has settled. */
+export async function createAppDriver(page: Page) {
+  const t = createTranslate('en');
   const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
 
   async function pressNamed(name: string | RegExp, role = 'button') {
     await page.getByRole(role, { name }).first().click();
@@ -38,11 +35,20 @@ export async function createAppDriver(page: Page, { device, colorScheme, setting
 
   return {
     page,
-    t,
     pressNamed,
+    waitForIdleDom: () => waitForIdleDom(page),
     press: (key: MessageKey, role?: string) => pressNamed(t(key), role),
     async launch(path: string) {
-      await launchApp(page, path, { motion: 'reduced', ...settings });
+      await launchApp(page, path, { motion: 'reduced' });
+      await waitForIdleDom(page);
+    },
+    async applyVariant({ device: { width, height, insets }, colorScheme, settings }: Variant) {
+      await Promise.all([
+        page.setViewportSize({ width, height }),
+        page.emulateMedia({ colorScheme }),
+        session.send('Emulation.setSafeAreaInsetsOverride', { insets }),
+        page.evaluate((changes) => window.devSettings.setState(changes), settings),
+      ]);
       await waitForIdleDom(page);
     },
     async search(text: string) {

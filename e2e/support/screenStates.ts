@@ -31,6 +31,14 @@ const enableKidsMode: Step = (app) =>
   app.replaceStoredText('skyfolio.settings', /"kidsMode":false/, '"kidsMode":true');
 const truncateAlbum: Step = (app) => app.replaceStoredText('skyfolio.album', /.{20}$/, '');
 
+/** Drops timers of 10 s or more after the next launch, so that a slow request stays pending. */
+const disableTimeouts: Step = (app) =>
+  app.page.addInitScript(() => {
+    const scheduleTimer = window.setTimeout;
+    window.setTimeout = (callback, delayMs, ...args) =>
+      delayMs >= 10_000 ? 0 : scheduleTimer(callback, delayMs, ...args);
+  });
+
 const failStorageWrites: Step = (app) =>
   app.page.evaluate(() => {
     Storage.prototype.setItem = () => {
@@ -66,14 +74,14 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'today-long-name': ['/today?days=0&city=garmisch&scenario=thunderstorm&hour=16'],
   'today-polar-night': ['/today?days=0&city=tromso&date=2027-12-21&hour=12'],
   'today-before-pack': ['/today?days=0&hour=3'],
-  'today-loading': ['/today?days=0&mode=slow'],
+  'today-loading': ['/', disableTimeouts, relaunchAt('/today?days=0&mode=slow')],
   'today-empty': ['/today?days=0&mode=offline'],
   'today-cached': ['/today?days=0', relaunchAt('/today?mode=offline&hour=10.5')],
   'today-stale': ['/today?days=0', relaunchAt('/today?mode=offline&date=2027-01-11')],
   'today-day-sheet': ['/today?days=0&scenario=rain', pressNamed(/^(Saturday|Samstag)/)],
 
   'pack-sealed': ['/pack?days=0'],
-  'pack-preparing': ['/pack?days=0&mode=slow'],
+  'pack-preparing': ['/', disableTimeouts, relaunchAt('/pack?days=0&mode=slow')],
   'pack-no-forecast': ['/pack?days=0&mode=offline'],
   'pack-before-five': ['/pack?days=0&hour=3'],
   'pack-face-down': ['/pack?days=0', OPEN_PACK],

@@ -54,6 +54,7 @@ export function Panorama({ scene, onSelectBody, ...geometry }: PanoramaProps): R
         role="img"
         aria-label={describeScene(localizer, scene)}
         collapsable={false}
+        testID="panorama"
         style={[styles.panorama, { width, height }]}
       >
         <PanoramaLayers scene={scene} {...geometry} />
