@@ -16,6 +16,14 @@ const paletteSchema = z.object({
   sceneOverlay: color,
 });
 
+const paragraphs = z.array(
+  z.object({
+    variant: z.enum(['title', 'body', 'detail']),
+    text: z.string(),
+    maxLines: z.number(),
+  }),
+);
+
 const baseContentSchema = z.object({
   artKey,
   heading: z.string(),
@@ -27,6 +35,7 @@ const baseContentSchema = z.object({
     headline: z.string().optional(),
     lines: z.array(z.string()),
   }),
+  anonymousTexts: z.object({ heading: z.string(), paragraphs }).partial().optional(),
   accessibilityLabel: z.string(),
   url: z.string(),
 });
@@ -45,13 +54,7 @@ const weatherContentSchema = baseContentSchema.extend({
 
 const messageContentSchema = baseContentSchema.extend({
   layout: z.enum(['card', 'mascot']),
-  paragraphs: z.array(
-    z.object({
-      variant: z.enum(['title', 'body', 'detail']),
-      text: z.string(),
-      maxLines: z.number(),
-    }),
-  ),
+  paragraphs,
 });
 
 /** Rejects a snapshot from another version of the app that this version cannot draw. */

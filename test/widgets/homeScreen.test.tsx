@@ -218,3 +218,22 @@ if (Platform.OS === 'ios') {
     },
   );
 }
+
+describe('location in pixels, which other Android apps can read', () => {
+  it('names the place on iOS only', async () => {
+    await launchApp();
+
+    const { texts } = await homeScreen.displayWidget('CurrentWeather');
+
+    expect(texts.includes('Berlin')).toBe(Platform.OS === 'ios');
+  });
+
+  it('shows the spin speed of the place on iOS only', async () => {
+    await launchApp({ time: '2027-01-09T06:00+01:00', weatherMode: 'offline' });
+
+    const { texts, labels } = await homeScreen.displayWidget('DailyFact');
+
+    expect(labels[0]).toMatch(/km\/h/);
+    expect(/km\/h/.test(texts.join())).toBe(Platform.OS === 'ios');
+  });
+});

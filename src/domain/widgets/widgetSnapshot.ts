@@ -43,6 +43,8 @@ interface BaseContent {
   /** By the system's color scheme. The two are equal if Settings selects an appearance. */
   palettes: Record<ColorScheme, WidgetPalette>;
   lockScreen: LockScreenContent;
+  /** Replacements for the texts that name the place or are computed from its coordinates. */
+  anonymousTexts?: { heading?: string; paragraphs?: Paragraph[] };
   accessibilityLabel: string;
   url: string;
 }

@@ -38,6 +38,11 @@ function computeTileGeometry(viewport: WidgetViewport, hasPanel: boolean): Omit<
   return { width, height, scale, textScale: Math.max(textScale, MIN_TEXT_SCALE) };
 }
 
+/** The library serves widget bitmaps to every app on the phone, so they must not reveal the place. */
+function anonymizeContent<Content extends WidgetContent>(content: Content): Content {
+  return { ...content, ...content.anonymousTexts };
+}
+
 interface WidgetViewProps {
   snapshot: WidgetSnapshot;
   viewport: WidgetViewport;
@@ -45,7 +50,8 @@ interface WidgetViewProps {
 }
 
 function WidgetView({ snapshot, viewport, colorScheme }: WidgetViewProps): ReactElement {
-  const { content, secondaryContent } = snapshot;
+  const content = anonymizeContent(snapshot.content);
+  const secondaryContent = snapshot.secondaryContent && anonymizeContent(snapshot.secondaryContent);
   const isStacked = secondaryContent !== undefined && viewport.height >= MIN_STACKED_HEIGHT;
   const panelContent = isStacked ? undefined : secondaryContent;
   const height = isStacked ? Math.ceil(viewport.height / 2) : viewport.height;

@@ -35,6 +35,10 @@ function createFactContent({ kind, pack }: PackStatus, presentation: Presentatio
     artKey: getCardKey(fact.cardId),
     heading: heading.toUpperCase(),
     paragraphs: [createBody(teaser, MAX_TEASER_LINES)],
+    ...(fact.liveFormula &&
+      getCard(fact.cardId).theme === 'your-place' && {
+        anonymousTexts: { paragraphs: [createBody(t('widgets.placeFact'), MAX_TEASER_LINES)] },
+      }),
     palettes: getArtPalettes(presentation),
     lockScreen: {
       symbol: 'lightbulb.fill',

@@ -76,6 +76,7 @@ function createWeatherContent(
     artKey: getSceneKey(getSceneVariant(scene, isDay)),
     symbolKey: getSymbolKey(scene.condition, isDay),
     heading: place.label,
+    anonymousTexts: { heading: t('widgets.yourWeather') },
     temperature,
     condition,
     extremes: extremeTexts,
