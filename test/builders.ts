@@ -64,3 +64,11 @@ export function buildOwnedCard(overrides: Partial<OwnedCard> = {}): OwnedCard {
     ...overrides,
   };
 }
+
+export const HOARFROST_CARD = buildOwnedCard({
+  templateId: 'hoarfrost',
+  firstFoundAt: '2026-12-14',
+  firstPlaceLabel: 'Hamburg',
+  records: { coldestNight: -1 },
+  recordDates: { coldestNight: '2026-12-14' },
+});

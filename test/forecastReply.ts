@@ -17,3 +17,9 @@ export function buildForecastReply() {
     })),
   };
 }
+
+/** The part of a `fetch` response that the HTTP weather provider reads. */
+export function buildForecastResponse() {
+  const chunks = [Buffer.from(JSON.stringify(buildForecastReply()))].values();
+  return { ok: true, body: { getReader: () => ({ read: async () => chunks.next() }) } };
+}

@@ -17,8 +17,9 @@ export async function advanceTimers(durationMs = FRAME_MS) {
   await act(() => jest.advanceTimersByTimeAsync(FRAME_MS));
 }
 
-/** Starts a new process on `device` and renders the app. */
-export async function launchApp(device: FakeDevice) {
+/** Starts a new process on `device` and renders the app. `url` is the link that launches it. */
+export async function launchApp(device: FakeDevice, url?: string) {
+  device.services.notifier.launchUrl = url ?? null;
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
@@ -30,16 +31,20 @@ export async function launchApp(device: FakeDevice) {
   return { device, runtime };
 }
 
-/** Renders the app on a new fake device. `url` is the link that launches it. */
+/** Renders the app on a new fake device. */
 export async function renderApp({ url, ...options }: DeviceOptions & { url?: string } = {}) {
-  const device = await createFakeDevice(options);
-  device.services.notifier.launchUrl = url ?? null;
-  return launchApp(device);
+  return launchApp(await createFakeDevice(options), url);
 }
 
-export async function restartApp(device: FakeDevice) {
+export async function restartApp(device: FakeDevice, url?: string) {
   screen.unmount();
-  return launchApp(device);
+  return launchApp(device, url);
+}
+
+/** Opens `url` in the running app, as a tap on a notification does. */
+export async function openLink(device: FakeDevice, url: string) {
+  await act(async () => device.services.notifier.emitTap(url));
+  await advanceTimers();
 }
 
 export async function returnToForeground() {

@@ -12,7 +12,7 @@ import { openPack } from '@/usecases/openPack';
 import { runDailyJob } from '@/usecases/runDailyJob';
 import { setReminder } from '@/usecases/setReminder';
 
-import { buildForecastReply } from '../../test/forecastReply';
+import { buildForecastResponse } from '../../test/forecastReply';
 import { createDeviceServices } from './deviceServices';
 import { widgetHost } from './widgetHost';
 
@@ -416,8 +416,7 @@ describe('a day of use through the release entry', () => {
 
   async function replyWithForecast(url) {
     requestedUrls.add(url);
-    const chunks = [Buffer.from(JSON.stringify(buildForecastReply()))].values();
-    return { ok: true, body: { getReader: () => ({ read: async () => chunks.next() }) } };
+    return buildForecastResponse();
   }
 
   async function simulateDay(runtime) {

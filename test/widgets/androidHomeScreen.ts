@@ -15,9 +15,13 @@ export const nativeWidgetModule = {
 
 // The library reads its native module once, so a test imports this file first.
 NativeModules.AndroidWidget = nativeWidgetModule;
-jest
-  .spyOn(AppRegistry, 'registerHeadlessTask')
-  .mockImplementation((name, provider) => taskProviders.set(name, provider));
+
+// The members of `AppRegistry` are read-only exports, so the whole object is replaced.
+const appRegistry = { ...AppRegistry };
+jest.spyOn(jest.requireActual('react-native'), 'AppRegistry', 'get').mockReturnValue({
+  ...appRegistry,
+  registerHeadlessTask: (name, provider) => taskProviders.set(name, provider),
+});
 
 function listNodeProps({ props, children }) {
   return [props, ...children.flatMap(listNodeProps)];

@@ -10,6 +10,7 @@ import { createFakeDevice } from '../fakeDevice';
 import {
   advanceTimers,
   launchApp,
+  openLink,
   openTab,
   pressButton,
   pressControl,
@@ -17,90 +18,35 @@ import {
   restartApp,
   setTime,
 } from '../renderApp';
+import { EVENT_SEARCH_MS, GEMINIDS_ID, GEMINIDS_MORNING, toggleGeminidsBell } from '../userFlows';
 
-// The sheet's own scroll view needs a native node handle, which the test renderer does not have.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  ...jest.requireActual('@gorhom/bottom-sheet'),
-  __esModule: true,
-  BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
-}));
-
-// Today is mounted below every linked screen, and these tests read only its sky section.
-jest.mock('@/screens/today/TodayScreen', () => ({
-  TodayScreen: jest.requireActual('@/screens/today/sky/SkyHighlights').SkyHighlights,
-}));
-
-const GEMINIDS_ID = 'meteorShower-geminids-2026-12-14';
 const GEMINIDS_URL = `skyfolio://event/2026-12-14/${GEMINIDS_ID}`;
-const GEMINIDS_MORNING = '2026-12-14T09:00+01:00';
 const SUPERMOON_URL = 'skyfolio://event/2027-01-22/fullMoon-2027-01-22';
 
-/** Long enough for one timer for each listed date. */
-const COMPUTATION_MS = 100;
-
-async function openUrl(url, options) {
+async function renderWithEvents(url, options) {
   const app = await renderApp({ url, ...options });
-  await advanceTimers(COMPUTATION_MS);
+  await advanceTimers(EVENT_SEARCH_MS);
   return { ...app, notifier: app.device.services.notifier };
 }
 
-const openSkyTab = (options) => openUrl('skyfolio://sky', { time: GEMINIDS_MORNING, ...options });
-
-const toggleGeminidsBell = () => pressControl('switch', 'Reminder for Geminids');
+const renderSkyTab = (options) =>
+  renderWithEvents('skyfolio://sky', { time: GEMINIDS_MORNING, ...options });
 
 /** Without a layout, the virtualized list mounts only its first rows. */
 async function mountAllRows() {
   const list = screen.UNSAFE_getByType(ScrollView);
   fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 4000 } } });
   fireEvent(list, 'contentSizeChange', 390, 4000);
-  for (let batchIndex = 0; batchIndex < 4; batchIndex++) await advanceTimers(COMPUTATION_MS);
+  for (let batchIndex = 0; batchIndex < 4; batchIndex++) await advanceTimers(EVENT_SEARCH_MS);
 }
 
 describe('Sky tab', () => {
-  it('awards no card for an eclipse below the horizon and lists it as not visible', async () => {
-    const { notifier, runtime } = await openUrl('skyfolio://pack', {
-      time: '2026-03-03T09:00+01:00',
-    });
-    await pressButton('Open the pack');
-    await act(async () => notifier.emitTap('skyfolio://sky'));
-    await advanceTimers(COMPUTATION_MS);
-
-    const { ownedCards } = runtime.database.album.getState();
-    expect(ownedCards).toHaveProperty('worm-moon');
-    expect(ownedCards).not.toHaveProperty('total-lunar-eclipse');
-    expect(
-      screen.getByRole('button', {
-        name: 'Total Lunar Eclipse, Today · over the Pacific, Not visible here',
-      }),
-    ).toBeOnTheScreen();
-    expect(screen.queryByRole('switch', { name: /Eclipse/ })).toBeNull();
-  });
-
-  it('schedules a reminder 3 hours before the peak of a shower and cancels it', async () => {
-    const { notifier, runtime } = await openSkyTab();
-
-    await toggleGeminidsBell();
-
-    const [{ peak }] = runtime.database.reminders.getState();
-    expect(peak - notifier.scheduled.get(GEMINIDS_ID).fireAt).toBe(3 * 3_600_000);
-    expect(
-      screen.getByRole('button', {
-        name: /^Geminids, .*Visible, Clouds: good, Reminder \d\d:\d\d, .*new card$/,
-      }),
-    ).toBeOnTheScreen();
-
-    await toggleGeminidsBell();
-
-    expect(notifier.scheduled.size).toBe(0);
-  });
-
   it('offers the system settings when notifications are denied', async () => {
     const device = await createFakeDevice({ time: GEMINIDS_MORNING });
     device.services.notifier.promptResult = 'denied';
-    device.services.notifier.launchUrl = 'skyfolio://sky';
     const openSystemSettings = jest.spyOn(device.services, 'openSystemSettings');
-    await launchApp(device);
-    await advanceTimers(COMPUTATION_MS);
+    await launchApp(device, 'skyfolio://sky');
+    await advanceTimers(EVENT_SEARCH_MS);
 
     await toggleGeminidsBell();
     await pressButton('Open system settings');
@@ -110,7 +56,7 @@ describe('Sky tab', () => {
   });
 
   it('lists the Quadrantids of the next year on 20 December, offline', async () => {
-    await openSkyTab({ time: '2026-12-20T09:00+01:00', weatherMode: 'offline' });
+    await renderSkyTab({ time: '2026-12-20T09:00+01:00', weatherMode: 'offline' });
 
     await mountAllRows();
 
@@ -119,7 +65,7 @@ describe('Sky tab', () => {
   });
 
   it('keeps an event without its bell after its peak, past midnight', async () => {
-    const { device } = await openSkyTab();
+    const { device } = await renderSkyTab();
 
     await setTime(device, '2026-12-15T05:30+01:00');
 
@@ -128,7 +74,7 @@ describe('Sky tab', () => {
   });
 
   it('scrolls to the top on a second press of the tab', async () => {
-    await openSkyTab();
+    await renderSkyTab();
     const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
 
     await openTab('Sky');
@@ -137,7 +83,7 @@ describe('Sky tab', () => {
   });
 
   it('describes polar day in words', async () => {
-    await openSkyTab({ place: TROMSO, time: '2027-06-21T12:00+02:00' });
+    await renderSkyTab({ place: TROMSO, time: '2027-06-21T12:00+02:00' });
 
     expect(
       screen.getByRole('button', {
@@ -149,21 +95,19 @@ describe('Sky tab', () => {
 
 describe('notification tap', () => {
   it('opens the event while the app runs', async () => {
-    const { notifier } = await openSkyTab();
+    const { device, notifier } = await renderSkyTab();
     await toggleGeminidsBell();
 
-    await act(async () => notifier.emitTap(notifier.scheduled.get(GEMINIDS_ID).url));
-    await advanceTimers();
+    await openLink(device, notifier.scheduled.get(GEMINIDS_ID).url);
 
     expect(screen.getByRole('heading', { name: 'Geminids' })).toBeOnTheScreen();
   });
 
   it('opens the event from a cold start', async () => {
-    const { device, notifier } = await openUrl(GEMINIDS_URL, { time: GEMINIDS_MORNING });
+    const { device, notifier } = await renderWithEvents(GEMINIDS_URL, { time: GEMINIDS_MORNING });
     await pressControl('switch', 'Remind me');
 
-    notifier.launchUrl = notifier.scheduled.get(GEMINIDS_ID).url;
-    await restartApp(device);
+    await restartApp(device, notifier.scheduled.get(GEMINIDS_ID).url);
 
     expect(screen.getByRole('heading', { name: 'Geminids' })).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: 'Reminder set' })).toBeChecked();
@@ -172,7 +116,7 @@ describe('notification tap', () => {
 
 describe('Event detail', () => {
   it('says where to look, with the evening time, the numbers and the pack date', async () => {
-    await openUrl(SUPERMOON_URL);
+    await renderWithEvents(SUPERMOON_URL);
 
     expect(screen.getByRole('img', { name: /^Look south, / })).toBeOnTheScreen();
     expect(
@@ -185,7 +129,7 @@ describe('Event detail', () => {
   });
 
   it('says that a shorter lead is used and that the reminder is silent', async () => {
-    await openUrl(SUPERMOON_URL, { time: '2027-01-22T22:30+01:00' });
+    await renderWithEvents(SUPERMOON_URL, { time: '2027-01-22T22:30+01:00' });
 
     await pressControl('switch', 'Remind me');
 
@@ -197,7 +141,9 @@ describe('Event detail', () => {
   });
 
   it('links to a card that is in the album', async () => {
-    await openUrl(SUPERMOON_URL, { ownedCards: [buildOwnedCard({ templateId: 'supermoon' })] });
+    await renderWithEvents(SUPERMOON_URL, {
+      ownedCards: [buildOwnedCard({ templateId: 'supermoon' })],
+    });
 
     await pressButton(/^In your album: Supermoon/);
 
@@ -205,7 +151,7 @@ describe('Event detail', () => {
   });
 
   it('shows the eye-safety line for a solar eclipse', async () => {
-    await openUrl('skyfolio://event/2027-08-02/solarEclipse-2027-08-02', {
+    await renderWithEvents('skyfolio://event/2027-08-02/solarEclipse-2027-08-02', {
       time: '2027-08-01T09:00+02:00',
     });
 
@@ -215,9 +161,8 @@ describe('Event detail', () => {
   it('turns the compass against the heading, by the shorter way across north', async () => {
     const device = await createFakeDevice();
     const watchHeading = jest.spyOn(device.services.locationProvider, 'watchHeading');
-    device.services.notifier.launchUrl = SUPERMOON_URL;
-    await launchApp(device);
-    await advanceTimers(COMPUTATION_MS);
+    await launchApp(device, SUPERMOON_URL);
+    await advanceTimers(EVENT_SEARCH_MS);
     const [emitHeading] = watchHeading.mock.lastCall;
 
     act(() => emitHeading(350));
@@ -231,7 +176,7 @@ describe('Event detail', () => {
   it.each(['2027-01-22/comet-2027-01-22', 'tomorrow/fullMoon-2027-01-22'])(
     'leads from the invalid link %s to the Sky tab',
     async (path) => {
-      await openUrl(`skyfolio://event/${path}`);
+      await renderWithEvents(`skyfolio://event/${path}`);
 
       await pressButton('See what is coming up');
 
@@ -240,22 +185,31 @@ describe('Event detail', () => {
   );
 });
 
-it('shows the world on Today and opens the next event, in simple words in kids mode', async () => {
-  await openUrl('skyfolio://today', { settings: { kidsMode: true } });
+describe('highlights on Today', () => {
+  it('show the daylight and a distant event around the world', async () => {
+    await renderWithEvents('skyfolio://today');
 
-  expect(screen.getByLabelText(/Midnight sun: South Pole. Polar night: Tromsø$/)).toBeOnTheScreen();
-  expect(screen.getByText('Sat 6 Feb · in South America')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/Midnight sun: South Pole. Polar night: Tromsø$/),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Sat 6 Feb · in South America')).toBeOnTheScreen();
+  });
 
-  await pressButton(/^Next in your sky: Earthshine/);
+  it('open the next event with its simplified description in kids mode', async () => {
+    await renderWithEvents('skyfolio://today', { settings: { kidsMode: true } });
 
-  expect(screen.getByText(getCard('earthshine').kidsDescriptionEn)).toBeOnTheScreen();
+    await pressButton(/^Next in your sky: Earthshine/);
+
+    expect(screen.getByText(getCard('earthshine').kidsDescriptionEn)).toBeOnTheScreen();
+  });
 });
 
 describe('Tonight', () => {
-  const openTonight = () => openUrl('skyfolio://tonight', { time: '2027-01-13T09:00+01:00' });
+  const renderTonight = () =>
+    renderWithEvents('skyfolio://tonight', { time: '2027-01-13T09:00+01:00' });
 
   it('turns the view with a button', async () => {
-    await openTonight();
+    await renderTonight();
 
     await pressButton('Turn left');
 
@@ -263,7 +217,7 @@ describe('Tonight', () => {
   });
 
   it('shows the sky of the selected hour', async () => {
-    await openTonight();
+    await renderTonight();
 
     await pressControl('radio', '06:00');
 
@@ -272,7 +226,7 @@ describe('Tonight', () => {
   });
 
   it('says what a tapped body is', async () => {
-    await openTonight();
+    await renderTonight();
     const { width, height } = StyleSheet.flatten(
       screen.getByRole('img', { name: /^Map of the sky/ }).props.style,
     );

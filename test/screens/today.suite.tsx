@@ -1,62 +1,43 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import fc from 'fast-check';
 import { RefreshControl, ScrollView } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { forecastReplySchema } from '@/adapters/forecastReplySchema';
+import { openPack } from '@/usecases/openPack';
 
-import { buildOwnedCard, DENVER, KATHMANDU, KIRITIMATI, TROMSO } from '../builders';
-import { createFakeDevice, launchRuntime } from '../fakeDevice';
+import { buildOwnedCard, buildPlace, DENVER, KATHMANDU, KIRITIMATI, TROMSO } from '../builders';
+import { createFakeDevice } from '../fakeDevice';
 import { buildForecastReply } from '../forecastReply';
-import { advanceTimers, launchApp, openTab, pressButton, renderApp, setTime } from '../renderApp';
-
-// The sheet's own scroll view needs a native node handle, which the test renderer does not have.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  ...jest.requireActual('@gorhom/bottom-sheet'),
-  __esModule: true,
-  BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
-}));
-
-// The sky highlights would search 30 days of events in every test, and no test here reads them.
-jest.mock('@/screens/today/sky/SkyHighlights', () => ({ SkyHighlights: () => null }));
+import {
+  advanceTimers,
+  launchApp,
+  openTab,
+  pressButton,
+  renderApp,
+  returnToForeground,
+  setTime,
+} from '../renderApp';
+import {
+  DAY_LABEL_PATTERN,
+  getLabel,
+  HOUR_LABEL_PATTERN,
+  listLabelPrefixes,
+  renderWithCache,
+} from '../userFlows';
 
 const EMPTY_STATE_TITLE = 'No forecast yet – check your connection';
-const STALE_NOTICE = /^This forecast is from/;
-const HOUR_LABEL = /^(Now|\d\d:\d\d): /;
-const DAY_LABEL = /^(Today|\w+ \d+ \w+): .*high/;
-
-const getLabel = (element) => element.props.accessibilityLabel ?? element.props['aria-label'];
-const listLabelPrefixes = (pattern) =>
-  screen.getAllByLabelText(pattern).map((element) => getLabel(element).split(': ')[0]);
-
-/** Caches a forecast at 06:00 on 8 January, then launches the app at `instant` in `weatherMode`. */
-async function renderWithCache(instant, weatherMode = 'offline') {
-  const device = await createFakeDevice();
-  await launchRuntime(device);
-  device.weatherMode = weatherMode;
-  device.setTime(instant);
-  return launchApp(device);
-}
+const STALE_NOTICE_PATTERN = /^This forecast is from/;
 
 function stubReply(device, reply) {
   device.services.weatherProvider.getForecast = async () => forecastReplySchema.parse(reply);
 }
 
-describe('units', () => {
-  it('shows °F and mph in the US region', async () => {
-    await renderApp({ locale: { regionCode: 'US' } });
-
-    const conditions = screen.getByLabelText('Clear and frosty, 27 °F, high 39 °F, low 27 °F.');
-    expect(within(conditions).getByText('27°')).toBeOnTheScreen();
-    expect(screen.getByText('2 mph')).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/°C|km\/h/)).toBeNull();
-  });
-});
-
 describe('screen reader sentences', () => {
   it('describes each day, each hour and the chart with values and units', async () => {
     await renderApp({ scenario: 'rain' });
 
-    expect(listLabelPrefixes(DAY_LABEL)).toHaveLength(10);
+    expect(listLabelPrefixes(DAY_LABEL_PATTERN)).toHaveLength(10);
     expect(
       screen.getByRole('button', {
         name: 'Saturday 9 January: Rain, high 12 °C, low 8 °C, 90 % chance of rain, may bring a new card.',
@@ -74,26 +55,17 @@ describe('screen reader sentences', () => {
   it('marks no day whose card is already found', async () => {
     await renderApp({ ownedCards: [buildOwnedCard({ templateId: 'hoarfrost' })] });
 
-    expect(listLabelPrefixes(DAY_LABEL)).toHaveLength(10);
+    expect(listLabelPrefixes(DAY_LABEL_PATTERN)).toHaveLength(10);
     expect(screen.queryByLabelText(/may bring a new card/)).toBeNull();
   });
 });
 
 describe('a cached forecast without a connection', () => {
-  it('shows the update time and no error after 2 hours', async () => {
-    await renderWithCache('2027-01-08T08:00+01:00');
-
-    expect(screen.getByText('Updated 06:00')).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Clear and frosty, −2 °C/)).toBeOnTheScreen();
-    expect(listLabelPrefixes(HOUR_LABEL)[0]).toBe('08:00');
-    expect(screen.queryByText(/connection|Try again/)).toBeNull();
-  });
-
   it('is labelled as stale after 13 hours', async () => {
     await renderWithCache('2027-01-08T19:00+01:00');
 
     expect(screen.getByText(/^This forecast is from Friday 8 January/)).toBeOnTheScreen();
-    expect(listLabelPrefixes(HOUR_LABEL)[0]).toBe('19:00');
+    expect(listLabelPrefixes(HOUR_LABEL_PATTERN)[0]).toBe('19:00');
     expect(screen.queryByText(/^Now\b/)).toBeNull();
   });
 
@@ -102,19 +74,22 @@ describe('a cached forecast without a connection', () => {
 
     expect(screen.getByText('Updated 8 Jan, 06:00')).toBeOnTheScreen();
     expect(screen.getByText('Next 7 days')).toBeOnTheScreen();
-    expect(listLabelPrefixes(DAY_LABEL).slice(0, 2)).toEqual(['Today', 'Tuesday 12 January']);
+    expect(listLabelPrefixes(DAY_LABEL_PATTERN).slice(0, 2)).toEqual([
+      'Today',
+      'Tuesday 12 January',
+    ]);
   });
 
-  it('gives way to the empty state after 11 days', async () => {
+  it('is replaced by the empty state after 11 days', async () => {
     await renderWithCache('2027-01-19T06:00+01:00');
 
     expect(screen.getByText(EMPTY_STATE_TITLE)).toBeOnTheScreen();
     expect(screen.getByText(/^The forecast from 8 January has run out/)).toBeOnTheScreen();
-    expect(screen.queryByLabelText(DAY_LABEL)).toBeNull();
+    expect(screen.queryByLabelText(DAY_LABEL_PATTERN)).toBeNull();
   });
 });
 
-describe('bad replies', () => {
+describe('failed and malformed replies', () => {
   it('shows the skeleton until a slow request times out', async () => {
     await renderApp({ weatherMode: 'slow' });
     expect(screen.getByLabelText('Loading the forecast')).toBeOnTheScreen();
@@ -150,8 +125,8 @@ describe('bad replies', () => {
 
     await pressButton(/Refresh the forecast/);
 
-    expect(listLabelPrefixes(DAY_LABEL)).toHaveLength(10);
-    expect(screen.queryByText(STALE_NOTICE)).toBeNull();
+    expect(listLabelPrefixes(DAY_LABEL_PATTERN)).toHaveLength(10);
+    expect(screen.queryByText(STALE_NOTICE_PATTERN)).toBeNull();
   });
 
   it('shows an unknown code as neutral, missing values as missing and −0.4 °C as 0°', async () => {
@@ -169,6 +144,31 @@ describe('bad replies', () => {
     expect(listLabelPrefixes(/: no data$/)).toEqual(['Feels like', 'Wind', 'Humidity', 'Sun']);
     expect(screen.queryByText('0 %')).toBeNull();
   });
+
+  const fieldsArbitrary = fc.dictionary(
+    fc.constantFrom('code', 'windKmh', 'gustKmh', 'cloudCover', 'precipProb', 'dewPoint'),
+    fc.option(fc.nat(55), { freq: 3 }),
+    { minKeys: 3 },
+  );
+
+  it.each(fc.sample(fieldsArbitrary, { seed: 2027, numRuns: 4 }))(
+    'shows no invalid value when every entry has the fuzzed fields %j',
+    async (fields) => {
+      const device = await createFakeDevice({ time: '2026-12-02T12:00+01:00' });
+      const { current, hourly, daily } = buildForecastReply();
+      const addFields = (entry) => ({ ...entry, ...fields });
+      stubReply(device, {
+        current: addFields(current),
+        hourly: hourly.map(addFields),
+        daily: daily.map(addFields),
+      });
+
+      await launchApp(device);
+
+      expect(listLabelPrefixes(DAY_LABEL_PATTERN)).toHaveLength(10);
+      expect(screen.queryByText(/NaN|undefined|null/)).toBeNull();
+    },
+  );
 });
 
 describe('refreshing', () => {
@@ -182,7 +182,7 @@ describe('refreshing', () => {
     await requestRefresh();
 
     expect(screen.getByText('Now · updated 19:00')).toBeOnTheScreen();
-    expect(screen.queryByText(STALE_NOTICE)).toBeNull();
+    expect(screen.queryByText(STALE_NOTICE_PATTERN)).toBeNull();
   });
 });
 
@@ -200,7 +200,7 @@ describe('time at the place', () => {
     await renderApp({ place });
 
     expect(screen.getByLabelText(`${place.label}, ${date}. Change place`)).toBeOnTheScreen();
-    expect(listLabelPrefixes(HOUR_LABEL).slice(0, 2)).toEqual(['Now', nextHour]);
+    expect(listLabelPrefixes(HOUR_LABEL_PATTERN).slice(0, 2)).toEqual(['Now', nextHour]);
     expect(screen.getByLabelText(sunEvent)).toBeOnTheScreen();
   });
 
@@ -210,7 +210,7 @@ describe('time at the place', () => {
   ])('lists 24 consecutive hours from %s', async (time, firstHours, lastHour) => {
     await renderApp({ time });
 
-    const hours = listLabelPrefixes(HOUR_LABEL);
+    const hours = listLabelPrefixes(HOUR_LABEL_PATTERN);
     expect(hours.slice(0, 4)).toEqual(firstHours);
     expect(hours.slice(23)).toEqual([lastHour]);
   });
@@ -236,7 +236,21 @@ describe('time at the place', () => {
     ).toBeOnTheScreen();
   });
 
-  it('updates by itself at midnight and at 05:00', async () => {
+  it('applies the zone of a new position on return to the foreground, without a second pack', async () => {
+    const { device, runtime } = await renderApp({ place: buildPlace({ mode: 'device' }) });
+    await act(() => openPack(runtime));
+    await setTime(device, '2027-01-09T00:30+01:00');
+
+    device.position = DENVER;
+    await returnToForeground();
+    await advanceTimers();
+
+    expect(screen.getByLabelText('Denver, Friday 8 January. Change place')).toBeOnTheScreen();
+    expect(listLabelPrefixes(HOUR_LABEL_PATTERN).slice(0, 2)).toEqual(['Now', '17:00']);
+    expect(screen.queryByText('Your pack is ready')).toBeNull();
+  });
+
+  it('updates without a relaunch at midnight and at 05:00', async () => {
     const { device } = await renderApp({ time: '2027-01-08T23:59+01:00' });
 
     await setTime(device, '2027-01-09T00:00+01:00');

@@ -11,18 +11,6 @@ const getHeading = (name) => screen.getByRole('heading', { name });
 const getGroup = (name) => screen.getByRole('group', { name });
 
 describe('Explainer', () => {
-  it('shows the simplified text when the condition is tapped in kids mode', async () => {
-    await renderApp({ settings: { kidsMode: true } });
-
-    await pressButton(/^Clear and frosty, −/);
-
-    expect(getHeading('Why does it get frosty?')).toBeOnTheScreen();
-    expect(
-      getGroup('Step 1: With no clouds, the ground’s warmth escapes into the sky.'),
-    ).toBeOnTheScreen();
-    expect(screen.queryByText(/radiates its heat/)).toBeNull();
-  });
-
   it('shows the full text, diagram, readings and safety line without kids mode', async () => {
     await renderApp({ url: FROST_URL });
 

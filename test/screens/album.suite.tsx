@@ -16,24 +16,9 @@ import {
   typeSearchText,
 } from '../renderApp';
 
-// The sheet's own scroll view needs a native node handle, which the test renderer does not have.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  ...jest.requireActual('@gorhom/bottom-sheet'),
-  __esModule: true,
-  BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
-}));
-
-// Gives the first page a bonus card, however the catalogue assigns them.
-jest.mock('@/data/cards/shooting-stars.json', () =>
-  jest
-    .requireActual('@/data/cards/shooting-stars.json')
-    .map((card) =>
-      card.id === 'geminids' ? { ...card, seasonId: 'dec-feb', isSeasonBonus: true } : card,
-    ),
-);
-
+const DEFAULT_WINDOW = Dimensions.get('window');
 const SHEET_DURATION_MS = 500;
-const WHOLE_PAGE_HEIGHT = 2500;
+const WHOLE_PAGE_HEIGHT = 4000;
 const MISSING_CARD_PATTERN = /not found yet$/;
 
 const renderAlbum = (options = {}) => renderApp({ url: 'skyfolio://album', ...options });
@@ -70,9 +55,15 @@ async function scrollGrid(offset, viewportHeight = 600) {
   await advanceTimers(100);
 }
 
+/** The virtualized list mounts one batch of rows in each render. */
+async function mountWholePage() {
+  await scrollGrid(0, WHOLE_PAGE_HEIGHT);
+  for (let batchIndex = 0; batchIndex < 6; batchIndex++) await advanceTimers(100);
+}
+
 beforeAll(() => Dimensions.set({ window: { width: 392, height: 844, scale: 3, fontScale: 1 } }));
 
-afterEach(() => jest.clearAllMocks());
+afterAll(() => Dimensions.set({ window: DEFAULT_WINDOW }));
 
 describe('album', () => {
   it('shows the overall progress and that of a theme', async () => {
@@ -267,7 +258,7 @@ describe('silhouette', () => {
     expect(screen.getByText('In about 7 months.')).toBeOnTheScreen();
   });
 
-  it('says that a card takes a journey, with the span that was searched', async () => {
+  it('says that a card is not visible from the place within the searched range', async () => {
     await renderAlbum();
 
     await openSilhouette('Midnight Sun');
@@ -294,7 +285,7 @@ describe('season book', () => {
 
   it('counts a card that was seen within the dates of the current page', async () => {
     await renderSeasonBook({ ownedCards: [buildHoarfrost({ seasonIndexes: [0] })] });
-    await scrollGrid(0, WHOLE_PAGE_HEIGHT);
+    await mountWholePage();
 
     expect(screen.getByText('First Edition · since 1 December')).toBeOnTheScreen();
     expect(getSummary(/^Winter, \d+\s%, 1 of \d+ cards, 52 days to go$/)).toBeOnTheScreen();
@@ -303,7 +294,7 @@ describe('season book', () => {
 
   it('asks to find a card again that was seen only on other dates', async () => {
     await renderSeasonBook({ ownedCards: [buildHoarfrost({ seasonIndexes: [-1] })] });
-    await scrollGrid(0, WHOLE_PAGE_HEIGHT);
+    await mountWholePage();
 
     expect(getSummary(/^Winter, 0\s%, 0 of/)).toBeOnTheScreen();
     expect(getButton(/^Hoarfrost.*find it again for this page$/)).toBeOnTheScreen();
@@ -311,7 +302,7 @@ describe('season book', () => {
 
   it('lists a bonus card outside the completion share', async () => {
     await renderSeasonBook({ ownedCards: [buildOwnedCard({ templateId: 'geminids' })] });
-    await scrollGrid(0, WHOLE_PAGE_HEIGHT);
+    await mountWholePage();
 
     expect(screen.getByRole('heading', { name: /^Bonus cards, 1 of/ })).toBeOnTheScreen();
     expect(getSummary(/^Winter, 0\s%/)).toBeOnTheScreen();

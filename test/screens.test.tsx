@@ -1,0 +1,19 @@
+/**
+ * Jest loads the app anew for each test file, which takes seconds, so the screen suites share one.
+ * To run one suite: `npx jest test/screens -t '^Sky'`.
+ */
+beforeEach(() => jest.clearAllMocks());
+
+describe.each([
+  ['Onboarding and Settings', './screens/onboardingAndSettings.suite'],
+  ['Today', './screens/today.suite'],
+  ['Pack', './screens/pack.suite'],
+  ['Card detail', './screens/cardDetail.suite'],
+  ['Album', './screens/album.suite'],
+  ['Sky', './screens/sky.suite'],
+  ['Explainer and Fact', './screens/explainersAndFacts.suite'],
+  ['Recovery', './screens/recovery.suite'],
+  ['Links', './screens/links.suite'],
+])('%s', (_, modulePath) => {
+  jest.requireActual(modulePath);
+});
