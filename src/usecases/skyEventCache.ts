@@ -1,11 +1,11 @@
 import type { Place } from '@/domain/place/place';
 import { createEventCache, type EventCache } from '@/domain/skyView/eventCache';
 
-const cachesByPlace = new WeakMap<Place, EventCache>();
+let latestEntry: { key: string; cache: EventCache } | undefined;
 
-/** Returns the one event cache that this process has for `place`. */
+/** Returns the event cache for `place`. It is kept until the coordinates or the zone change. */
 export function getEventCache(place: Place): EventCache {
-  const cache = cachesByPlace.get(place) ?? createEventCache(place);
-  cachesByPlace.set(place, cache);
-  return cache;
+  const key = `${place.latRounded},${place.lonRounded},${place.timezone}`;
+  if (latestEntry?.key !== key) latestEntry = { key, cache: createEventCache(place) };
+  return latestEntry.cache;
 }
