@@ -40,8 +40,11 @@ it('has at most 12 words in each sentence for kids', () => {
   expect(sentences.filter((sentence) => sentence.split(' ').length > 12)).toEqual([]);
 });
 
-it('has no digit outside a placeholder', () => {
-  expect(ALL_TEXTS.filter((text) => /\d/.test(text.replace(PLACEHOLDER_PATTERN, '')))).toEqual([]);
+it('has no number outside a placeholder, except hours, which need no conversion', () => {
+  const hasLiteralNumber = (text) =>
+    /\d(?!\d| hours| Stunden)/.test(text.replace(PLACEHOLDER_PATTERN, ''));
+
+  expect(ALL_TEXTS.filter(hasLiteralNumber)).toEqual([]);
 });
 
 it('uses only known units in placeholders', () => {
