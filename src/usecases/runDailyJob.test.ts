@@ -2,7 +2,9 @@ import { BERLIN, buildPlace, DENVER, HAMBURG } from '../../test/builders';
 import { createFakeDevice, launchRuntime } from '../../test/fakeDevice';
 import { changePlace } from './changePlace';
 import { runDailyJob } from './runDailyJob';
+import { runRetryable } from './runRetryable';
 import { createRuntime } from './runtime';
+import { updateSettings } from './updateSettings';
 
 jest.useFakeTimers();
 
@@ -68,6 +70,88 @@ describe('forecast requests', () => {
 
     expect(runtime.database.forecast.getState().placeId).toBe(DENVER.id);
   });
+});
+
+describe('overlapping runs', () => {
+  /** Starts a run that is still publishing the widgets, as in an app that the system suspends. */
+  async function startUnfinishedRun({ services }) {
+    jest
+      .spyOn(services.widgetPublisher, 'publishTimeline')
+      .mockImplementationOnce(createPendingPromise);
+    const runtime = createRuntime(services);
+    void runDailyJob(runtime, 'foreground');
+    await jest.advanceTimersByTimeAsync(100);
+    return runtime;
+  }
+
+  /** Starts a run and delays the reply to each request by the next of `delaysMs`. */
+  async function startRunWithDelays({ services }, ...delaysMs) {
+    const forecast = await services.weatherProvider.getForecast(52.52, 13.41);
+    const getForecast = jest.spyOn(services.weatherProvider, 'getForecast');
+    for (const delayMs of delaysMs) {
+      getForecast.mockImplementationOnce(
+        () => new Promise((resolve) => setTimeout(resolve, delayMs, forecast)),
+      );
+    }
+    const runtime = createRuntime(services);
+    void runDailyJob(runtime, 'foreground');
+    await jest.advanceTimersByTimeAsync(100);
+    return runtime;
+  }
+
+  it('builds the pack of a new date while the previous run is unfinished', async () => {
+    const device = await createFakeDevice();
+    const runtime = await startUnfinishedRun(device);
+    device.setTime('2027-01-09T06:00+01:00');
+
+    void runDailyJob(runtime, 'foreground');
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(runtime.database.packHistory.getState().packs.at(-1).date).toBe('2027-01-09');
+  });
+
+  it('requests a forecast for a user refresh while the previous run is unfinished', async () => {
+    const device = await createFakeDevice();
+    const runtime = await startUnfinishedRun(device);
+    const getForecast = jest.spyOn(device.services.weatherProvider, 'getForecast');
+
+    void runDailyJob(runtime, 'userRefresh');
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(getForecast).toHaveBeenCalledTimes(1);
+  });
+
+  it('replaces a request that was pending while the app was suspended for a day', async () => {
+    const device = await createFakeDevice();
+    const runtime = await startRunWithDelays(device, 1000);
+    device.setTime('2027-01-09T06:00+01:00');
+
+    void runDailyJob(runtime, 'foreground');
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(runtime.database.forecast.getState().daily[0].date).toBe('2027-01-09');
+  });
+
+  it('builds no pack for a new place while its forecast is pending', async () => {
+    const runtime = await startRunWithDelays(await createFakeDevice(), 1000, 5000);
+
+    await changePlace(runtime, HAMBURG);
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(runtime.database.packHistory.getState().packs).toEqual([]);
+  });
+});
+
+it('keeps the retry of a failed user action when the job also fails to write', async () => {
+  const device = await createFakeDevice();
+  const runtime = await launchRuntime(device);
+  jest.spyOn(device.services.keyValueStore, 'setItem').mockRejectedValue(new Error('disk full'));
+  const enableKidsMode = () => updateSettings(runtime, { kidsMode: true });
+  await runRetryable(runtime, enableKidsMode);
+
+  await runDailyJob(runtime, 'userRefresh');
+
+  expect(runtime.session.getState().failedOperation).toBe(enableKidsMode);
 });
 
 describe('device mode', () => {

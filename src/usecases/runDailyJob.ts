@@ -28,22 +28,16 @@ async function runSteps(runtime: Runtime, steps: JobStep[]): Promise<unknown[]> 
   return errors;
 }
 
-/** Runs the steps that depend on the place. Overlapping calls for one place share one run. */
-function runPlaceSteps(runtime: Runtime, trigger: JobTrigger): Promise<unknown[]> {
-  const { database, session } = runtime;
-  const placeId = database.place.getState()?.id;
-  const { activeJob } = session.getState();
-  if (activeJob && activeJob.placeId === placeId) return activeJob.errors;
-
-  const errors = runSteps(runtime, [
+/** Runs the steps that depend on the place. Each is idempotent, so runs may overlap. */
+async function runPlaceSteps(runtime: Runtime, trigger: JobTrigger): Promise<unknown[]> {
+  const { place } = runtime.database;
+  const placeId = place.getState()?.id;
+  const errors = await runSteps(runtime, [
     () => refreshForecast(runtime, trigger === 'userRefresh'),
-    prepareDailyPack,
-    ...PUBLISH_STEPS,
-  ]).finally(() => {
-    if (session.getState().activeJob?.errors === errors) session.setState({ activeJob: null });
-  });
-  session.setState({ activeJob: { placeId, errors } });
-  return errors;
+  ]);
+  // The run for the new place builds the pack, after its own forecast has arrived.
+  if (place.getState()?.id !== placeId) return errors;
+  return [...errors, ...(await runSteps(runtime, [prepareDailyPack, ...PUBLISH_STEPS]))];
 }
 
 /**
@@ -59,7 +53,10 @@ export async function runDailyJob(runtime: Runtime, trigger: JobTrigger): Promis
     ...(await runPlaceSteps(runtime, trigger)),
   ];
   if (trigger !== 'background' && errors.some((error) => error instanceof StorageError)) {
-    runtime.session.setState({ failedOperation: () => runDailyJob(runtime, trigger) });
+    // The job runs again by itself, whereas a user action is lost without its retry.
+    runtime.session.setState(({ failedOperation }) => ({
+      failedOperation: failedOperation ?? (() => runDailyJob(runtime, trigger)),
+    }));
   }
   return errors.length === 0;
 }

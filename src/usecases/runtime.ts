@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { resolveLocale, type DeviceLocale } from '@/domain/locale/locale';
+import type { EpochMs } from '@/domain/time';
 import type { Services } from '@/services/services';
 import { createDatabase, type Database } from '@/storage/database';
 import type { StorageError } from '@/storage/storageError';
@@ -12,8 +13,8 @@ export interface SessionState {
   isStorageLoaded: boolean;
   /** The errors of the last attempt to load storage. */
   loadErrors: StorageError[];
-  /** The daily job in progress and the place that it runs for. */
-  activeJob: { placeId: string | undefined; errors: Promise<unknown[]> } | null;
+  /** The forecast request in progress. `completion` settles after its result is stored. */
+  forecastRequest: { placeId: string; requestedAt: EpochMs; completion: Promise<void> } | null;
   /** The place for which the last forecast request failed. */
   failedForecastPlaceId: string | null;
   /** The last operation that could not be saved; the user can run it again. */
@@ -36,7 +37,7 @@ export function createRuntime(services: Services): Runtime {
     session: createStore<SessionState>(() => ({
       isStorageLoaded: false,
       loadErrors: [],
-      activeJob: null,
+      forecastRequest: null,
       failedForecastPlaceId: null,
       failedOperation: null,
     })),

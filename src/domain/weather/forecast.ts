@@ -57,17 +57,17 @@ const STALE_AGE_MS = 12 * HOUR_MS;
 const REFRESH_AGE_MS = 15 * MINUTE_MS;
 
 /** The age is absolute, so a cache written while the clock was set ahead also expires. */
-function getAgeMs(cache: ForecastCache, now: EpochMs): number {
-  return Math.abs(now - cache.fetchedAt);
+function getAgeMs(fetchedAt: EpochMs, now: EpochMs): number {
+  return Math.abs(now - fetchedAt);
 }
 
 /** A stale forecast is labelled as such and awards no card. */
 export function isStale(cache: ForecastCache, now: EpochMs): boolean {
-  return getAgeMs(cache, now) > STALE_AGE_MS;
+  return getAgeMs(cache.fetchedAt, now) > STALE_AGE_MS;
 }
 
-export function isRefreshDue(cache: ForecastCache, now: EpochMs): boolean {
-  return getAgeMs(cache, now) >= REFRESH_AGE_MS;
+export function isRefreshDue(fetchedAt: EpochMs, now: EpochMs): boolean {
+  return getAgeMs(fetchedAt, now) >= REFRESH_AGE_MS;
 }
 
 /** Returns `cache` only if it was fetched for `placeId`. */
