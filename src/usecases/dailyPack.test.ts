@@ -176,6 +176,18 @@ describe('one pack for each date', () => {
   });
 });
 
+it('counts one full moon once when two packs that hold it are opened in reverse order', async () => {
+  const device = await createFakeDevice();
+  const { templateId } = getStatus(await launchAt(device, '2027-04-20T06:00+02:00')).pack.slots[2];
+  const runtime = await launchAt(device, '2027-04-21T06:00+02:00');
+  await openPack(runtime);
+  await changePlace(runtime, DENVER);
+
+  await openPack(runtime);
+
+  expect(getOwnedCards(runtime)[templateId].sightings).toBe(1);
+});
+
 it('keeps a stored card that is not in the catalogue', async () => {
   const unknownCard = buildOwnedCard({ templateId: 'card-from-a-later-version' });
   const device = await createFakeDevice({ ownedCards: [unknownCard] });

@@ -1,4 +1,4 @@
-import { getFilledSlots, type DailyPack } from '../pack/dailyPack';
+import { createEmptySlot, getFilledSlots, type DailyPack, type PackSlot } from '../pack/dailyPack';
 import type { EpochMs } from '../time';
 import type { Album, Award, OwnedCard } from './album';
 import { includesDate, insertDate } from './dateRanges';
@@ -10,13 +10,22 @@ function findImprovedRecordIds(previous: OwnedCard | undefined, updated: OwnedCa
     .map(([id]) => id);
 }
 
+/** Two consecutive packs can hold one sky event, and a change of zone can make both available. */
+function isEventCollected({ templateId, eventId }: PackSlot, { ownedCards }: Album): boolean {
+  if (templateId === null || eventId === undefined) return false;
+  return ownedCards[templateId]?.lastEventId === eventId;
+}
+
 /** Adds the cards of `pack` to `album`. Returns `album` itself if `pack.date` is already opened. */
 export function collectPack(album: Album, pack: DailyPack, openedAt: EpochMs): Album {
   if (includesDate(album.openedDateRanges, pack.date)) return album;
 
+  const slots = pack.slots.map((slot) =>
+    isEventCollected(slot, album) ? createEmptySlot(slot.slot) : slot,
+  );
   const ownedCards = { ...album.ownedCards };
   const awards: Award[] = [];
-  for (const slot of getFilledSlots(pack)) {
+  for (const slot of getFilledSlots({ ...pack, slots })) {
     const previousCard = ownedCards[slot.templateId];
     const updatedCard = recordSighting(previousCard, {
       templateId: slot.templateId,
@@ -38,6 +47,6 @@ export function collectPack(album: Album, pack: DailyPack, openedAt: EpochMs): A
   return {
     ownedCards,
     openedDateRanges: insertDate(album.openedDateRanges, pack.date),
-    lastOpenedPack: { ...pack, state: 'opened', openedAt, awards },
+    lastOpenedPack: { ...pack, slots, state: 'opened', openedAt, awards },
   };
 }

@@ -7,7 +7,7 @@ import { selectDailyFact } from '../facts/selectDailyFact';
 import type { Place } from '../place/place';
 import { findSkyEvents } from '../sky/findSkyEvents';
 import { addDays, type IsoDate } from '../time';
-import type { DailyPack, PackHistory, PackSlot } from './dailyPack';
+import { createEmptySlot, type DailyPack, type PackHistory, type PackSlot } from './dailyPack';
 import { selectSkySlot } from './selectSkySlot';
 
 export interface PackInput {
@@ -31,7 +31,7 @@ function createWeatherSlot(weather: Measurements | null): PackSlot {
   const card = weather && findMatchingCards('weather', weather).at(0);
   return card
     ? { slot: 'weather', templateId: card.id, triggerMeasurements: weather }
-    : { slot: 'weather', templateId: null, triggerMeasurements: {} };
+    : createEmptySlot('weather');
 }
 
 /** Builds the pack for `date`. The result depends only on the input. */

@@ -46,6 +46,10 @@ export interface PackHistory {
 
 export const EMPTY_PACK_HISTORY: PackHistory = { packs: [], factShownDates: {} };
 
+export function createEmptySlot(slot: SlotName): PackSlot {
+  return { slot, templateId: null, triggerMeasurements: {} };
+}
+
 export function getFilledSlots(pack: DailyPack): FilledSlot[] {
   return pack.slots.filter((slot): slot is FilledSlot => slot.templateId !== null);
 }

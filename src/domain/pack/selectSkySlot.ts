@@ -3,7 +3,7 @@ import type { CardTemplate } from '../cards/cardTemplate';
 import { compareRarityDescending, findMatchingCards } from '../cards/catalogue';
 import type { SkyEvent } from '../sky/skyEvent';
 import { addDays, type IsoDate } from '../time';
-import type { PackSlot } from './dailyPack';
+import { createEmptySlot, type PackSlot } from './dailyPack';
 
 function isAwardableOn(event: SkyEvent, date: IsoDate): boolean {
   const isNextNight = event.canAwardNextNight && addDays(event.packDate, 1) === date;
@@ -33,7 +33,7 @@ export function selectSkySlot(events: SkyEvent[], date: IsoDate, ownedCards: Own
         getLastSeenTime(first.card) - getLastSeenTime(second.card),
     );
 
-  if (!selected) return { slot: 'sky', templateId: null, triggerMeasurements: {} };
+  if (!selected) return createEmptySlot('sky');
   return {
     slot: 'sky',
     templateId: selected.card.id,
