@@ -14,7 +14,6 @@ async function scheduleReminder(
   { timezone }: Place,
 ): Promise<Reminder> {
   const { clock, notifier } = runtime.services;
-  if (!reminder.visibleHere) return { ...reminder, notificationId: null };
   if (!isPending(reminder, clock.getTime())) return reminder;
   const content = createReminderContent(reminder, timezone, getLocalizer(runtime));
   return {
@@ -34,6 +33,14 @@ function scheduleMorningNotice(runtime: Runtime, { timezone }: Place): Promise<v
   );
 }
 
+async function cancelObsoleteNotifications(
+  { services: { notifier } }: Runtime,
+  expectedIds: (string | null)[],
+): Promise<void> {
+  const obsoleteIds = (await notifier.listScheduledIds()).filter((id) => !expectedIds.includes(id));
+  await Promise.all(obsoleteIds.map((id) => notifier.cancel(id)));
+}
+
 async function reconcileSchedule(runtime: Runtime): Promise<void> {
   const { database, services } = runtime;
   const { clock, notifier } = services;
@@ -46,17 +53,17 @@ async function reconcileSchedule(runtime: Runtime): Promise<void> {
     preferredLeadMin,
     now: clock.getTime(),
   });
+  const expectedIds = reminders.map(({ notificationId }) => notificationId);
+  if (morningNotice) expectedIds.push(MORNING_NOTICE_ID);
+  await cancelObsoleteNotifications(runtime, expectedIds);
+
+  // Reminders are scheduled last, so one that the system refuses blocks no other notification.
   if ((await notifier.permission()) === 'granted') {
+    if (morningNotice) await scheduleMorningNotice(runtime, place);
     reminders = await Promise.all(
       reminders.map((reminder) => scheduleReminder(runtime, reminder, place)),
     );
-    if (morningNotice) await scheduleMorningNotice(runtime, place);
   }
-
-  const expectedIds = reminders.map(({ notificationId }) => notificationId);
-  if (morningNotice) expectedIds.push(MORNING_NOTICE_ID);
-  const obsoleteIds = (await notifier.listScheduledIds()).filter((id) => !expectedIds.includes(id));
-  await Promise.all(obsoleteIds.map((id) => notifier.cancel(id)));
 
   await database.reminders.update((stored) =>
     JSON.stringify(stored) === JSON.stringify(reminders) ? stored : reminders,

@@ -21,7 +21,9 @@ function recomputeForPlace(
     ({ id }) => id === reminder.eventId,
   );
   // The reminder is kept without a notification, so it resumes after a return to the first place.
-  if (!event?.visibleHere) return { ...reminder, placeId: place.id, visibleHere: false };
+  if (!event?.visibleHere) {
+    return { ...reminder, placeId: place.id, visibleHere: false, notificationId: null };
+  }
   return createReminder(event, place.id, preferredLeadMin, now);
 }
 
