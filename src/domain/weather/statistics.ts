@@ -9,6 +9,11 @@ function getKnownValues(samples: Sample[]): number[] {
   return samples.filter((sample) => sample !== undefined);
 }
 
+function isMostlyKnown(samples: unknown[]): boolean {
+  const knownCount = samples.filter((sample) => sample !== undefined).length;
+  return knownCount > 0 && knownCount >= samples.length * MIN_KNOWN_FRACTION;
+}
+
 export function getMin(samples: Sample[]): Sample {
   const values = getKnownValues(samples);
   return values.length > 0 ? Math.min(...values) : undefined;
@@ -20,9 +25,14 @@ export function getMax(samples: Sample[]): Sample {
 }
 
 export function getSum(samples: Sample[]): Sample {
-  const values = getKnownValues(samples);
-  if (values.length === 0 || values.length < samples.length * MIN_KNOWN_FRACTION) return undefined;
-  return values.reduce((sum, value) => sum + value);
+  if (!isMostlyKnown(samples)) return undefined;
+  return getKnownValues(samples).reduce((sum, value) => sum + value);
+}
+
+/** Counts the true `results`. One match is certain despite gaps, whereas a count of 0 is not. */
+export function countMatches(results: (boolean | undefined)[]): Sample {
+  const matchCount = results.filter(Boolean).length;
+  return matchCount > 0 || isMostlyKnown(results) ? matchCount : undefined;
 }
 
 export function getMean(samples: Sample[]): Sample {

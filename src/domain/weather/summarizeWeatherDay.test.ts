@@ -99,6 +99,23 @@ describe('unknown values', () => {
     expect(summarizeDay([{ cloudCover: undefined, to: 1 }]).meanCloudPercent).toBe(100);
   });
 
+  it('omits a count of 0 when half of the hourly codes are unknown', () => {
+    expect(summarizeDay([{ code: undefined, from: 12 }])).not.toHaveProperty('precipHours');
+  });
+
+  it('keeps a positive count when half of the hourly codes are unknown', () => {
+    const summary = summarizeDay([
+      { code: 95, to: 1 },
+      { code: undefined, from: 12 },
+    ]);
+
+    expect(summary.thunderHours).toBe(1);
+  });
+
+  it('omits the sunny hours when the cloud cover is unknown', () => {
+    expect(summarizeDay([{ code: 0, cloudCover: undefined }])).not.toHaveProperty('sunnyHours');
+  });
+
   it('has only the condition for an unknown daily code', () => {
     expect(summarizeDay([], { daily: { code: 42 } })).toStrictEqual({ condition: 'unknown' });
   });

@@ -5,6 +5,7 @@ import { createObserver } from '../../sky/positions';
 import { addDays, getInstant, getLocalHour, type IsoDate } from '../../time';
 import { getWeatherCondition, type WeatherCondition } from '../conditions';
 import type { HourlyWeather } from '../forecast';
+import { countMatches } from '../statistics';
 
 export interface DayHour extends HourlyWeather {
   condition: WeatherCondition;
@@ -52,13 +53,14 @@ export function selectDaylight(hours: DayHour[]): DayHour[] {
   return hours.filter(({ sunAltitudeDeg }) => sunAltitudeDeg > 0);
 }
 
-/** Counts the matching hours; `undefined` if no entry of `hours` has a known weather code. */
+/** An hour is unknown if its weather code is unknown or `predicate` returns `undefined`. */
 export function countHours(
   hours: DayHour[],
-  predicate: (hour: DayHour) => boolean,
+  predicate: (hour: DayHour) => boolean | undefined,
 ): number | undefined {
-  const knownHours = hours.filter(({ condition }) => condition !== 'unknown');
-  return knownHours.length > 0 ? knownHours.filter(predicate).length : undefined;
+  return countMatches(
+    hours.map((hour) => (hour.condition === 'unknown' ? undefined : predicate(hour))),
+  );
 }
 
 export function isAtLeast(value: number | undefined, minimum: number): boolean {

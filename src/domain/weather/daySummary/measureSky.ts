@@ -81,11 +81,14 @@ export function measureClouds(hours: DayHour[]): Measurements {
 }
 
 export function measureSunshine(hours: DayHour[]): Measurements {
-  const sunnyHours = countHours(hours, isSunnyHour);
+  const sunnyHours = countHours(hours, (hour) =>
+    getObscuredPercent(hour) === undefined ? undefined : isSunnyHour(hour),
+  );
+  if (sunnyHours === undefined) return {};
   return {
     sunnyHours,
     rainbowHours: countHours(hours, isRainbowHour),
-    weatherChangeCount: sunnyHours && countWeatherChanges(selectDaylight(hours)),
+    weatherChangeCount: countWeatherChanges(selectDaylight(hours)),
   };
 }
 
