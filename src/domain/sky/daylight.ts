@@ -2,9 +2,10 @@ import { Body, DEG2RAD } from 'astronomy-engine';
 
 import type { Measurements } from '../cards/condition';
 import type { Coordinates } from '../place/place';
-import { DAY_MS, MINUTE_MS, type EpochMs } from '../time';
+import { DAY_MS, MINUTE_MS, type EpochMs, type IsoDate } from '../time';
+import { createEphemeris } from './ephemeris';
 import { clamp, roundTo, wrapDegrees } from './numeric';
-import { MS_PER_DEGREE, type SkyDay } from './skyDay';
+import { createSkyDay, MS_PER_DEGREE, type SkyDay, type SkyPlace } from './skyDay';
 import { getSubpoint } from './viewpoint';
 
 /** The Sun's daily path for its position at one instant. It needs no rise or set search. */
@@ -43,6 +44,11 @@ export function getSunPath({ place, ephemeris }: SkyDay, time: EpochMs): SunPath
     dayLengthMs: getDayLengthMs(place.latRounded, declinationDeg),
     noonAltitudeDeg: 90 - Math.abs(place.latRounded - declinationDeg),
   };
+}
+
+export function computeSunPath(place: SkyPlace, date: IsoDate): SunPath {
+  const day = createSkyDay(place, date, createEphemeris());
+  return getSunPath(day, day.night.start);
 }
 
 export function measureDaylight(day: SkyDay): Measurements {

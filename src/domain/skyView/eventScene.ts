@@ -1,8 +1,7 @@
-import { getSunPath } from '../sky/daylight';
-import { createEphemeris } from '../sky/ephemeris';
+import { computeSunPath } from '../sky/daylight';
 import { createIntervalAround, listSampleTimes } from '../sky/intervals';
 import { getSunPosition, getTargetPosition, type HorizontalPosition } from '../sky/positions';
-import { createSkyDay, type SkyPlace } from '../sky/skyDay';
+import type { SkyPlace } from '../sky/skyDay';
 import type { SkyEvent } from '../sky/skyEvent';
 import { DAY_MS, MINUTE_MS, type EpochMs } from '../time';
 import { getDefaultTarget } from './directions';
@@ -28,8 +27,7 @@ const CONSTELLATION_IDS_BY_NAME: Partial<Record<string, ConstellationId>> = {
 };
 
 function computeNoonScene(event: SkyEvent, place: SkyPlace): EventScene {
-  const day = createSkyDay(place, event.packDate, createEphemeris());
-  const time = getSunPath(day, day.night.start).transitAt;
+  const time = computeSunPath(place, event.packDate).transitAt;
   const sunPath = listSampleTimes(createIntervalAround(time, DAY_MS / 2), SUN_PATH_STEP_MS).map(
     (sampleTime) => getSunPosition(place, sampleTime),
   );

@@ -1,16 +1,16 @@
 import * as fc from 'fast-check';
 
+import { BERLIN } from '../../../test/builders';
 import { buildForecastCache } from '../../../test/forecastCache';
 import { DAY_MS, HOUR_MS } from '../time';
 import { getAdvice } from './advice';
 
-const TIMEZONE = 'Europe/Berlin';
 const TODAY = '2027-05-10';
 const TOMORROW = '2027-05-11';
 
 function getAdviceAt(clockTime, overrides) {
   const cache = buildForecastCache(`${TODAY}T${clockTime}+02:00`, overrides);
-  return getAdvice(cache, cache.fetchedAt, TIMEZONE);
+  return getAdvice(cache, cache.fetchedAt, BERLIN);
 }
 
 describe('getAdvice', () => {
@@ -40,6 +40,16 @@ describe('getAdvice', () => {
       outfit,
       messageKey: `mascot.today.${topic}`,
     });
+  });
+
+  it.each([
+    ['warm', 'only after sunset', '12:00', [{ from: 16, code: 0 }]],
+    ['warm', 'but the Sun has set', '17:00', [{ code: 0 }]],
+    ['sunny', 'for most of the remaining daylight', '12:00', [{ to: 15, code: 0 }]],
+  ])('selects %s when the sky is clear %s', (topic, _description, clockTime, overrides) => {
+    const cache = buildForecastCache(`2027-12-10T${clockTime}+01:00`, [{ temp: 23 }, ...overrides]);
+
+    expect(getAdvice(cache, cache.fetchedAt, BERLIN).messageKey).toBe(`mascot.today.${topic}`);
   });
 
   it('ignores hours that have passed', () => {
@@ -86,7 +96,7 @@ describe('getAdvice', () => {
         const advice = getAdvice(
           { ...cache, fetchedAt, current: { temp, ...hazard } },
           fetchedAt,
-          TIMEZONE,
+          BERLIN,
         );
 
         expect(advice.outfit).toBe('indoors');
@@ -99,6 +109,6 @@ describe('getAdvice', () => {
   it('returns null after the end of the forecast', () => {
     const cache = buildForecastCache(`${TODAY}T08:00+02:00`);
 
-    expect(getAdvice(cache, cache.fetchedAt + 11 * DAY_MS, TIMEZONE)).toBeNull();
+    expect(getAdvice(cache, cache.fetchedAt + 11 * DAY_MS, BERLIN)).toBeNull();
   });
 });

@@ -1,9 +1,11 @@
+import type { Place } from '../place/place';
 import { addDays, getInstant, getLocalDate, getLocalHour, HOUR_MS, type EpochMs } from '../time';
 import { selectClothingTopic, type ClothingTopic } from './clothingTopic';
 import type { Expression } from './expression';
 import type { ForecastCache } from './forecast';
 import { findHazard, type Hazard } from './hazards';
 import type { Outfit } from './outfit';
+import { selectDaylightHours } from './sunTimes';
 import { getWeatherAt, selectHours } from './weatherAt';
 
 /** Local hours. Advice covers the time from the first to the second, and changes day at the third. */
@@ -57,7 +59,8 @@ function getShelterAdvice(cache: ForecastCache, now: EpochMs): Advice | null {
   return topic ? { ...APPEARANCES[topic], messageKey: `mascot.shelter.${topic}` } : null;
 }
 
-function getDayAdvice(cache: ForecastCache, now: EpochMs, timezone: string): Advice | null {
+function getDayAdvice(cache: ForecastCache, now: EpochMs, place: Place): Advice | null {
+  const { timezone } = place;
   const localHour = getLocalHour(now, timezone);
   const isEvening = localHour >= EVENING_HOUR;
   const date = addDays(getLocalDate(now, timezone), isEvening ? 1 : 0);
@@ -69,7 +72,7 @@ function getDayAdvice(cache: ForecastCache, now: EpochMs, timezone: string): Adv
   if (hours.length === 0) return null;
 
   const hazard = findHazard(hours);
-  const topic = hazard ?? selectClothingTopic(hours);
+  const topic = hazard ?? selectClothingTopic(hours, selectDaylightHours(hours, date, place));
   const { outfit, expression } = APPEARANCES[topic];
   const isSleepy = !hazard && (localHour >= BEDTIME_HOUR || localHour < WAKING_HOUR);
   return {
@@ -80,6 +83,6 @@ function getDayAdvice(cache: ForecastCache, now: EpochMs, timezone: string): Adv
 }
 
 /** Returns the mascot's advice at `now`, or `null` if `cache` does not cover the hours ahead. */
-export function getAdvice(cache: ForecastCache, now: EpochMs, timezone: string): Advice | null {
-  return getShelterAdvice(cache, now) ?? getDayAdvice(cache, now, timezone);
+export function getAdvice(cache: ForecastCache, now: EpochMs, place: Place): Advice | null {
+  return getShelterAdvice(cache, now) ?? getDayAdvice(cache, now, place);
 }

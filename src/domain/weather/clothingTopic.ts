@@ -1,5 +1,4 @@
-import { isRainCode, isSnowCode } from './codeGroups';
-import { getWeatherCondition } from './conditions';
+import { isClearCode, isRainCode, isSnowCode } from './codeGroups';
 import { isAtLeast } from './daySummary/dayHours';
 import type { HourlyWeather } from './forecast';
 import { getApparentTempC } from './hazards';
@@ -40,12 +39,16 @@ function isSnowyHour(hour: HourlyWeather): boolean {
   return isSnowCode(hour.code) || (isWetHour(hour) && hour.temp <= 0);
 }
 
-function isSunnyHour({ code }: HourlyWeather): boolean {
-  return ['clear', 'mostlyClear'].includes(getWeatherCondition(code));
+function isMostlySunny(daylightHours: HourlyWeather[]): boolean {
+  const sunnyHourCount = daylightHours.filter(({ code }) => isClearCode(code)).length;
+  return sunnyHourCount > 0 && sunnyHourCount >= daylightHours.length / 2;
 }
 
 /** Returns what matters most when dressing for `hours`, which are consecutive and not empty. */
-export function selectClothingTopic(hours: HourlyWeather[]): ClothingTopic {
+export function selectClothingTopic(
+  hours: HourlyWeather[],
+  daylightHours: HourlyWeather[],
+): ClothingTopic {
   const tempsC = hours.map(getApparentTempC);
   const minTempC = Math.min(...tempsC);
   const maxTempC = Math.max(...tempsC);
@@ -66,5 +69,5 @@ export function selectClothingTopic(hours: HourlyWeather[]): ClothingTopic {
   if (isBreezy && minTempC < MILD_LIMIT_C) return 'breeze';
   if (minTempC < COOL_LIMIT_C) return 'cool';
   if (maxTempC < MILD_LIMIT_C) return 'mild';
-  return hours.filter(isSunnyHour).length >= hours.length / 2 ? 'sunny' : 'warm';
+  return isMostlySunny(daylightHours) ? 'sunny' : 'warm';
 }

@@ -6,6 +6,8 @@ function createCodePredicate(...conditions: WeatherCondition[]): CodePredicate {
   return (code) => conditions.includes(getWeatherCondition(code));
 }
 
+export const isClearCode = createCodePredicate('clear', 'mostlyClear');
+
 /** Liquid precipitation of any kind, without thunder. */
 export const isRainCode = createCodePredicate(
   'drizzle',

@@ -1,10 +1,8 @@
 import type { Coordinates, Place } from '../place/place';
-import { getSunPath } from '../sky/daylight';
-import { createEphemeris } from '../sky/ephemeris';
+import { computeSunPath } from '../sky/daylight';
 import { getSunPosition } from '../sky/positions';
-import { createSkyDay } from '../sky/skyDay';
-import { DAY_MS, getLocalDate, HOUR_MS, type EpochMs } from '../time';
-import type { DailyWeather, Forecast } from './forecast';
+import { DAY_MS, getLocalDate, HOUR_MS, type EpochMs, type IsoDate } from '../time';
+import type { DailyWeather, Forecast, HourlyWeather } from './forecast';
 
 /** The apparent altitude of the Sun's center when its upper limb touches the horizon. */
 const MIN_DAYLIGHT_ALTITUDE_DEG = -0.27;
@@ -23,11 +21,20 @@ export function isDaylight(place: Coordinates, time: EpochMs): boolean {
   return getSunPosition(place, time).altitudeDeg > MIN_DAYLIGHT_ALTITUDE_DEG;
 }
 
+/** Returns the entries of `hours`, all on `date`, at whose midpoint the Sun is up. */
+export function selectDaylightHours(
+  hours: HourlyWeather[],
+  date: IsoDate,
+  place: Place,
+): HourlyWeather[] {
+  const { transitAt, dayLengthMs } = computeSunPath(place, date);
+  return hours.filter(({ time }) => Math.abs(time + HOUR_MS / 2 - transitAt) < dayLengthMs / 2);
+}
+
 /** Returns `null` if `day` has a sunrise or sunset, or if the provider only omitted them. */
 export function getPolarPeriod(day: DailyWeather, place: Place): PolarPeriod | null {
   if (day.sunrise !== undefined || day.sunset !== undefined) return null;
-  const skyDay = createSkyDay(place, day.date, createEphemeris());
-  const { dayLengthMs } = getSunPath(skyDay, skyDay.night.start);
+  const { dayLengthMs } = computeSunPath(place, day.date);
   if (dayLengthMs <= POLAR_TOLERANCE_MS) return 'polarNight';
   return dayLengthMs >= DAY_MS - POLAR_TOLERANCE_MS ? 'polarDay' : null;
 }

@@ -53,7 +53,7 @@ export function TodayScreen(): ReactElement {
   const forecast = useForecast();
   const { hasFailed } = useForecastRefresh();
   const weather = forecast && getWeatherAt(forecast, now);
-  const advice = weather && getAdvice(forecast, now, place.timezone);
+  const advice = weather && getAdvice(forecast, now, place);
 
   return (
     <TabScreen

@@ -37,7 +37,7 @@ function createAdviceContent(advice: Advice, presentation: Presentation): Messag
 export function buildAdviceSnapshots(context: TimelineContext): WidgetSnapshot[] {
   const { forecast, place, snapshotTimes } = context;
   return listChanges(snapshotTimes, (time) =>
-    isForecastUsable(forecast, time) ? getAdvice(forecast, time, place.timezone) : null,
+    isForecastUsable(forecast, time) ? getAdvice(forecast, time, place) : null,
   ).map(({ time, state: advice }) => ({
     time,
     content: advice
