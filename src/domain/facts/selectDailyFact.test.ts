@@ -1,34 +1,10 @@
 import { BERLIN, buildOwnedCard, DENVER, SYDNEY, TROMSO } from '../../../test/builders';
+import { recordSighting } from '../album/recordSighting';
 import { getCard } from '../cards/catalogue';
 import { addDays, countDaysBetween } from '../time';
 import { FACTS, getFact } from './factCatalogue';
 import { LIVE_FORMULAS } from './liveFormulas';
 import { selectDailyFact } from './selectDailyFact';
-
-// The year tests need a full-size catalogue. Generated themes make them independent of the tags
-// that the Earth, Europe and North America facts have; `npm run replay-year` uses the real ones.
-jest.mock('@/data/cards/earth.json', () => mockThemeCards('earth'));
-jest.mock('@/data/cards/europe.json', () => mockThemeCards('europe'));
-jest.mock('@/data/cards/north-america.json', () => mockThemeCards('north-america'));
-jest.mock('@/data/facts/earth.json', () => mockThemeFacts('earth'));
-jest.mock('@/data/facts/europe.json', () => mockThemeFacts('europe'));
-jest.mock('@/data/facts/north-america.json', () => mockThemeFacts('north-america'));
-
-function mockThemeCards(theme) {
-  return Array.from({ length: 20 }, (_, index) => ({ id: `${theme}-${index}`, theme }));
-}
-
-function mockThemeFacts(theme) {
-  const weatherTags = ['snow', 'ice', 'snow', 'rain'];
-  return mockThemeCards(theme).flatMap(({ id: cardId }, cardIndex) =>
-    [[], [], [weatherTags[cardIndex % weatherTags.length]]].map((tags, index) => ({
-      id: `${cardId}-${index}`,
-      cardId,
-      tags,
-      liveFormula: null,
-    })),
-  );
-}
 
 const DATE = '2027-01-10';
 const PLAIN_WEATHER = { condition: 'partlyCloudy', minTempC: 5, maxTempC: 12 };
@@ -67,7 +43,8 @@ function replayDays(dayCount, getOverrides = (_dayIndex) => ({})) {
       ? countDaysBetween(factShownDates[id], date)
       : Infinity;
     factShownDates[id] = date;
-    ownedCards[cardId] = ALL_CARDS_OWNED[cardId];
+    const sighting = { templateId: cardId, date, placeLabel: '', measurements: {} };
+    ownedCards[cardId] = recordSighting(ownedCards[cardId], sighting);
     return { ...overrides, ...dailyFact, cardId, daysSinceShown };
   });
 }
@@ -132,6 +109,61 @@ describe('preference', () => {
       reason: 'leastRecent',
       liveValues: {},
     });
+  });
+});
+
+describe('season page', () => {
+  const NON_EUROPE_FACTS = FACTS.filter(({ tags }) => !tags.includes('europe'));
+
+  /** No fact that matches the place is outside its cooldown. */
+  const SHOWN_DATES = {
+    ...buildShownDates(FACTS, '2027-01-01'),
+    ...buildShownDates(NON_EUROPE_FACTS, '2025-06-01'),
+  };
+
+  /** Selects with every card found, and `cardId` alone not seen on the current page. */
+  function selectWithMissingCard(cardId, overrides = {}) {
+    const missingCard = buildOwnedCard({ templateId: cardId, seasonIndexes: [-1] });
+    return selectFact({
+      factShownDates: SHOWN_DATES,
+      ...overrides,
+      ownedCards: { ...ALL_CARDS_OWNED, [cardId]: missingCard, ...overrides.ownedCards },
+    });
+  }
+
+  it('prefers an unreserved fact of a card that the current page needs', () => {
+    expect(selectWithMissingCard('glacier').factId).toBe('glacier-ice-age');
+  });
+
+  it('uses a reserved fact of that card if the others are in their cooldown', () => {
+    const factShownDates = { ...SHOWN_DATES, 'glacier-ice-age': '2026-10-01' };
+
+    expect(selectWithMissingCard('glacier', { factShownDates }).factId).toBe('glacier-blue-ice');
+  });
+
+  it('prefers that card among the facts that match the weather', () => {
+    expect(selectWithMissingCard('glacier', { weather: SNOW_WEATHER }).factId).toBe(
+      'glacier-pink-snow',
+    );
+  });
+
+  it.each([
+    ['sky', { skyEvents: [FULL_MOON] }],
+    ['weather', { weather: { condition: 'rain' } }],
+    ['newCard', { ownedCards: { pulsar: undefined } }],
+    ['place', { place: DENVER }],
+  ])('gives the reason %s precedence over the page', (reason, overrides) => {
+    expect(selectWithMissingCard('glacier', overrides).reason).toBe(reason);
+  });
+
+  it('defers the facts of a card on another page', () => {
+    const factShownDates = {
+      ...SHOWN_DATES,
+      'our-sun-million-earths': '2025-01-01',
+      'pulsar-sugar-cube': '2025-01-02',
+    };
+
+    expect(selectWithMissingCard('our-sun', { factShownDates }).factId).toBe('pulsar-sugar-cube');
   });
 });
 

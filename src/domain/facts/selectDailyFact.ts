@@ -1,6 +1,10 @@
 import type { OwnedCards } from '../album/album';
+import type { CardTemplate } from '../cards/cardTemplate';
 import { getCard } from '../cards/catalogue';
 import type { Place } from '../place/place';
+import { getSeason, type Season } from '../season/season';
+import { getSeasonIndex } from '../season/seasonIndex';
+import { isCardOnPage, isCollectedInSeason } from '../season/seasonPage';
 import { addDays, type IsoDate } from '../time';
 import { FACT_REASONS, type DailyFact, type Fact } from './fact';
 import { FACTS } from './factCatalogue';
@@ -56,26 +60,44 @@ function getTagRank(fact: Fact, { matchedTag = '' }: Match): number {
   return fact.tags.reduce((rank, id) => Math.max(rank, RESERVING_TAG_IDS.indexOf(id) + 1), 0);
 }
 
+/**
+ * Returns -1 for a card that the page of `season` still needs, 1 for a card that another page needs,
+ * and otherwise 0. Deferring the latter keeps its facts out of their cooldown for that page.
+ */
+function getSeasonRank(card: CardTemplate, season: Season, ownedCards: OwnedCards): number {
+  if (!card.seasonId || card.isSeasonBonus) return 0;
+  if (!isCardOnPage(card, season)) return 1;
+  return isCollectedInSeason(card, season, ownedCards) ? 0 : -1;
+}
+
 function createCandidates(input: DailyFactInput): Candidate[] {
-  const { date, ownedCards, factShownDates } = input;
+  const { place, date, ownedCards, factShownDates } = input;
+  const season = getSeason(getSeasonIndex(date), place);
   const history = createFactHistory(factShownDates, date);
   const matchingTags = findMatchingTags(input);
   const factCooldownStart = addDays(date, -FACT_COOLDOWN_DAYS);
   const cardCooldownStart = addDays(date, -CARD_COOLDOWN_DAYS);
 
   return FACTS.map((fact) => {
+    const card = getCard(fact.cardId);
     const match = matchFact(fact, matchingTags, ownedCards);
     const factDate = history.datesByFactId.get(fact.id) ?? NEVER_SHOWN;
     const cardDate = history.datesByCardId.get(fact.cardId) ?? NEVER_SHOWN;
-    const themeDate = history.datesByTheme.get(getCard(fact.cardId).theme) ?? NEVER_SHOWN;
+    const themeDate = history.datesByTheme.get(card.theme) ?? NEVER_SHOWN;
+    const tagRank = getTagRank(fact, match);
+    const seasonRank = getSeasonRank(card, season, ownedCards);
     const sortKey = [
       // A pack that is rebuilt after a move keeps its fact.
       factDate !== date,
       // Facts in their cooldown come after all others, the least recently shown first.
       factDate >= factCooldownStart ? factDate : NEVER_SHOWN,
-      getTagRank(fact, match),
+      // Tags do not reserve the facts of a card that the current page needs.
+      seasonRank < 0 ? Math.min(tagRank, 0) : tagRank,
       FACT_REASONS.indexOf(match.reason),
       ownedCards[fact.cardId] !== undefined,
+      // A theme starts with its first fact in every season.
+      themeDate === NEVER_SHOWN ? -Infinity : seasonRank,
+      tagRank,
       factDate,
       cardDate >= cardCooldownStart ? cardDate : NEVER_SHOWN,
       themeDate,
@@ -92,7 +114,8 @@ function selectPreferredCandidate(first: Candidate, second: Candidate): Candidat
 
 /**
  * Selects a fact that is true at `place` on `date`: a match on the sky, then on the weather, then a
- * card not yet found, then a match on the place, then the least recently shown.
+ * card not yet found, then a match on the place, then a card that the current season page needs,
+ * then the least recently shown.
  */
 export function selectDailyFact(input: DailyFactInput): DailyFact {
   let candidates = createCandidates(input);

@@ -38,6 +38,18 @@ export interface SeasonPage extends Season {
   isComplete: boolean;
 }
 
+export function isCardOnPage({ seasonId }: CardTemplate, season: Season): boolean {
+  return seasonId === season.name || seasonId === season.quarter;
+}
+
+export function isCollectedInSeason(
+  card: CardTemplate,
+  season: Season,
+  ownedCards: OwnedCards,
+): boolean {
+  return ownedCards[card.id]?.seasonIndexes.includes(season.index) ?? false;
+}
+
 function getSeasonStatus({ startDate, endDate }: Season, today: IsoDate): SeasonStatus {
   if (today < startDate)
     return { kind: 'upcoming', daysUntilStart: countDaysBetween(today, startDate) };
@@ -48,11 +60,8 @@ function getSeasonStatus({ startDate, endDate }: Season, today: IsoDate): Season
 export function buildSeasonPage(seasonIndex: number, input: SeasonBookInput): SeasonPage {
   const season = getSeason(seasonIndex, input.place);
   const allEntries = input.cards
-    .filter(({ seasonId }) => seasonId === season.name || seasonId === season.quarter)
-    .map((card) => ({
-      card,
-      isCollected: input.ownedCards[card.id]?.seasonIndexes.includes(seasonIndex) ?? false,
-    }));
+    .filter((card) => isCardOnPage(card, season))
+    .map((card) => ({ card, isCollected: isCollectedInSeason(card, season, input.ownedCards) }));
   const entries = allEntries.filter(({ card }) => !card.isSeasonBonus);
   const collectedCount = entries.filter(({ isCollected }) => isCollected).length;
   const completionShare = entries.length > 0 ? collectedCount / entries.length : 0;
