@@ -1,7 +1,7 @@
 import type { EpochMs } from '@/domain/time';
 import type { NotificationContent, Notifier } from '@/services/notifier';
 
-export interface ScheduledNotification extends NotificationContent {
+interface ScheduledNotification extends NotificationContent {
   fireAt: EpochMs;
   repeatsDaily: boolean;
 }

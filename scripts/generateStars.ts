@@ -7,7 +7,7 @@ import path from 'node:path';
 
 import type { Feature, Geometry, MultiLineString, Point, Position } from 'geojson';
 
-import { roundTo } from '@/domain/sky/numeric';
+import { roundTo } from '@/domain/numeric';
 import {
   CONSTELLATION_IDS,
   FAINTEST_MAGNITUDE,

@@ -7,6 +7,7 @@ import {
   getInstant,
   getLocalDate,
   HOUR_MS,
+  listDatesFrom,
   type EpochMs,
   type IsoDate,
 } from '@/domain/time';
@@ -75,9 +76,7 @@ export function assembleForecast(
   getDay: (date: IsoDate) => ForecastDay,
 ): Forecast {
   const today = getLocalDate(now, timezone);
-  const days = Array.from({ length: FORECAST_DAY_COUNT }, (_, index) =>
-    getDay(addDays(today, index)),
-  );
+  const days = listDatesFrom(today, FORECAST_DAY_COUNT).map((date) => getDay(date));
   const [currentHour] = days[0].hourly.filter(({ time }) => time <= now).slice(-1);
   const { temp, feelsLike, code, windKmh, gustKmh, humidity, dewPoint, cloudCover } = currentHour;
   return {

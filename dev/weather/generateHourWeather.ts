@@ -1,4 +1,4 @@
-import { roundTo } from '@/domain/sky/numeric';
+import { roundTo } from '@/domain/numeric';
 import { addDays, getLocalDate, getLocalHour, type EpochMs, type IsoDate } from '@/domain/time';
 import { isFogCode, isPrecipitationCode, isRainCode } from '@/domain/weather/codeGroups';
 import type { HourlyWeather } from '@/domain/weather/forecast';

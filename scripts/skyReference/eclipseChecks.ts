@@ -1,11 +1,10 @@
 import { Body, DEG2RAD } from 'astronomy-engine';
 
-import { getDistanceKm, roundCoordinates } from '@/domain/place/place';
-import { EARTH_RADIUS_KM } from '@/domain/sky/discs';
+import { wrapDegrees } from '@/domain/numeric';
+import { EARTH_RADIUS_KM, getDistanceKm, roundCoordinates } from '@/domain/place/place';
 import { findSkyEvents } from '@/domain/sky/findSkyEvents';
 import { findHorizonCrossing } from '@/domain/sky/horizonViewing';
 import { createIntervalAround, type Interval } from '@/domain/sky/intervals';
-import { wrapDegrees } from '@/domain/sky/numeric';
 import { MS_PER_DEGREE, type SkyPlace } from '@/domain/sky/skyDay';
 import type { SkyEvent } from '@/domain/sky/skyEvent';
 import { addDays, MINUTE_MS, type EpochMs } from '@/domain/time';

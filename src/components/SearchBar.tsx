@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { MAX_SEARCH_TEXT_LENGTH } from '@/domain/place/searchPlaces';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
@@ -9,7 +10,6 @@ import { fontFamilies, MIN_TOUCH_TARGET, radii, spacing, textVariants } from '@/
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const MAX_SEARCH_LENGTH = 100;
 const MAX_INPUT_FONT_SCALE = 1.5;
 
 interface SearchBarProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
@@ -39,7 +39,7 @@ export function SearchBar({ label, ...inputProps }: SearchBarProps): ReactElemen
         autoComplete="off"
         enterKeyHint="search"
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxLength={MAX_SEARCH_LENGTH}
+        maxLength={MAX_SEARCH_TEXT_LENGTH}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, { fontSize }]}

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import { memoize } from '@/domain/memoize';
 import { getTheme, type Theme } from '@/styles/themes';
 
 export const ThemeContext = createContext(getTheme('light', false));
@@ -10,13 +11,7 @@ export function useTheme(): Theme {
 
 /** Returns a hook that provides the result of `createStyles`, computed once for each theme. */
 export function createThemedStyles<Styles>(createStyles: (theme: Theme) => Styles): () => Styles {
-  const stylesByTheme = new Map<Theme, Styles>();
-
-  function getStyles(theme: Theme): Styles {
-    const styles = stylesByTheme.get(theme) ?? createStyles(theme);
-    stylesByTheme.set(theme, styles);
-    return styles;
-  }
+  const getStyles = memoize(createStyles);
 
   return function useStyles() {
     return getStyles(useTheme());

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { getUtcOffsetMs, HOUR_MS } from '@/domain/time';
+import { getHourStart } from '@/domain/time';
 import { republishState, runDailyJob } from '@/usecases/runDailyJob';
 import type { Runtime } from '@/usecases/runtime';
 
@@ -10,9 +10,8 @@ function subscribeToHourChange({ database, services }: Runtime, listener: () => 
   let previousTime = services.clock.getTime();
   return services.clock.subscribe(() => {
     const time = services.clock.getTime();
-    const offsetMs = getUtcOffsetMs(time, database.place.getState()?.timezone ?? 'UTC');
-    const isNewHour =
-      Math.floor((time + offsetMs) / HOUR_MS) !== Math.floor((previousTime + offsetMs) / HOUR_MS);
+    const timezone = database.place.getState()?.timezone ?? 'UTC';
+    const isNewHour = getHourStart(time, timezone) !== getHourStart(previousTime, timezone);
     previousTime = time;
     if (isNewHour) listener();
   });

@@ -1,7 +1,7 @@
 import { use, useEffect, useState } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
-import { wrapDegrees } from '@/domain/sky/numeric';
+import { wrapDegrees } from '@/domain/numeric';
 import { VisibilityContext } from '@/hooks/useLoopProgress';
 import { durationsMs } from '@/styles/tokens';
 

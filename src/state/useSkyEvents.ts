@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 
-import type { SkyEvent } from '@/domain/sky/skyEvent';
+import { MAX_PACK_DATE_SHIFT_DAYS, type SkyEvent } from '@/domain/sky/skyEvent';
 import type { EventCache } from '@/domain/skyView/eventCache';
 import { LISTED_DAY_COUNT } from '@/domain/skyView/eventList';
 import { addDays, type IsoDate } from '@/domain/time';
@@ -8,9 +8,6 @@ import { getEventCache } from '@/usecases/skyEventCache';
 
 import { useToday } from './useNow';
 import { usePlace } from './usePlace';
-
-/** A link that was created at another place can differ from the local `packDate` by this much. */
-const MAX_LINK_DATE_ERROR_DAYS = 2;
 
 /**
  * Computes one date of the range in each task, so that frames and touches are handled in between.
@@ -43,8 +40,8 @@ export function useUpcomingSkyEvents(): SkyEvent[] | null {
 export function useSkyEvent(eventId: string, date: IsoDate): SkyEvent | 'loading' | 'notFound' {
   const cachedEvents = getEventCache(usePlace()).readEvents(date, 1);
   const nearbyEvents = useSkyEvents(
-    addDays(date, -MAX_LINK_DATE_ERROR_DAYS),
-    2 * MAX_LINK_DATE_ERROR_DAYS + 1,
+    addDays(date, -MAX_PACK_DATE_SHIFT_DAYS),
+    2 * MAX_PACK_DATE_SHIFT_DAYS + 1,
   );
   const event = (nearbyEvents ?? cachedEvents)?.find(({ id }) => id === eventId);
   return event ?? (nearbyEvents ? 'notFound' : 'loading');

@@ -1,4 +1,5 @@
 import type { Locale } from '@/domain/locale/locale';
+import { memoize } from '@/domain/memoize';
 import { getLocalHour, HOUR_MS, type EpochMs, type IsoDate } from '@/domain/time';
 
 const DATE_STYLES = {
@@ -32,13 +33,13 @@ export interface DateFormatter {
 
 export function createDateFormatter({ formatTag, uses24HourClock }: Locale): DateFormatter {
   // Constructing an `Intl.DateTimeFormat` is slow on Hermes, so each is created once, on first use.
-  const formats = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
+  const getFormat = memoize(
+    (options: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(formatTag, { ...options, timeZone: 'UTC' }),
+  );
 
   function formatUtc(time: EpochMs, options: Intl.DateTimeFormatOptions): string {
-    const format =
-      formats.get(options) ?? new Intl.DateTimeFormat(formatTag, { ...options, timeZone: 'UTC' });
-    formats.set(options, format);
-    return format.format(time);
+    return getFormat(options).format(time);
   }
 
   const twelveHourOptions: Intl.DateTimeFormatOptions = { hour: 'numeric', hourCycle: 'h12' };

@@ -3,8 +3,8 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Place } from '@/domain/place/place';
 import type { SkyEvent } from '@/domain/sky/skyEvent';
 import { findNextEvent, LISTED_DAY_COUNT } from '@/domain/skyView/eventList';
-import { addDays, getLocalDate } from '@/domain/time';
-import { getHourStart, getTimelineEnd } from '@/domain/widgets/snapshotTimes';
+import { addDays, getHourStart, getLocalDate } from '@/domain/time';
+import { getTimelineEnd } from '@/domain/widgets/snapshotTimes';
 import { buildWidgetTimeline } from '@/widgets/timeline/buildWidgetTimeline';
 import type { Presentation } from '@/widgets/timeline/timelineInput';
 

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { resolveLocale, type DeviceLocale } from '@/domain/locale/locale';
+import { memoize } from '@/domain/memoize';
 import type { EpochMs } from '@/domain/time';
 import type { Services } from '@/services/services';
 import { createDatabase, type Database } from '@/storage/database';
@@ -45,12 +46,12 @@ export function createRuntime(services: Services): Runtime {
   };
 }
 
-const localizers = new WeakMap<DeviceLocale, Localizer>();
+const getCachedLocalizer = memoize(
+  (deviceLocale: DeviceLocale) => createLocalizer(resolveLocale(deviceLocale)),
+  new WeakMap(),
+);
 
 /** Returns the localizer for the device's settings; the reference changes only with them. */
 export function getLocalizer({ services }: Runtime): Localizer {
-  const deviceLocale = services.localeProvider.getState();
-  const localizer = localizers.get(deviceLocale) ?? createLocalizer(resolveLocale(deviceLocale));
-  localizers.set(deviceLocale, localizer);
-  return localizer;
+  return getCachedLocalizer(services.localeProvider.getState());
 }

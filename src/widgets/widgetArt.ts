@@ -5,7 +5,7 @@ import { drawNimbo } from '@/art/mascot/drawNimbo';
 import { drawWeatherScene } from '@/art/scene/drawWeatherScene';
 import { drawWeatherSymbol } from '@/art/symbols/weatherSymbol';
 import { CARDS } from '@/domain/cards/catalogue';
-import { clamp } from '@/domain/sky/numeric';
+import { clamp } from '@/domain/numeric';
 import { CODES_BY_CONDITION, type WeatherCondition } from '@/domain/weather/conditions';
 import { EXPRESSIONS } from '@/domain/weather/expression';
 import { OUTFITS } from '@/domain/weather/outfit';

@@ -1,4 +1,4 @@
-import { clamp } from '@/domain/sky/numeric';
+import { clamp } from '@/domain/numeric';
 
 import { mixColors, type Color } from '../drawing';
 

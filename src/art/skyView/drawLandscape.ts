@@ -1,4 +1,4 @@
-import { convertToRadians } from '@/domain/place/place';
+import { convertToRadians } from '@/domain/numeric';
 
 import { createRandomGenerator, fillPath, tracePolygon, type Layer, type Point } from '../drawing';
 import { tracePine } from '../layers/trees';

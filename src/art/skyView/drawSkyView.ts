@@ -1,4 +1,4 @@
-import { clamp } from '@/domain/sky/numeric';
+import { clamp } from '@/domain/numeric';
 
 import {
   clipLayer,

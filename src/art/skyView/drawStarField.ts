@@ -1,4 +1,4 @@
-import { clamp } from '@/domain/sky/numeric';
+import { clamp } from '@/domain/numeric';
 import type { Constellation, Star } from '@/domain/skyView/starField';
 
 import {

@@ -1,4 +1,4 @@
-import { wrapDegrees } from '@/domain/sky/numeric';
+import { wrapDegrees } from '@/domain/numeric';
 import type { SkyBody } from '@/domain/skyView/skyBodies';
 import type { SkyScene } from '@/domain/skyView/skyScene';
 

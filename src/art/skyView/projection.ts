@@ -1,5 +1,4 @@
-import { convertToRadians } from '@/domain/place/place';
-import { wrapDegrees } from '@/domain/sky/numeric';
+import { convertToRadians, wrapDegrees } from '@/domain/numeric';
 import type { HorizontalPosition } from '@/domain/sky/positions';
 
 import type { Point } from '../drawing';

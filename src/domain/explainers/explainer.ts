@@ -18,7 +18,7 @@ export interface Explainer {
 }
 
 /** `intro` is the mascot's opening line, and `activity` is something safe to try or look for. */
-export interface ExplainerText extends LocalizedFields<'title' | 'intro' | 'activity'> {
+interface ExplainerText extends LocalizedFields<'title' | 'intro' | 'activity'> {
   steps: LocalizedFields<'text'>[];
 }
 

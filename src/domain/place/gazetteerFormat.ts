@@ -1,4 +1,5 @@
 import type { Language } from '../locale/locale';
+import { memoize } from '../memoize';
 import type { Coordinates } from './place';
 
 /**
@@ -49,19 +50,7 @@ export interface City extends Coordinates, Region {
   radiusKm: number;
 }
 
-/** Wraps `createValue` so that it runs once for each gazetteer, on first use. */
-export function cachePerGazetteer<Value>(
-  createValue: (cities: Gazetteer) => Value,
-): (cities: Gazetteer) => Value {
-  const values = new WeakMap<Gazetteer, Value>();
-  return (cities) => {
-    const value = values.get(cities) ?? createValue(cities);
-    values.set(cities, value);
-    return value;
-  };
-}
-
-const getRows = cachePerGazetteer(({ names, regions, zones }) => ({
+const getRows = memoize(({ names, regions, zones }: Gazetteer) => ({
   names: names.split('\n'),
   regions: regions.split('\n'),
   zones: zones.split('\n'),

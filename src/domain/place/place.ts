@@ -1,3 +1,5 @@
+import { convertToRadians } from '../numeric';
+
 /** Degrees, rounded to two decimals; north and east are positive. */
 export interface Coordinates {
   latRounded: number;
@@ -18,7 +20,7 @@ export interface Place extends Coordinates {
   regionLabel?: string;
 }
 
-const EARTH_RADIUS_KM = 6371;
+export const EARTH_RADIUS_KM = 6371;
 
 /** A position within this distance of a place keeps that place's id, forecast and pack. */
 const SAME_PLACE_RADIUS_KM = 10;
@@ -34,10 +36,6 @@ export function roundCoordinates(latitude: number, longitude: number): Coordinat
 
 export function createPlaceId({ latRounded, lonRounded }: Coordinates): string {
   return `${latRounded.toFixed(2)},${lonRounded.toFixed(2)}`;
-}
-
-export function convertToRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
 }
 
 /** Returns the great-circle distance by the haversine formula. */

@@ -1,10 +1,5 @@
-import {
-  cachePerGazetteer,
-  readNumber,
-  readRegions,
-  type Gazetteer,
-  type Region,
-} from './gazetteerFormat';
+import { memoize } from '../memoize';
+import { readNumber, readRegions, type Gazetteer, type Region } from './gazetteerFormat';
 import { createSearchKey } from './searchKey';
 
 interface SearchIndex {
@@ -33,7 +28,7 @@ function joinQualifiers({ regionName, countryName, countryCode }: Region): strin
   return ['', countryCode, ...new Set(qualifiers)].join('|');
 }
 
-const getSearchIndex = cachePerGazetteer((cities): SearchIndex => {
+const getSearchIndex = memoize((cities: Gazetteer): SearchIndex => {
   const lines = createSearchKey(decodeURIComponent(cities.names)).split('\n');
   const lineSeparator = '|\n|';
   let offset = 0;

@@ -1,5 +1,6 @@
 import type { Place } from '../place/place';
 import { findSkyEvents } from '../sky/findSkyEvents';
+import { MAX_PACK_DATE_SHIFT_DAYS } from '../sky/skyEvent';
 import { addDays, type EpochMs } from '../time';
 import { createReminder, planReminder, type Reminder } from './reminder';
 
@@ -9,15 +10,12 @@ export interface ReminderContext {
   now: EpochMs;
 }
 
-/** An event's `packDate` differs between places by at most this many days. */
-const MAX_DATE_SHIFT_DAYS = 2;
-
 function recomputeForPlace(
   reminder: Reminder,
   { place, preferredLeadMin, now }: ReminderContext,
 ): Reminder {
-  const firstDate = addDays(reminder.packDate, -MAX_DATE_SHIFT_DAYS);
-  const event = findSkyEvents(place, firstDate, 2 * MAX_DATE_SHIFT_DAYS + 1).find(
+  const firstDate = addDays(reminder.packDate, -MAX_PACK_DATE_SHIFT_DAYS);
+  const event = findSkyEvents(place, firstDate, 2 * MAX_PACK_DATE_SHIFT_DAYS + 1).find(
     ({ id }) => id === reminder.eventId,
   );
   // The reminder is kept without a notification, so it resumes after a return to the first place.

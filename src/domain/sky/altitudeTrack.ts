@@ -1,7 +1,7 @@
 import { DEG2RAD, KM_PER_AU, RAD2DEG, Refraction, SiderealTime } from 'astronomy-engine';
 
+import { EARTH_RADIUS_KM } from '../place/place';
 import { DAY_MS } from '../time';
-import { EARTH_RADIUS_KM } from './discs';
 import type { Interval, TimeFunction } from './intervals';
 import type { SkyTarget } from './positions';
 import type { SkyDay } from './skyDay';

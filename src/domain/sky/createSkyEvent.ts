@@ -1,10 +1,10 @@
 import { findMatchingCards } from '../cards/catalogue';
 import type { Measurements } from '../cards/condition';
+import { roundTo } from '../numeric';
 import type { Coordinates } from '../place/place';
 import { getUtcDate, MINUTE_MS } from '../time';
 import { intersectIntervals, type Interval } from './intervals';
 import { ZENITH_ALTITUDE_DEG, type Viewing } from './nightViewing';
-import { roundTo } from './numeric';
 import {
   getTargetPosition,
   isBody,

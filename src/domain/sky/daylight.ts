@@ -1,11 +1,12 @@
 import { Body, DEG2RAD } from 'astronomy-engine';
 
 import type { Measurements } from '../cards/condition';
+import { clamp, roundTo, wrapDegrees } from '../numeric';
 import type { Coordinates } from '../place/place';
 import { DAY_MS, MINUTE_MS, type EpochMs, type IsoDate } from '../time';
 import { createEphemeris } from './ephemeris';
-import { clamp, roundTo, wrapDegrees } from './numeric';
 import { createSkyDay, MS_PER_DEGREE, type SkyDay, type SkyPlace } from './skyDay';
+import { SUNRISE_ALTITUDE_DEG } from './sunAltitudes';
 import { getSubpoint } from './viewpoint';
 
 /** The Sun's daily path for its position at one instant. It needs no rise or set search. */
@@ -16,8 +17,6 @@ export interface SunPath {
   noonAltitudeDeg: number;
 }
 
-/** The geometric altitude of the Sun's center at sunrise and sunset. */
-const SUNRISE_ALTITUDE_DEG = -0.833;
 const OBLIQUITY_DEG = 23.44;
 
 function getDayLengthMs(latitudeDeg: number, declinationDeg: number): number {

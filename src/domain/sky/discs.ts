@@ -1,10 +1,9 @@
 import { RAD2DEG } from 'astronomy-engine';
 
-import { clamp } from './numeric';
+import { clamp } from '../numeric';
 
 export const SUN_RADIUS_KM = 695_700;
 export const MOON_RADIUS_KM = 1737;
-export const EARTH_RADIUS_KM = 6371;
 
 /** An eclipsed disc and the disc or shadow that covers it. */
 export interface DiscPair {

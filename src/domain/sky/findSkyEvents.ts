@@ -1,4 +1,4 @@
-import { addDays, type IsoDate } from '../time';
+import { listDatesFrom, type IsoDate } from '../time';
 import { createEphemeris } from './ephemeris';
 import { findConstellation } from './finders/constellation';
 import { findDaylightChange } from './finders/daylightChange';
@@ -57,7 +57,7 @@ export function findSkyEvents(
   kinds: readonly SkyEventKind[] = SKY_EVENT_KINDS,
 ): SkyEvent[] {
   const ephemeris = createEphemeris();
-  return Array.from({ length: dayCount }, (_, dayIndex) => addDays(startDate, dayIndex))
+  return listDatesFrom(startDate, dayCount)
     .map((date) => createSkyDay(place, date, ephemeris))
     .flatMap((day) => kinds.flatMap((kind) => FINDERS[kind](day)))
     .sort((first, second) => first.peak - second.peak || (first.id < second.id ? -1 : 1));

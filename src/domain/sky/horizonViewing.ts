@@ -1,11 +1,11 @@
 import { SearchRiseSet, type Body } from 'astronomy-engine';
 
+import { clamp } from '../numeric';
 import type { Coordinates } from '../place/place';
 import { DAY_MS, type EpochMs } from '../time';
 import { createApparentTrack, TRACK_TOLERANCE_DEG } from './altitudeTrack';
 import { findIntervals, includesTime, type Interval } from './intervals';
 import type { Viewing } from './nightViewing';
-import { clamp } from './numeric';
 import { createObserver } from './positions';
 import type { SkyDay } from './skyDay';
 

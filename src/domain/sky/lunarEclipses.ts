@@ -1,8 +1,8 @@
 import { Body } from 'astronomy-engine';
 
+import { EARTH_RADIUS_KM } from '../place/place';
 import { HOUR_MS, type EpochMs } from '../time';
 import {
-  EARTH_RADIUS_KM,
   getAngularRadiusDeg,
   getEclipseMagnitude,
   getInnerContactDeg,

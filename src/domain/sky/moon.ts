@@ -1,10 +1,10 @@
 import { Body, DEG2RAD, SearchLunarApsis, type Apsis } from 'astronomy-engine';
 
 import type { Measurements } from '../cards/condition';
+import { roundToMultiple, wrapDegrees } from '../numeric';
 import { DAY_MS, type EpochMs } from '../time';
 import type { Ephemeris } from './ephemeris';
 import type { Interval, TimeFunction } from './intervals';
-import { wrapDegrees } from './numeric';
 import { findAngleCrossing } from './search';
 import type { SkyDay } from './skyDay';
 
@@ -53,7 +53,7 @@ export function getMoonIllumination(ephemeris: Ephemeris, time: EpochMs): number
 
 export function measureMoon(ephemeris: Ephemeris, time: EpochMs): Measurements {
   return {
-    moonDistanceKm: Math.round(ephemeris.getDistanceKm(Body.Moon, time) / 100) * 100,
+    moonDistanceKm: roundToMultiple(ephemeris.getDistanceKm(Body.Moon, time), 100),
     illuminationPercent: Math.round(100 * getMoonIllumination(ephemeris, time)),
   };
 }

@@ -1,10 +1,10 @@
+import { clamp } from '../numeric';
 import { HOUR_MS } from '../time';
 import { getMidpoint, type Interval } from './intervals';
 import { findDarkIntervals } from './nightViewing';
-import { clamp } from './numeric';
 import type { SkyDay } from './skyDay';
+import { CIVIL_TWILIGHT_ALTITUDE_DEG } from './sunAltitudes';
 
-const CIVIL_TWILIGHT_ALTITUDE_DEG = -6;
 const MIN_DARK_DURATION_MS = 2 * HOUR_MS;
 
 /** Where dawn is late or absent, the morning begins this long after solar midnight. */

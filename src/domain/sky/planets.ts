@@ -1,9 +1,9 @@
 import { Body, C_AUDAY } from 'astronomy-engine';
 
 import type { Measurements } from '../cards/condition';
+import { roundTo } from '../numeric';
 import { DAY_MS, MINUTE_MS, type EpochMs } from '../time';
 import type { Ephemeris } from './ephemeris';
-import { roundTo } from './numeric';
 import type { SkyTarget } from './positions';
 
 /** The planets that are visible without a telescope, from the easiest to the hardest to find. */

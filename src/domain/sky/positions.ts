@@ -73,9 +73,7 @@ export function getTargetPosition(
 ): HorizontalPosition {
   if (isBody(target)) return getBodyPosition(target, place, time);
   const rotation = Rotation_EQJ_HOR(new Date(time), createObserver(place));
-  const vector = RotateVector(rotation, getJ2000Vector(target, time));
-  const { lat, lon } = HorizonFromVector(vector, 'normal');
-  return { altitudeDeg: lat, azimuthDeg: lon };
+  return convertToPosition(RotateVector(rotation, getJ2000Vector(target, time)));
 }
 
 export function getSunPosition(place: Coordinates, time: EpochMs): HorizontalPosition {
@@ -89,4 +87,10 @@ export function getMoonPosition(place: Coordinates, time: EpochMs): HorizontalPo
 /** Returns 0 at new moon, 90 at first quarter, 180 at full moon and 270 at last quarter. */
 export function getMoonPhaseDeg(time: EpochMs): number {
   return MoonPhase(new Date(time));
+}
+
+/** Returns the direction of `horizontalVector`, refraction included. */
+export function convertToPosition(horizontalVector: Vector): HorizontalPosition {
+  const { lat, lon } = HorizonFromVector(horizontalVector, 'normal');
+  return { altitudeDeg: lat, azimuthDeg: lon };
 }

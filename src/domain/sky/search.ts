@@ -1,8 +1,8 @@
 import { MakeTime, Search } from 'astronomy-engine';
 
+import { wrapDegrees } from '../numeric';
 import { DAY_MS, MINUTE_MS, type EpochMs } from '../time';
 import type { Interval, TimeFunction } from './intervals';
-import { wrapDegrees } from './numeric';
 
 /** Halves the number of positions that a search for a phase of the Moon needs, compared to 1 s. */
 const COARSE_TOLERANCE_SECONDS = 20;

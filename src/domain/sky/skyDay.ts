@@ -1,3 +1,4 @@
+import { clamp } from '../numeric';
 import type { Coordinates, Place } from '../place/place';
 import {
   addDays,
@@ -12,7 +13,6 @@ import {
 } from '../time';
 import type { Ephemeris } from './ephemeris';
 import type { Interval } from './intervals';
-import { clamp } from './numeric';
 import type { SkyTarget } from './positions';
 
 export type SkyPlace = Coordinates & Pick<Place, 'timezone'>;

@@ -36,7 +36,10 @@ export const SKY_EVENT_KINDS = [
 export type SkyEventKind = (typeof SKY_EVENT_KINDS)[number];
 
 /** `routine` is the weekly repeat of an event that lasts for weeks. */
-export type SkyEventSignificance = 'major' | 'ordinary' | 'routine';
+type SkyEventSignificance = 'major' | 'ordinary' | 'routine';
+
+/** An event's `packDate` differs between places by at most this many days. */
+export const MAX_PACK_DATE_SHIFT_DAYS = 2;
 
 export interface SkyEvent {
   /** Identical for one occurrence, whatever the date range that it was computed for. URL-safe. */

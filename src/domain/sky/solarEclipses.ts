@@ -6,10 +6,9 @@ import {
   SearchGlobalSolarEclipse,
 } from 'astronomy-engine';
 
-import { roundCoordinates, type Coordinates } from '../place/place';
+import { EARTH_RADIUS_KM, roundCoordinates, type Coordinates } from '../place/place';
 import { HOUR_MS, MINUTE_MS, type EpochMs } from '../time';
 import {
-  EARTH_RADIUS_KM,
   getAngularRadiusDeg,
   getInnerContactDeg,
   getOuterContactDeg,

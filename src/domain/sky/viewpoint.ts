@@ -1,9 +1,9 @@
 import { Body, DEG2RAD, SiderealTime, SphereFromVector, Vector } from 'astronomy-engine';
 
+import { wrapDegrees } from '../numeric';
 import { roundCoordinates, type Coordinates } from '../place/place';
 import type { EpochMs } from '../time';
 import type { Ephemeris } from './ephemeris';
-import { wrapDegrees } from './numeric';
 import type { SkyTarget } from './positions';
 
 /** Returns the point whose zenith is `vector`, which is in the equatorial frame of date. */

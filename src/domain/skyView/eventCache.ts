@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { findSkyEvents } from '../sky/findSkyEvents';
 import type { SkyPlace } from '../sky/skyDay';
 import type { SkyEvent } from '../sky/skyEvent';
-import { addDays, type IsoDate } from '../time';
+import { listDatesFrom, type IsoDate } from '../time';
 
 /** The sky events of one place, computed one date at a time and at most once for each date. */
 export interface EventCache {
@@ -20,20 +20,18 @@ export function isSupportedDate(text: string): boolean {
   return supportedDateSchema.safeParse(text).success;
 }
 
-function listDates(startDate: IsoDate, dayCount: number): IsoDate[] {
-  return Array.from({ length: dayCount }, (_, dayIndex) => addDays(startDate, dayIndex));
-}
-
 export function createEventCache(place: SkyPlace): EventCache {
   const eventsByDate = new Map<IsoDate, SkyEvent[]>();
   return {
     readEvents(startDate, dayCount) {
-      const days = listDates(startDate, dayCount).map((date) => eventsByDate.get(date));
+      const days = listDatesFrom(startDate, dayCount).map((date) => eventsByDate.get(date));
       if (!days.every((events) => events !== undefined)) return null;
       return days.flat().sort((first, second) => first.peak - second.peak);
     },
     computeNextDate(startDate, dayCount) {
-      const missingDate = listDates(startDate, dayCount).find((date) => !eventsByDate.has(date));
+      const missingDate = listDatesFrom(startDate, dayCount).find(
+        (date) => !eventsByDate.has(date),
+      );
       if (missingDate) eventsByDate.set(missingDate, findSkyEvents(place, missingDate, 1));
     },
   };

@@ -32,11 +32,7 @@ export function canSetReminder({ visibleHere, peak }: SkyEvent, now: EpochMs): b
 }
 
 /** An event that is not visible has no local window, so it is listed until the end of its date. */
-export function listRemainingEvents(
-  events: SkyEvent[],
-  now: EpochMs,
-  timezone: string,
-): SkyEvent[] {
+function listRemainingEvents(events: SkyEvent[], now: EpochMs, timezone: string): SkyEvent[] {
   const today = getLocalDate(now, timezone);
   return events.filter(
     (event) => event.end > now || (!event.visibleHere && getEventDate(event, timezone) === today),

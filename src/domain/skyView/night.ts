@@ -25,7 +25,7 @@ import {
   type IsoDate,
 } from '../time';
 
-export type NightKind = 'ordinary' | 'whiteNight' | 'polarDay' | 'polarNight';
+type NightKind = 'ordinary' | 'whiteNight' | 'polarDay' | 'polarNight';
 
 export interface Night {
   /** The local date on which the night begins. */

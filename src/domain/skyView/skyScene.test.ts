@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { BERLIN, SYDNEY, TROMSO } from '../../../test/builders';
-import { wrapDegrees } from '../sky/numeric';
+import { wrapDegrees } from '../numeric';
 import { computeSkyScene } from './skyScene';
 
 const computeScene = (place, instant) => computeSkyScene(place, Date.parse(instant));

@@ -1,8 +1,8 @@
 import { Body, DEG2RAD } from 'astronomy-engine';
 
+import { clamp, wrapDegrees } from '../numeric';
 import type { Coordinates } from '../place/place';
 import { getEclipseMagnitude } from '../sky/discs';
-import { clamp, wrapDegrees } from '../sky/numeric';
 import { BRIGHT_PLANETS } from '../sky/planets';
 import { isBody, type HorizontalPosition, type SkyTarget } from '../sky/positions';
 import { PLANET_RULE } from '../sky/visibilityRules';

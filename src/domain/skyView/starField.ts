@@ -1,6 +1,5 @@
 import {
   CombineRotation,
-  HorizonFromVector,
   MakeTime,
   RotateVector,
   Rotation_EQJ_HOR,
@@ -13,7 +12,7 @@ import {
 import starData from '@/data/generated/stars.json';
 
 import type { Coordinates } from '../place/place';
-import { createObserver, type HorizontalPosition } from '../sky/positions';
+import { convertToPosition, createObserver, type HorizontalPosition } from '../sky/positions';
 import type { EpochMs } from '../time';
 import type { ConstellationId, StarCatalogue, StarName } from './starCatalogue';
 
@@ -29,7 +28,7 @@ export interface Constellation {
   lines: HorizontalPosition[][];
 }
 
-export interface MilkyWaySample extends HorizontalPosition {
+interface MilkyWaySample extends HorizontalPosition {
   /** From 0 at the galactic anticenter to 1 at the center. */
   brightness: number;
 }
@@ -44,11 +43,6 @@ export interface StarField {
 const CONSTELLATION_MAGNITUDE = 2.5;
 const MILKY_WAY_MAGNITUDE = 5.5;
 const MILKY_WAY_STEP_DEG = 12;
-
-function convertToPosition(horizontalVector: Vector): HorizontalPosition {
-  const { lat, lon } = HorizonFromVector(horizontalVector, 'normal');
-  return { altitudeDeg: lat, azimuthDeg: lon };
-}
 
 function addVectors(first: Vector, second: Vector): Vector {
   return new Vector(first.x + second.x, first.y + second.y, first.z + second.z, first.t);

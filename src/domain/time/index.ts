@@ -1,5 +1,7 @@
 import { DateTime, IANAZone } from 'luxon';
 
+import { memoize } from '../memoize';
+
 /** Milliseconds since 1970-01-01T00:00Z. */
 export type EpochMs = number;
 
@@ -27,13 +29,7 @@ class CachedZone extends IANAZone {
   }
 }
 
-const zonesByName = new Map<string, CachedZone>();
-
-function getZone(timezone: string): CachedZone {
-  const zone = zonesByName.get(timezone) ?? new CachedZone(timezone);
-  zonesByName.set(timezone, zone);
-  return zone;
-}
+const getZone = memoize((timezone: string) => new CachedZone(timezone));
 
 export function isValidTimezone(timezone: string): boolean {
   return getZone(timezone).isValid;
@@ -79,4 +75,13 @@ export function getYear(date: IsoDate): number {
 /** Returns 1 for January to 12 for December. */
 export function getMonth(date: IsoDate): number {
   return Number(date.slice(5, 7));
+}
+
+/** Returns the start of the hour on the clocks of `timezone`, whose offset can be fractional. */
+export function getHourStart(time: EpochMs, timezone: string): EpochMs {
+  return time - ((time + getUtcOffsetMs(time, timezone)) % HOUR_MS);
+}
+
+export function listDatesFrom(startDate: IsoDate, dayCount: number): IsoDate[] {
+  return Array.from({ length: dayCount }, (_, dayIndex) => addDays(startDate, dayIndex));
 }

@@ -1,7 +1,7 @@
 import { isClearCode, isRainCode, isSnowCode } from './codeGroups';
-import { isAtLeast } from './daySummary/dayHours';
 import type { HourlyWeather } from './forecast';
 import { getApparentTempC } from './hazards';
+import { isAtLeast } from './statistics';
 
 export type ClothingTopic =
   | 'snow'

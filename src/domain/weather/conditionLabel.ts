@@ -1,3 +1,4 @@
+import { isClearCode } from './codeGroups';
 import { getWeatherCondition, type WeatherCondition } from './conditions';
 import type { CurrentWeather } from './forecast';
 
@@ -8,7 +9,7 @@ function getConditionLabel(
   isDay: boolean,
 ): ConditionLabel {
   const condition = getWeatherCondition(code);
-  if (condition !== 'clear' && condition !== 'mostlyClear') return condition;
+  if (!isClearCode(code)) return condition;
   if (temp !== undefined && temp <= 0) return 'clearAndFrosty';
   if (!isDay) return condition;
   return condition === 'clear' ? 'sunny' : 'mostlySunny';

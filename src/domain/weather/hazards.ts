@@ -1,8 +1,8 @@
 import type { SafetyTopic } from '../cards/cardTemplate';
 import { isRainCode, isSnowCode, isThunderCode } from './codeGroups';
 import { getWeatherCondition } from './conditions';
-import { isAtLeast } from './daySummary/dayHours';
 import type { CurrentWeather } from './forecast';
+import { isAtLeast } from './statistics';
 
 export type Hazard = Exclude<SafetyTopic, 'sun'>;
 

@@ -1,4 +1,4 @@
-/** Aggregates of samples that may be unknown. Each result is `undefined` without enough values. */
+/** Operations on samples that may be unknown. An aggregate is `undefined` without enough values. */
 
 type Sample = number | undefined;
 
@@ -42,4 +42,12 @@ export function getMean(samples: Sample[]): Sample {
 
 export function getDifference(minuend: Sample, subtrahend: Sample): Sample {
   return minuend === undefined || subtrahend === undefined ? undefined : minuend - subtrahend;
+}
+
+export function isAtLeast(value: number | undefined, minimum: number): boolean {
+  return value !== undefined && value >= minimum;
+}
+
+export function isAtMost(value: number | undefined, maximum: number): boolean {
+  return value !== undefined && value <= maximum;
 }

@@ -1,6 +1,6 @@
 import type { Measurements } from '../cards/condition';
+import { roundTo } from '../numeric';
 import type { Place } from '../place/place';
-import { roundTo } from '../sky/numeric';
 import type { IsoDate } from '../time';
 import { getWeatherCondition } from './conditions';
 import { getDayHours } from './daySummary/dayHours';

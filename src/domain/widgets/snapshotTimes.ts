@@ -1,15 +1,10 @@
-import { getUtcOffsetMs, HOUR_MS, type EpochMs } from '../time';
+import { getHourStart, HOUR_MS, type EpochMs } from '../time';
 
 /** Long enough that one launch a day keeps the widgets current without any background run. */
 const TIMELINE_HOUR_COUNT = 36;
 
 /** At this age, a timeline or the forecast in it is out of date. */
 export const MAX_WIDGET_AGE_MS = TIMELINE_HOUR_COUNT * HOUR_MS;
-
-/** Returns the start of the hour on the clocks of `timezone`, whose offset can be fractional. */
-export function getHourStart(time: EpochMs, timezone: string): EpochMs {
-  return time - ((time + getUtcOffsetMs(time, timezone)) % HOUR_MS);
-}
 
 /** Returns `now` and the start of each later hour before `getTimelineEnd`. */
 export function listSnapshotTimes(now: EpochMs, timezone: string): EpochMs[] {

@@ -3,15 +3,15 @@ import { Body, RAD2DEG } from 'astronomy-engine';
 import referenceCities from '@/data/referenceCities.json';
 
 import type { LocalizedFields } from '../locale/locale';
-import { getDistanceKm, roundCoordinates, type Coordinates } from '../place/place';
-import { EARTH_RADIUS_KM } from '../sky/discs';
+import { wrapDegrees } from '../numeric';
+import { EARTH_RADIUS_KM, getDistanceKm, roundCoordinates, type Coordinates } from '../place/place';
 import { createEphemeris } from '../sky/ephemeris';
-import { wrapDegrees } from '../sky/numeric';
+import { SUNRISE_ALTITUDE_DEG } from '../sky/sunAltitudes';
 import { getSubpoint } from '../sky/viewpoint';
 import type { EpochMs } from '../time';
 import { findRegion } from './regions';
 
-export type NamedPoint = Coordinates & LocalizedFields<'name'>;
+type NamedPoint = Coordinates & LocalizedFields<'name'>;
 
 export interface WorldDaylight {
   /** The subsolar point, named after its region. */
@@ -21,8 +21,6 @@ export interface WorldDaylight {
   polarDay?: NamedPoint;
   polarNight?: NamedPoint;
 }
-
-const SUNRISE_ALTITUDE_DEG = -0.833;
 
 /** Six minutes at the equator. */
 const SUNRISE_TOLERANCE_DEG = 1.5;

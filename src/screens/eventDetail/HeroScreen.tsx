@@ -12,7 +12,7 @@ import { GROUND_COLOR } from '@/art/skyView/palette';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { layoutStyles } from '@/components/layoutStyles';
-import { clamp } from '@/domain/sky/numeric';
+import { clamp } from '@/domain/numeric';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { createThemedStyles } from '@/hooks/useTheme';

@@ -8,7 +8,7 @@ import { getUnitsPerDegree } from '@/art/skyView/panorama';
 import { layoutStyles } from '@/components/layoutStyles';
 import { Notice } from '@/components/Notice';
 import { SafetyNotice } from '@/components/SafetyNotice';
-import { clamp, wrapDegrees } from '@/domain/sky/numeric';
+import { clamp, wrapDegrees } from '@/domain/numeric';
 import { listFeaturedTargets } from '@/domain/skyView/headline';
 import { listNightHours } from '@/domain/skyView/night';
 import type { SkyBody } from '@/domain/skyView/skyBodies';

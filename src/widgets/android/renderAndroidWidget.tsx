@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FlexWidget, type WidgetRepresentation } from 'react-native-android-widget';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { clamp } from '@/domain/sky/numeric';
+import { clamp } from '@/domain/numeric';
 import type { ColorScheme, WidgetContent, WidgetSnapshot } from '@/domain/widgets/widgetSnapshot';
 
 import { FILL_PARENT, getLinkProps } from './primitives';

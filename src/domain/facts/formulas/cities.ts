@@ -2,9 +2,10 @@ import referenceCities from '@/data/referenceCities.json';
 
 import type { Measurements } from '../../cards/condition';
 import type { LocalizedFields } from '../../locale/locale';
+import { roundToMultiple } from '../../numeric';
 import { getDistanceKm, type Coordinates } from '../../place/place';
 import { isNearPole } from './globe';
-import { roundToMultiple, type FormulaInput } from './liveFormula';
+import type { FormulaInput } from './liveFormula';
 
 type City = Coordinates & LocalizedFields<'city'>;
 

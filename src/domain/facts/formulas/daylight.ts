@@ -3,11 +3,10 @@ import { Body, SearchAltitude } from 'astronomy-engine';
 import type { Measurements } from '../../cards/condition';
 import { getDayLengthRangeMs } from '../../sky/daylight';
 import { createObserver } from '../../sky/positions';
+import { CIVIL_TWILIGHT_ALTITUDE_DEG } from '../../sky/sunAltitudes';
 import { addDays, DAY_MS, MINUTE_MS } from '../../time';
 import type { FormulaInput } from './liveFormula';
 import { findDaylight, type Daylight } from './solarDay';
-
-const CIVIL_DUSK_ALTITUDE_DEG = -6;
 
 /** The texts use the plural "minutes". */
 const MIN_DURATION_MINUTES = 2;
@@ -50,7 +49,7 @@ export function computeTwilightLength({ place, date }: FormulaInput): Measuremen
   if (!daylight) return null;
   const sunset = new Date(daylight.sunset);
   const observer = createObserver(place);
-  const dusk = SearchAltitude(Body.Sun, observer, -1, sunset, 0.5, CIVIL_DUSK_ALTITUDE_DEG);
+  const dusk = SearchAltitude(Body.Sun, observer, -1, sunset, 0.5, CIVIL_TWILIGHT_ALTITUDE_DEG);
   if (!dusk) return null;
   return { twilightMinutes: Math.round((dusk.date.getTime() - daylight.sunset) / MINUTE_MS) };
 }

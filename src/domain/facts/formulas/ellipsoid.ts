@@ -1,9 +1,10 @@
 import { KM_PER_AU, ObserverGravity, ObserverVector, type Vector } from 'astronomy-engine';
 
 import type { Measurements } from '../../cards/condition';
-import { convertToRadians, type Coordinates } from '../../place/place';
+import { convertToRadians, roundToMultiple } from '../../numeric';
+import type { Coordinates } from '../../place/place';
 import { createObserver } from '../../sky/positions';
-import { roundToMultiple, type FormulaInput } from './liveFormula';
+import type { FormulaInput } from './liveFormula';
 
 /** The first two terms of the WGS 84 meridian arc series, accurate to 0.02 km. */
 const MEAN_KM_PER_LATITUDE_DEGREE = 111.13295;

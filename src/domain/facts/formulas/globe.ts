@@ -1,7 +1,8 @@
 import type { Measurements } from '../../cards/condition';
-import { convertToRadians, isSouthernHemisphere } from '../../place/place';
+import { convertToRadians, roundToMultiple } from '../../numeric';
+import { isSouthernHemisphere } from '../../place/place';
 import { getMeridianArcKm, getParallelLengthKm } from './ellipsoid';
-import { describeDirection, roundToMultiple, type FormulaInput } from './liveFormula';
+import { describeDirection, type FormulaInput } from './liveFormula';
 
 const EQUATOR_SPIN_SPEED_KMH = 1670;
 const WALKING_KM_PER_DAY = 20;

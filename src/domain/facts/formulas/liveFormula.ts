@@ -11,11 +11,6 @@ export interface FormulaInput {
 /** Returns rounded placeholder values, or `null` if its fact would be untrue or meaningless. */
 export type LiveFormula = (input: FormulaInput) => Measurements | null;
 
-/** Rounds `value` to a multiple of the integer `step`. */
-export function roundToMultiple(value: number, step: number): number {
-  return Math.round(value / step) * step;
-}
-
 /** Returns the adverb for a position that lies `northwardOffset` from a reference. */
 export function describeDirection(northwardOffset: number): Measurements {
   return northwardOffset > 0

@@ -1,8 +1,9 @@
 import { Body, C_AUDAY, GeoVector, HelioState, KM_PER_AU } from 'astronomy-engine';
 
 import type { Measurements } from '../../cards/condition';
+import { roundToMultiple } from '../../numeric';
 import { countDaysBetween, getInstant, getYear } from '../../time';
-import { roundToMultiple, type FormulaInput } from './liveFormula';
+import type { FormulaInput } from './liveFormula';
 
 const HOURS_PER_DAY = 24;
 const SECONDS_PER_DAY = 86_400;

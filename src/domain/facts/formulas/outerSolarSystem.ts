@@ -1,8 +1,9 @@
 import { Body, PlanetOrbitalPeriod } from 'astronomy-engine';
 
 import type { Measurements } from '../../cards/condition';
+import { roundToMultiple } from '../../numeric';
 import { countDaysBetween } from '../../time';
-import { roundToMultiple, type FormulaInput } from './liveFormula';
+import type { FormulaInput } from './liveFormula';
 
 const DAYS_PER_YEAR = 365.25;
 

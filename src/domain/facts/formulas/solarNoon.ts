@@ -1,11 +1,11 @@
 import { Body, Equator } from 'astronomy-engine';
 
 import type { Measurements } from '../../cards/condition';
-import { convertToRadians } from '../../place/place';
+import { convertToRadians, roundToMultiple } from '../../numeric';
 import { createObserver, getSunPosition } from '../../sky/positions';
 import { getLocalHour, MINUTE_MS } from '../../time';
 import { getMeridianArcKm } from './ellipsoid';
-import { describeDirection, roundToMultiple, type FormulaInput } from './liveFormula';
+import { describeDirection, type FormulaInput } from './liveFormula';
 import { findSolarNoon } from './solarDay';
 
 /** The length of the upright stick that the text of the fact assumes. */

@@ -1,6 +1,7 @@
 import { Body, RotateVector, Rotation_EQD_ECL, SphereFromVector } from 'astronomy-engine';
 
 import type { Measurements } from '../../cards/condition';
+import { wrapDegrees } from '../../numeric';
 import { MINUTE_MS, type EpochMs } from '../../time';
 import { createSkyEvent } from '../createSkyEvent';
 import type { Ephemeris } from '../ephemeris';
@@ -13,7 +14,6 @@ import {
 } from '../meteorShowers';
 import { measureMoon } from '../moon';
 import { findNightViewing } from '../nightViewing';
-import { wrapDegrees } from '../numeric';
 import { findAngleCrossing } from '../search';
 import type { SkyDay } from '../skyDay';
 import type { SkyEvent } from '../skyEvent';

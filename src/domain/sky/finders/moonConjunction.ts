@@ -1,10 +1,10 @@
 import { AngleBetween, Body } from 'astronomy-engine';
 
+import { roundTo } from '../../numeric';
 import { HOUR_MS, type EpochMs } from '../../time';
 import { createSkyEvent } from '../createSkyEvent';
 import { findMoonCrossing, measureMoon } from '../moon';
 import { findNightViewing, type ScoreFunction } from '../nightViewing';
-import { roundTo } from '../numeric';
 import { BRIGHT_PLANETS, isInSolarGlare } from '../planets';
 import { getTopocentricVector, isBody, type SkyTarget } from '../positions';
 import { getNearestInstants, type SkyDay } from '../skyDay';

@@ -1,6 +1,6 @@
+import { roundTo } from '../../numeric';
 import { createSkyEvent } from '../createSkyEvent';
 import { findNightViewing } from '../nightViewing';
-import { roundTo } from '../numeric';
 import { BRIGHT_PLANETS, isInSolarGlare, listPairs } from '../planets';
 import { findAngleCrossing } from '../search';
 import { getNearestInstants, type SkyDay } from '../skyDay';

@@ -1,10 +1,10 @@
 import { Body } from 'astronomy-engine';
 
+import { roundTo } from '../../numeric';
 import { DAY_MS, HOUR_MS, type EpochMs } from '../../time';
 import { createApparentTrack, createGeometricTrack, TRACK_TOLERANCE_DEG } from '../altitudeTrack';
 import { getSunPath, measureDaylight } from '../daylight';
 import { createIntervalAround } from '../intervals';
-import { roundTo } from '../numeric';
 import { getWeekday, listRoutineEvent } from '../routineEvents';
 import type { SkyDay } from '../skyDay';
 import type { SkyEvent } from '../skyEvent';

@@ -1,5 +1,6 @@
 import { Body } from 'astronomy-engine';
 
+import { roundTo } from '../../numeric';
 import { DAY_MS, getLocalHour, MINUTE_MS } from '../../time';
 import { createSkyEvent } from '../createSkyEvent';
 import { getSunPath, measureDaylight } from '../daylight';
@@ -10,7 +11,6 @@ import {
   type HorizonCrossing,
 } from '../horizonViewing';
 import { createIntervalAround } from '../intervals';
-import { roundTo } from '../numeric';
 import type { SkyDay } from '../skyDay';
 import type { SkyEvent } from '../skyEvent';
 

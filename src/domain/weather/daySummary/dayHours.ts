@@ -62,11 +62,3 @@ export function countHours(
     hours.map((hour) => (hour.condition === 'unknown' ? undefined : predicate(hour))),
   );
 }
-
-export function isAtLeast(value: number | undefined, minimum: number): boolean {
-  return value !== undefined && value >= minimum;
-}
-
-export function isAtMost(value: number | undefined, maximum: number): boolean {
-  return value !== undefined && value <= maximum;
-}

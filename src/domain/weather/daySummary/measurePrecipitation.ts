@@ -1,17 +1,8 @@
 import type { Measurements } from '../../cards/condition';
+import { CIVIL_TWILIGHT_ALTITUDE_DEG } from '../../sky/sunAltitudes';
 import { isPrecipitationCode, isRainCode, isSnowCode, isThunderCode } from '../codeGroups';
-import { getMax, getMin, getSum } from '../statistics';
-import {
-  countHours,
-  DAYTIME,
-  isAtLeast,
-  isInPeriod,
-  OVERNIGHT,
-  selectPeriod,
-  type DayHour,
-} from './dayHours';
-
-const CIVIL_TWILIGHT_ALTITUDE_DEG = -6;
+import { getMax, getMin, getSum, isAtLeast } from '../statistics';
+import { countHours, DAYTIME, isInPeriod, OVERNIGHT, selectPeriod, type DayHour } from './dayHours';
 
 /** The gust speed of a blizzard warning, and the mean speed (Beaufort 6) that produces it. */
 const BLIZZARD_GUST_KMH = 56;

@@ -1,20 +1,17 @@
 import type { Measurements } from '../../cards/condition';
+import { NAUTICAL_TWILIGHT_ALTITUDE_DEG } from '../../sky/sunAltitudes';
 import { isFogCode, isPrecipitationCode, isRainCode } from '../codeGroups';
-import { getMax, getMean, getMin } from '../statistics';
+import { getMax, getMean, getMin, isAtLeast, isAtMost } from '../statistics';
 import {
   AFTER_MIDDAY,
   AFTERNOON,
   countHours,
   EARLY_MORNING,
-  isAtLeast,
-  isAtMost,
   MORNING,
   selectDaylight,
   selectPeriod,
   type DayHour,
 } from './dayHours';
-
-const NAUTICAL_TWILIGHT_ALTITUDE_DEG = -12;
 
 /** With the Sun any higher, the primary rainbow is below the horizon. */
 const RAINBOW_MAX_SUN_ALTITUDE_DEG = 42;

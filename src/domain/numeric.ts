@@ -11,3 +11,12 @@ export function clamp(value: number, min: number, max: number): number {
 export function wrapDegrees(angleDeg: number): number {
   return angleDeg - 360 * Math.round(angleDeg / 360);
 }
+
+/** Rounds `value` to a multiple of the integer `step`. */
+export function roundToMultiple(value: number, step: number): number {
+  return Math.round(value / step) * step;
+}
+
+export function convertToRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
