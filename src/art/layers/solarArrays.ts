@@ -44,7 +44,7 @@ export function drawSolarArrays({
   return [
     fillPath(
       panels.map((panel) => traceRect(...panel)).join(''),
-      createGradient(stops, [0, 0], [1, 1]),
+      createGradient(stops, [0, 0], [1, 0]),
     ),
     strokePath(panels.map((panel) => traceCellGrid(panel, cellSize)).join(''), gridColor, 1.1),
   ];

@@ -11,10 +11,7 @@ import {
 export function drawToadstool(transform: Transform): Layer {
   return transformLayer(transform, [
     fillPath('M-8-44H8L12 0H-12Z', '#FFF0D9'),
-    fillPath(
-      'M-40-40C-34-88 34-88 40-40Q0-30-40-40Z',
-      createGradient(['#FF6B47', '#B8142E'], [0, 0], [1, 1]),
-    ),
+    fillPath('M-40-40C-34-88 34-88 40-40Q0-30-40-40Z', createGradient(['#FF6B47', '#B8142E'])),
     fillPath(
       traceCircles([
         [-18, -52, 5],

@@ -89,7 +89,7 @@ function drawParasol(): Layer {
     fillPath(traceEllipse(66, 226, 70, 12), '#7A4A2A33'),
     transformLayer({ x: 66, y: 218, rotationDeg: 12 }, [
       strokePath('M0 0V-156', '#7A4632', 4),
-      fillPath(OUTLINES.canopy, createGradient(['#D92B45', '#FF6B57'], [0, 1], [1, 0])),
+      fillPath(OUTLINES.canopy, createGradient(['#D92B45', '#FF6B57'], [0, 1], [0, 0])),
       fillPath(OUTLINES.canopyStripes, createGradient(['#FFFFFF', '#FFE9D6'])),
     ]),
   ];

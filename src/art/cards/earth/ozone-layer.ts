@@ -36,7 +36,7 @@ function drawParasol(): Layer {
     .join('');
   return transformLayer({ x: 270, y: 290, rotationDeg: 22 }, [
     strokePath('M0-156V90', '#FFF0D0', 7),
-    fillPath(canopy, createGradient(['#A5F7FF', '#2F9AF0'], [0.7, 0], [0.3, 1])),
+    fillPath(canopy, createGradient(['#A5F7FF', '#2F9AF0'])),
     fillPath(panels, createGradient(['#E3D6FF', '#7A66F0'])),
     fillPath(ozoneMolecules, '#FFFFFF'),
     strokePath('M-150-82C-110-126-56-140 0-140C90-140 180-100 196 0', '#FFFFFF', 3.5),

@@ -30,7 +30,7 @@ function drawToucan(): Layer {
   );
   const wing = fillPath(
     'M150 280C200 300 206 380 146 440C118 390 120 320 150 280Z',
-    createGradient(['#3F4F86', '#10142E'], [0, 0], [1, 1]),
+    createGradient(['#3F4F86', '#10142E'], [0, 0], [1, 0]),
   );
   return [
     fillPath('M160 430L196 428Q196 470 168 478Z', '#F0303F'),

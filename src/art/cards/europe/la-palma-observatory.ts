@@ -6,6 +6,7 @@ import {
   fillRect,
   getPolarPoint,
   strokePath,
+  traceArc,
   tracePolygon,
   traceRect,
   traceRepeated,
@@ -21,12 +22,12 @@ import { drawSky, drawSparkles } from '@/art/layers/sky';
 import type { CardArt } from '../cardArt';
 
 const CELESTIAL_POLE: Point = [130, 170];
+const DOME = 'M166 420A138 138 0 1 1 426 420Z';
+const SLIT = 'M200 416Q190 300 244 246Q276 232 310 237Q276 300 286 420Z';
 
 function drawTelescopeDome(): Layer {
-  const dome = 'M166 420A138 138 0 1 1 426 420Z';
   const ribs =
     'M296 236Q390 280 384 420M296 236Q352 290 346 420M160 366Q296 390 433 366M178 304Q296 326 414 304';
-  const slit = 'M200 416Q190 300 244 246Q276 232 310 237Q276 300 286 420Z';
   const mirrorSegments = traceRepeated(7, (index) => {
     const center = getPolarPoint([243, 374], index === 6 ? 0 : 23, index * 60 + 30);
     return tracePolygon(
@@ -36,13 +37,13 @@ function drawTelescopeDome(): Layer {
   const truss = 'M208 380L226 296L276 372M226 296L256 290L278 380M256 290L210 372';
   return [
     fillRect(176, 418, 240, 84, createGradient(['#FFD9C0', '#9A94C0', '#3A3C74'], [0, 0], [1, 0])),
-    fillPath(dome, createRadialGradient(['#FFF4E8', '#B4B8DE', '#41468A'], [0.15, 0.45], 0.9)),
+    fillPath(DOME, createRadialGradient(['#FFF4E8', '#B4B8DE', '#41468A'], [0.15, 0.45], 0.9)),
     strokePath(
       ribs + traceMarkGrid({ origin: [196, 434], step: [20, 0], columnCount: 11 }, 'v64'),
       '#2B2F6644',
       2,
     ),
-    fillPath(slit, '#141238', { stroke: '#F3EEFF', strokeWidth: 6 }),
+    fillPath(SLIT, '#141238', { stroke: '#F3EEFF', strokeWidth: 6 }),
     fillPath(mirrorSegments, createGradient(['#E0FBFF', '#38A8E8'])),
     strokePath(truss, '#F8875A', 3),
     fillPath(
@@ -92,6 +93,16 @@ export default function drawLaPalmaObservatory(): CardArt {
       }),
       strokePath(road, '#FF6B4A33', 10),
       strokePath(road, '#FFB07A', 2.5),
+    ],
+    silhouette: [
+      fillPath(DOME + SLIT, '#000000', { fillRule: 'evenodd' }),
+      fillRect(176, 430, 240, 76, '#000000'),
+      drawSparkles([[...CELESTIAL_POLE, 34]]),
+      strokePath(
+        traceArc(CELESTIAL_POLE, 58, 20, 280) + traceArc(CELESTIAL_POLE, 90, 110, 360),
+        '#000000',
+        9,
+      ),
     ],
   };
 }

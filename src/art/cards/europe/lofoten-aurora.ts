@@ -98,6 +98,7 @@ function drawStiltCabin(): Layer {
 }
 
 export default function drawLofotenAurora(): CardArt {
+  const auroraRibbons = 'M50 190Q150 210 250 150T450 120M50 290Q150 310 250 250T450 220';
   return {
     background: [
       drawSky('#050B26', '#08304A', '#11807A', '#11807A'),
@@ -110,6 +111,9 @@ export default function drawLofotenAurora(): CardArt {
       drawWaterHighlights({ seed: 5, x: 184, y: 560, width: 70, height: 70, color: '#FFD45E88' }),
     ],
     subject: drawStiltCabin(),
-    silhouette: transformLayer({ x: -2, y: -540, scale: 1.8 }, drawStiltCabin()),
+    silhouette: [
+      strokePath(auroraRibbons, '#000000', 56, { dashPattern: [12, 7], lineCap: 'butt' }),
+      transformLayer({ x: 70, y: -170, scale: 1.3 }, drawStiltCabin()),
+    ],
   };
 }

@@ -53,7 +53,7 @@ function drawLavenderRows(): Layer {
         [262 + (nearX - 250) * 0.56, 530, 32],
         [nearX, 690, 78],
       ),
-      createGradient(['#D9BBFF', [0.3, '#9560E6'], '#41208A'], [0.3, 0], [0.7, 1]),
+      createGradient(['#D9BBFF', [0.3, '#9560E6'], '#41208A']),
     ),
   );
   return [

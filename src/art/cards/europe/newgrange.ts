@@ -73,7 +73,7 @@ export default function drawNewgrange(): CardArt {
     subject: [
       drawRimLitShape({
         pathData: CARVED_STONE,
-        fill: createGradient(['#B4622E', '#5A2C26', '#24131B'], [1, 0.3], [0, 0.8]),
+        fill: createGradient(['#B4622E', '#5A2C26', '#24131B'], [1, 0], [0, 0]),
         rimColor: '#FFC868',
         shadowOffset: [-7, 3],
       }),

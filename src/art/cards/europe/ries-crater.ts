@@ -85,9 +85,8 @@ function drawDanielTower(): Layer {
   ];
 }
 
-/** The asteroid of 15 million years ago, drawn above the present-day town. */
 function drawAsteroid(): Layer {
-  return transformLayer({ x: 300, y: 160, rotationDeg: -38 }, [
+  return transformLayer({ x: -6, y: 2, rotationDeg: -48, scale: 0.7 }, [
     drawGlow({ x: 0, y: 0, radius: 130, color: '#FFD9A0', opacity: 0.8 }),
     fillPath(
       'M0-42A42 42 0 0 0 0 42L190 34L130 18L320 0L140-16L200-36Z',
@@ -107,6 +106,20 @@ function drawAsteroid(): Layer {
       shadowOffset: [9, 0],
     }),
     fillPath(traceCircle(6, -10, 6) + traceCircle(12, 10, 4) + traceCircle(-6, 8, 3), '#54304A'),
+  ]);
+}
+
+/** The impact of 15 million years ago, in a thought bubble that separates it from today's town. */
+function drawImpactInset(): Layer {
+  const bubble = traceCircle(0, 0, 78);
+  return transformLayer({ x: 346, y: 162 }, [
+    clipLayer(bubble, [
+      fillPath(bubble, createGradient(['#24184F', '#C2484A'])),
+      drawAsteroid(),
+      fillEllipse(0, 96, 130, 44, '#2A2038'),
+    ]),
+    strokePath(bubble, '#FFF6E0', 6),
+    fillPath(traceCircle(-56, 92, 13) + traceCircle(-76, 122, 8), '#FFF6E0'),
   ]);
 }
 
@@ -154,6 +167,6 @@ export default function drawRiesCrater(): CardArt {
         fillPath(traceFields(5), '#3F854A88'),
       ]),
     ],
-    subject: [drawAsteroid(), drawTown(), drawDanielTower()],
+    subject: [drawTown(), drawDanielTower(), drawImpactInset()],
   };
 }

@@ -1,120 +1,114 @@
 import {
   createGradient,
   createRadialGradient,
-  createRandomGenerator,
   fillCircle,
+  fillEllipse,
   fillPath,
   strokePath,
-  traceCircles,
-  traceLine,
-  traceRepeated,
-  type Circle,
   type Layer,
-  type Point,
 } from '@/art/drawing';
+import { drawSnowCrystals } from '@/art/layers/iceCrystals';
 import { drawGlowingMoon } from '@/art/layers/moon';
+import { drawPerson } from '@/art/layers/person';
 import { drawRimLitShape } from '@/art/layers/rimLight';
-import { drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
+import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
 import { drawHills, drawRidge } from '@/art/layers/terrain';
-import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
-const MOON_CENTER: Point = [290, 190];
-const TWIG_ARMS = 'M240 412L304 366l10-26M304 366l28-2M130 420L76 446l-22-6M76 446l-8 22';
-const SCARF =
-  'M142 368Q186 388 226 362L230 382Q200 402 168 396Q130 424 84 404L96 384Q124 396 144 386Z';
-const TOP_HAT = 'M122 316L200 276l5 10-78 40ZM136 310L114 262L162 238L186 286Z';
-const CARROT = 'M200 320L252 296L208 334Z';
-const COAL: Circle[] = [
-  [176, 320, 4.5],
-  [198, 308, 4.5],
-  [184, 350, 2.5],
-  [194, 353, 2.5],
-  [204, 351, 2.5],
-  [212, 345, 2.5],
-  [206, 418, 5],
-  [210, 442, 5],
-  [212, 496, 5],
-];
+const DOME = 'M70 530C70 410 150 346 240 346S410 410 410 530Q240 566 70 530Z';
+const PORCH = 'M252 556V510C252 420 404 420 404 510V556Z';
+const DOORWAY = 'M288 556V514C288 456 380 456 380 514V556Z';
+const DOME_JOINTS =
+  'M76 486Q160 510 256 506M94 440Q190 466 290 456M128 396Q240 426 352 396M176 362Q240 378 304 362M366 446l20-6' +
+  'M116 497l-3 40M178 505l-1 40M146 452l-8 48M212 460l-2 46M176 407l-12 47M246 412v47M312 405l10 36M214 370l-8 40M276 368l12 40';
+const PORCH_JOINTS =
+  'M254 516h34M266 470l30 18M308 445l10 28M356 446l-8 27M392 472l-20 16M380 516h24';
 
-function drawSnowman(): Layer {
-  const snowballs: Circle[] = [
-    [184, 504, 76],
-    [184, 420, 58],
-    [182, 334, 44],
-  ];
-  const snow = createRadialGradient(['#FFFFFF', [0.5, '#D3F1F7'], '#5FA3C2'], [0.72, 0.2], 0.9);
+function drawIgloo(): Layer {
   return [
-    strokePath(TWIG_ARMS, '#3A2630', 5),
-    snowballs.map((snowball) => fillCircle(...snowball, snow)),
-    fillPath(SCARF, createGradient(['#FF6B5E', '#B01E3C'])),
-    fillPath(TOP_HAT + traceCircles(COAL), '#0A1626'),
-    strokePath(traceLine([133, 302], [182, 277]), '#E0414B', 8, { lineCap: 'butt' }),
-    fillPath(CARROT, '#FF9433'),
+    drawRimLitShape({
+      pathData: DOME,
+      fill: createGradient(['#E6F7FF', '#6FA8D6']),
+      rimColor: '#FFFFFF',
+      shadowOffset: [0, 6],
+      markings: [
+        drawGlow({ x: 270, y: 520, radius: 190, color: '#FFD98A', opacity: 0.85 }),
+        strokePath(DOME_JOINTS, createGradient(['#5F9ACB', '#FFF0B8']), 4),
+      ],
+    }),
+    drawRimLitShape({
+      pathData: PORCH,
+      fill: createGradient(['#F5FBFF', '#FFDDA0']),
+      rimColor: '#5F8FC0',
+      shadowOffset: [7, 2],
+    }),
+    strokePath(PORCH_JOINTS, '#C9A078', 3),
+    fillPath(DOORWAY, createRadialGradient(['#FFF8D1', '#FFB23D', '#E0641E'], [0.5, 0.9], 0.9)),
   ];
-}
-
-function drawIcicles(): Layer {
-  const getRandom = createRandomGenerator(12);
-  const icicles = traceRepeated(19, (index) => {
-    const x = index * 28;
-    const length = Math.round((50 + (x - 260) ** 2 / 230) * getRandom(0.6, 1.1));
-    return `M${x - 17} 0h34q-12 ${length / 3}-17 ${length}q-5 ${-length * 0.75}-17 ${-length}Z`;
-  });
-  return drawRimLitShape({
-    pathData: icicles,
-    fill: createGradient(['#A8E4F2', '#3C9CC4']),
-    rimColor: '#F2FEFF',
-    shadowOffset: [-5, 0],
-  });
 }
 
 export default function drawColdMoon(): CardArt {
-  const iceHalo = createRadialGradient([
-    [0.74, '#FFC9B000'],
-    [0.8, '#FFD9C773'],
-    [0.84, '#E0FBFF8C'],
-    [1, '#A5F3FC00'],
+  const halo = createRadialGradient([
+    [0.78, '#FFB8A000'],
+    [0.84, '#FFD9C266'],
+    [0.88, '#D1F5FF80'],
+    [1, '#8FD9FF00'],
   ]);
+  const doorLight = 'M288 554H380L470 660H250Z';
+  const moon = { x: 250, y: 196, radius: 92 };
   return {
     background: [
-      drawSky('#03141F', [0.4, '#0A4260'], [0.72, '#3FA9BD']),
-      drawStars({ seed: 101, count: 80 }),
-      fillCircle(...MOON_CENTER, 170, iceHalo),
+      drawSky('#04142B', [0.4, '#0B4060'], [0.68, '#3FA3B5']),
+      drawStars({ seed: 12, count: 90, bounds: [0, 0, 500, 420] }),
+      fillCircle(moon.x, moon.y, 196, halo),
       drawGlowingMoon({
-        x: MOON_CENTER[0],
-        y: MOON_CENTER[1],
-        radius: 50,
-        glowColor: '#CFFAFE',
+        ...moon,
         highlightColor: '#FFFFFF',
-        limbColor: '#CFEAF2',
+        limbColor: '#D1E8F5',
+        mariaColor: '#6A94B8',
+        glowColor: '#9FE0F5',
       }),
       drawRidge({
-        seed: 7,
-        y: 500,
-        height: 90,
-        fill: createGradient(['#B5E6EE', [0.4, '#2F84A6']]),
+        seed: 5,
+        y: 480,
+        height: 110,
+        fill: createGradient(['#C2EBF5', [0.3, '#2F7FA3']]),
       }),
-      drawPines({ seed: 3, fromX: 310, toX: 510, y: 545, height: 100, count: 7, fill: '#0F4563' }),
       drawHills({
         seed: 2,
-        y: 550,
-        height: 36,
-        peakCount: 2,
-        fill: createGradient(['#D9F5FA', '#3F86AD']),
+        y: 506,
+        height: 30,
+        fill: createGradient(['#D1EEFA', [0.4, '#6FA3CF'], '#1F3F78']),
       }),
+      fillEllipse(236, 552, 210, 26, '#2A549466'),
+      fillPath(doorLight, createGradient(['#FFD98ACC', '#FFD98A00'])),
     ],
-    subject: drawSnowman(),
+    subject: drawIgloo(),
     foreground: [
-      drawHills({ seed: 5, y: 580, height: 24, fill: createGradient(['#B5E0EE', '#3F86AD']) }),
-      drawIcicles(),
-      drawSparkles([
-        [30, 200, 12],
-        [474, 196, 10],
-        [420, 96, 8],
-        [340, 548, 8],
+      drawPerson({
+        x: 334,
+        y: 556,
+        height: 66,
+        pose: 'pointing',
+        color: '#5A2420',
+        isMirrored: true,
+      }),
+      drawSnowCrystals([
+        [56, 330, 20],
+        [452, 300, 15],
+        [440, 400, 10],
       ]),
+      drawSparkles([
+        [50, 540, 8],
+        [170, 580, 7],
+        [460, 530, 9],
+      ]),
+    ],
+    silhouette: [
+      fillCircle(moon.x, moon.y, moon.radius, '#000000'),
+      strokePath(DOME + DOME_JOINTS + PORCH + PORCH_JOINTS, '#000000', 13),
+      fillPath(DOORWAY, '#000000'),
     ],
   };
 }

@@ -1,91 +1,115 @@
 import {
   createGradient,
-  createRadialGradient,
   fillPath,
-  roundCoordinate,
+  fillRect,
   strokePath,
+  traceCircle,
   traceCircles,
+  traceRect,
   transformLayer,
+  type Circle,
   type Layer,
-  type Transform,
 } from '@/art/drawing';
-import { drawBillows } from '@/art/layers/billows';
-import { drawDistantBirds } from '@/art/layers/distantBirds';
-import { drawMoon } from '@/art/layers/moon';
-import { traceLeaf } from '@/art/layers/plants';
+import { drawCloudStreaks } from '@/art/layers/clouds';
+import { traceMarkGrid } from '@/art/layers/markGrid';
+import { drawMoon, traceMoonPhase } from '@/art/layers/moon';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawRidge } from '@/art/layers/terrain';
+import { drawHills, drawRidge } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
-const GORE_COLORS = ['#E8443A', '#FFF3DC', '#F7A928', '#FFF3DC', '#E8443A'];
-const GORE_HALF_WIDTHS = [120, 106, 82, 52, 18];
-const RIGGING = 'M-26 150L-18 194M26 150L18 194M-8 150L-6 194M8 150L6 194';
-const BASKET = 'M-23 192H23L19 222Q0 227-19 222Z';
+const MOON = { x: 296, y: 212, radius: 136 };
+const TERMINATOR_CRATERS: Circle[] = [
+  [306, 118, 8],
+  [308, 196, 9],
+  [311, 232, 13],
+  [306, 262, 8],
+  [316, 292, 11],
+  [305, 322, 8],
+  [340, 312, 6],
+];
 
-function traceEnvelope(halfWidth: number): string {
-  const mouthX = roundCoordinate(halfWidth * 0.23);
-  return `M${-halfWidth} 0A${halfWidth} 116 0 0 1 ${halfWidth} 0C${halfWidth} 62 ${mouthX * 2} 104 ${mouthX} 152H${-mouthX}C${-mouthX * 2} 104 ${-halfWidth} 62 ${-halfWidth} 0Z`;
+function drawHalfMoon(): Layer {
+  const litFloors = TERMINATOR_CRATERS.map(([x, y, radius]): Circle => [
+    x - radius * 0.3,
+    y,
+    radius * 0.68,
+  ]);
+  return [
+    drawMoon({ ...MOON, phaseDeg: 90, mariaColor: '#6A78B8', shadowColor: '#2F4AA0' }),
+    fillPath(traceCircles(TERMINATOR_CRATERS), '#5F6BA8'),
+    fillPath(traceCircles(litFloors), '#E6E4EE'),
+  ];
 }
 
-function drawBalloon(transform: Transform): Layer {
-  return transformLayer(transform, [
-    strokePath(RIGGING, '#4A3340', 2),
-    fillPath(
-      traceCircles([
-        [-8, 184, 6],
-        [9, 186, 5],
-        [-8, 196, 9],
-        [9, 197, 8],
-      ]),
-      '#27305C',
-    ),
-    fillPath(BASKET, createGradient(['#6B3D2A', '#D1924F'], [0, 0], [1, 0])),
-    GORE_HALF_WIDTHS.map((halfWidth, index) =>
-      fillPath(traceEnvelope(halfWidth), GORE_COLORS[index]),
-    ),
-    fillPath(
-      traceEnvelope(GORE_HALF_WIDTHS[0]),
-      createRadialGradient(['#FFFFFF59', [0.45, '#FFFFFF00'], '#3B1F6699'], [0.78, 0.3], 0.85),
-    ),
-    fillPath(traceLeaf([0, 174], 26, -90, 11), '#FFE066'),
+/** Coin-operated binoculars, seen from the side of the eyepieces. */
+function drawTowerViewer(): Layer {
+  const housing = 'M0-92C56-92 88-62 88-18C88 34 40 80 0 88C-40 80-88 34-88-18C-88-62-56-92 0-92Z';
+  const yoke = 'M-102-10C-108 70-50 112 0 112S108 70 102-10';
+  const column = 'M-15 108H15L20 200Q56 206 60 226H-60Q-56 206-20 200Z';
+  const coinSlot = 'M-14 58h28';
+  const chrome = createGradient(
+    ['#6A7CB8', [0.3, '#B8C8EB'], [0.72, '#FFFFFF'], '#FFC79A'],
+    [0, 0],
+    [1, 0],
+  );
+  const lensImages = [-32, 32].map((x) =>
+    transformLayer({ x: x - 3, y: -26 }, fillPath(traceMoonPhase(14, 90), '#FFF8E0')),
+  );
+  return transformLayer({ x: 162, y: 384 }, [
+    fillPath(column, createGradient(['#0F4458', '#2FA3A0', '#FFD0A0'], [0, 0], [1, 0])),
+    strokePath(yoke, createGradient(['#0F5468', '#35B5AB'], [0, 0], [1, 0]), 17),
+    transformLayer({ rotationDeg: 5 }, [
+      fillPath(traceRect(-116, -26, 232, 28, 10), '#E0A03D'),
+      drawRimLitShape({
+        pathData: housing,
+        fill: chrome,
+        rimColor: '#46548F',
+        shadowOffset: [4, -7],
+      }),
+      fillPath(traceRect(-68, -60, 136, 68, 34), createGradient(['#E8483D', '#9A1C3C'])),
+      fillPath(
+        traceCircles([
+          [-32, -26, 24],
+          [32, -26, 24],
+        ]),
+        '#16225E',
+        { stroke: '#FFE2A0', strokeWidth: 5 },
+      ),
+      lensImages,
+      fillPath(traceCircle(0, 32, 12), '#E8483D', { stroke: '#46548F', strokeWidth: 3 }),
+      strokePath(coinSlot, '#2A3268', 5),
+    ]),
   ]);
 }
 
 export default function drawFirstQuarter(): CardArt {
+  const railing =
+    'M0 520H500M0 580H500' +
+    traceMarkGrid({ origin: [14, 520], step: [34, 0], columnCount: 15 }, 'v80');
   return {
     background: [
-      drawSky('#1448A8', [0.4, '#3D8FE0'], [0.72, '#BFE4F5'], '#FFE7C2'),
-      drawGlow({ x: 380, y: 190, radius: 160, color: '#FFFFFF', opacity: 0.25 }),
-      drawRidge({
-        seed: 6,
-        y: 560,
-        height: 110,
-        fill: createGradient(['#7FA6DB', [0.5, '#C6DDF5']]),
-      }),
-      drawBalloon({ x: 408, y: 408, scale: 0.27 }),
-      drawBillows({ seed: 3, from: [-20, 560], to: [520, 580], radius: 46 }, '#FFF6E6', '#B5C8F0'),
-      drawBillows({ seed: 5, from: [-20, 660], to: [520, 640], radius: 70 }, '#FFFFFF', '#8FA8E0'),
-      drawDistantBirds(
+      drawSky('#15267A', [0.4, '#3F66C9'], [0.6, '#C9A0D1'], [0.72, '#FFC794']),
+      drawGlow({ x: 370, y: 212, radius: 220, color: '#DDE6FF', opacity: 0.4 }),
+      drawGlow({ x: 520, y: 480, radius: 240, color: '#FFE2A0', opacity: 0.9 }),
+      drawCloudStreaks(
         [
-          [316, 440, 10],
-          [340, 462, 7],
+          [420, 384, 100],
+          [60, 170, 90],
         ],
-        '#27508F',
+        '#FFD9D180',
       ),
-    ],
-    subject: [
-      drawMoon({
-        x: 338,
-        y: 194,
-        radius: 108,
-        phaseDeg: 90,
-        highlightColor: '#FFFFFF',
-        limbColor: '#E3EEFC',
-        mariaColor: '#4F8BD6',
-        shadowColor: '#2F78CE',
+      drawRidge({
+        seed: 4,
+        y: 500,
+        height: 90,
+        fill: createGradient(['#FFD9CC', [0.25, '#8F84C9']]),
       }),
-      drawBalloon({ x: 160, y: 300, rotationDeg: 3 }),
+      drawHills({ seed: 3, y: 560, height: 70, fill: '#54549E' }),
+      strokePath(railing, '#232658', 6),
+      fillRect(0, 596, 500, 104, createGradient(['#5A4678', '#1C1840'])),
     ],
+    subject: [drawHalfMoon(), drawTowerViewer()],
   };
 }

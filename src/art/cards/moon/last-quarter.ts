@@ -1,127 +1,119 @@
 import {
   createGradient,
   fillCircle,
+  fillEllipse,
   fillPath,
+  fillRect,
   strokePath,
-  traceCircles,
-  type Circle,
+  traceCircle,
+  traceEllipse,
+  transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { traceTaperedCurve } from '@/art/layers/bezierCurves';
-import { drawBuildingRow } from '@/art/layers/buildingRow';
-import { drawCloudStreaks, drawFogBand } from '@/art/layers/clouds';
+import { drawBillows } from '@/art/layers/billows';
+import { drawCloudStreaks } from '@/art/layers/clouds';
 import { drawDistantBirds } from '@/art/layers/distantBirds';
 import { drawMoon } from '@/art/layers/moon';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawHills } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
-const ROOSTER =
-  'M232 250Q236 226 260 230Q284 236 286 274Q292 306 322 308Q346 306 360 290Q378 340 336 372L322 392H300L292 376Q236 360 234 312Q234 286 242 268Z';
-const COMB_AND_WATTLE: Circle[] = [
-  [238, 224, 9],
-  [252, 215, 11],
-  [268, 219, 10],
-  [279, 231, 8],
-  [232, 268, 8],
-  [234, 277, 7],
-];
-const BEAK = 'M236 240L210 240L230 251L213 259L238 260Z';
-const HACKLES = 'M220 220H300V300l-16-8-2 22-16-16-8 22-10-22-20 14Z';
-const WING =
-  'M272 322Q310 308 350 328Q340 338 328 338Q336 344 318 350Q320 358 300 358Q274 350 272 322Z';
-const ARROW = 'M190 424L228 408V420H384L398 406H432L418 424L432 442H398L384 428H228V440Z';
-const POLE_AND_LEGS = 'M312 424V520M304 390l2 32M320 390l-2 32';
-const SPIRE = 'M312 486Q290 610 200 700H424Q334 610 312 486Z';
-
-function drawWeathercock(): Layer {
-  const gold = createGradient(['#FFE9A3', [0.45, '#F0A030'], '#A8501E'], [0, 0.2], [1, 0.8]);
-  const tailFeathers = [0, 1, 2, 3, 4].map((index) =>
-    fillPath(
-      traceTaperedCurve(
-        [
-          [346, 316 + index * 7],
-          [350 + index * 10, 176 + index * 34],
-          [470 - index * 8, 200 + index * 28],
-          [456 - index * 13, 296 + index * 22],
-        ],
-        26,
-        2,
-      ),
-      index % 2 === 0 ? '#12626B' : '#2A9D8F',
-    ),
-  );
-  return [
-    strokePath(POLE_AND_LEGS, '#6B3A22', 6),
-    tailFeathers,
-    fillPath(traceCircles(COMB_AND_WATTLE), '#E23B36'),
-    fillPath(BEAK, '#E8891C'),
+function drawBiplane(): Layer {
+  const fuselage = 'M-170-12L-40-30Q-22-10 4-32H110Q140-30 142 0T110 32H10Q-80 24-170 4Z';
+  const fin = 'M-176 4Q-196-66-166-70Q-140-68-118-16Z';
+  const upperWing = 'M-22-84L40-124Q96-136 122-120L82-78Q20-70-22-84Z';
+  const lowerWing = 'M14 18H96L40 76Q-10 88-56 72Z';
+  const tailplane = 'M-166-4H-122L-146 24Q-176 30-196 22Z';
+  const struts = 'M0-80L-22 68M66-78L36 68M40-80L30-30M90-88V-30';
+  const wires = 'M0-80L36 68M66-78L-22 68';
+  const undercarriage = 'M78 28L96 82 112 28M-156 6l-6 30';
+  const scarf = 'M-26-34C-50-52-64-30-98-54L-92-40-104-32C-66-16-54-38-26-24Z';
+  const helmet = 'M-38-38C-46-74-4-76-2-54L-20-50-24-32Z';
+  return transformLayer({ x: 240, y: 436, rotationDeg: -16, scale: 1.04 }, [
+    strokePath(undercarriage, '#34284A', 6),
+    fillPath(traceCircle(96, 86, 14), '#FFE9B8', { stroke: '#2A2240', strokeWidth: 12 }),
+    fillPath(scarf, '#FFFFFF'),
+    fillCircle(-19, -44, 18, '#F2B88F'),
+    fillPath(helmet, '#6B3A28'),
+    fillPath(traceCircle(-7, -49, 6), '#BDF0FF', { stroke: '#34284A', strokeWidth: 3 }),
+    fillPath(fin, createGradient(['#FFD95A', '#F09A24'])),
     drawRimLitShape({
-      pathData: ROOSTER,
-      fill: createGradient(['#E0672A', '#8A2E1E'], [0, 0], [1, 1]),
-      rimColor: '#FFF0C2',
-      shadowOffset: [4, 0],
-      markings: fillPath(HACKLES, gold),
+      pathData: fuselage,
+      fill: createGradient(['#FF5A45', '#A3183C']),
+      rimColor: '#FFD0B0',
+      shadowOffset: [0, 4],
+      markings: [
+        fillRect(-170, -3, 280, 8, '#FFF1D6'),
+        fillRect(108, -34, 40, 70, createGradient(['#FFFFFF', '#7F8DB8'])),
+      ],
     }),
-    fillPath(WING, gold),
-    fillCircle(251, 244, 4, '#2B1418'),
-    fillPath(ARROW, createGradient(['#D9822B', '#7A3A1E'], [0, 0], [1, 0])),
-    fillCircle(312, 470, 17, gold),
-  ];
+    drawRimLitShape({
+      pathData: lowerWing + tailplane,
+      fill: createGradient(['#F5A524', '#FFE27A']),
+      rimColor: '#C26A1E',
+      shadowOffset: [0, -5],
+    }),
+    strokePath(wires, '#34284A99', 1.5),
+    strokePath(struts, '#5A3430', 5),
+    drawRimLitShape({
+      pathData: upperWing,
+      fill: createGradient(['#FFF0A8', '#FFC83D']),
+      rimColor: '#C26A1E',
+      shadowOffset: [0, -6],
+      markings: fillPath(traceEllipse(54, -102, 17, 9), '#FFFFFF', {
+        stroke: '#E8402F',
+        strokeWidth: 7,
+      }),
+    }),
+    fillEllipse(150, 0, 13, 74, '#FFFFFF66'),
+    fillPath(
+      traceLeaf([150, 0], 70, -88, 10) +
+        traceLeaf([150, 0], 70, 92, 10) +
+        traceEllipse(150, 0, 15, 10),
+      '#5A3430',
+    ),
+  ]);
 }
 
 export default function drawLastQuarter(): CardArt {
   return {
     background: [
-      drawSky('#2C93B8', [0.4, '#7CCBD6'], [0.68, '#FFF0C2'], '#FFC98F'),
-      drawGlow({ x: -30, y: 440, radius: 320, color: '#FFF6CF', opacity: 0.95 }),
+      drawSky('#12609E', [0.35, '#3FB0CF'], [0.62, '#BDEBDD'], [0.78, '#FFE9B0']),
+      drawGlow({ x: 0, y: 500, radius: 300, color: '#FFF3C4', opacity: 0.9 }),
       drawCloudStreaks(
         [
-          [90, 400, 120],
-          [410, 150, 110],
+          [90, 200, 110],
+          [150, 250, 70],
         ],
-        '#FFFFFF99',
+        '#FFFFFF66',
       ),
-      drawHills({ seed: 4, y: 530, height: 50, fill: '#A9D1B0' }),
-      drawFogBand(540, 70, '#FFF6DC'),
-      drawHills({ seed: 9, y: 580, height: 50, peakCount: 2, fill: '#6FB08A' }),
-      drawBuildingRow({
-        seed: 4,
-        y: 700,
-        height: 120,
-        count: 8,
-        fill: '#B8654A',
-        windowColor: '#FFE9B8',
-      }),
-      drawRimLitShape({
-        pathData: SPIRE,
-        fill: '#17565E',
-        rimColor: '#7FD6BC',
-        shadowOffset: [22, 0],
-      }),
+      fillRect(0, 548, 500, 152, '#A8CBE0'),
+      drawBillows({ seed: 3, from: [0, 560], to: [500, 530], radius: 44 }, '#FFF8E6', '#A8CBE0'),
       drawDistantBirds(
         [
-          [70, 452, 12],
-          [108, 474, 8],
+          [80, 330, 16],
+          [122, 306, 11],
         ],
-        '#3F7580',
+        '#1F6F9E',
       ),
+
+      drawBillows({ seed: 8, from: [0, 600], to: [500, 610], radius: 62 }, '#FFFFFF', '#7FA3CF'),
     ],
     subject: [
       drawMoon({
-        x: 146,
-        y: 186,
-        radius: 102,
+        x: 396,
+        y: 166,
+        radius: 96,
         phaseDeg: 270,
-        rotationDeg: -20,
+        rotationDeg: -24,
         highlightColor: '#FFFFFF',
-        limbColor: '#F2FAFA',
-        mariaColor: '#4FA6C4',
-        shadowColor: '#5CB4CA',
+        limbColor: '#E3F1FA',
+        mariaColor: '#4F8FBD',
+        shadowColor: '#2F93C0',
       }),
-      drawWeathercock(),
+      drawBiplane(),
     ],
   };
 }

@@ -1,77 +1,123 @@
 import {
   createGradient,
+  fillCircle,
   fillPath,
+  mixColors,
+  strokePath,
   traceCircle,
-  transformLayer,
+  traceCircles,
+  traceCurve,
+  traceEllipse,
   type Circle,
   type Layer,
-  type Transform,
+  type Point,
 } from '@/art/drawing';
 import { drawMoon } from '@/art/layers/moon';
+import { drawDots } from '@/art/layers/particles';
 import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { drawHills } from '@/art/layers/terrain';
+import { drawRidge } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
-/** Alcyone, Atlas, Pleione, Merope, Electra, Maia, Taygeta and Celaeno, north up. */
+/** Atlas, Pleione, Alcyone, Merope, Electra, Celaeno, Maia and Taygeta, north up. */
 const PLEIADES: Circle[] = [
-  [272, 214, 36],
-  [160, 226, 28],
-  [156, 196, 15],
-  [330, 256, 24],
-  [404, 212, 28],
-  [358, 146, 26],
-  [392, 116, 21],
-  [410, 166, 12],
+  [226, 216, 24],
+  [224, 190, 14],
+  [316, 208, 34],
+  [364, 246, 24],
+  [428, 206, 26],
+  [434, 166, 14],
+  [388, 150, 25],
+  [416, 120, 21],
 ];
-/** The feet are on y = 0. */
-const DROMEDARY =
-  'M-52-76Q-40-92-26-96Q-8-128 14-98Q28-82 42-80Q58-80 60-106Q60-124 76-122L96-116Q100-106 90-105L76-104Q76-62 34-54' +
-  'L36-30L46 0H36L26-28L20-48L14-28L10 0H2L6-30V-52Q-14-48-28-58L-30-32L-20 0H-30L-40-32L-42-44L-52-28L-54 0H-62L-60-32Q-52-52-56-64L-62-48L-60-68Z';
-const RIDER = 'M-20-104Q-20-130-8-134Q4-132 6-120L22-114L4-112L12-84L2-82Z';
-const SADDLE_CLOTH = 'M-26-98Q-8-112 14-98L12-72H-24Z';
-const DUNE = 'M0 570Q140 570 260 532Q360 506 500 526V700H0Z';
-const DUNE_SLIP_FACE = 'M380 518Q300 560 360 600T300 700H500V526Q440 518 380 518Z';
+const DRESS_COLORS = ['#FF6B81', '#FFB03D', '#4FDDC0', '#FFE9A8', '#7FB8FF', '#F58AE0', '#FF8A54'];
+const SKIN_COLOR = '#D9925E';
+const HAIR_COLOR = '#241230';
 
-function drawCamelRider(transform: Transform): Layer {
-  return transformLayer(transform, [
-    drawRimLitShape({
-      pathData: DROMEDARY,
-      fill: '#1C1238',
-      rimColor: '#FFD9B0',
-      shadowOffset: [1.5, 1.5],
-    }),
-    fillPath(SADDLE_CLOTH, '#B83A52'),
-    fillPath(RIDER + traceCircle(-6, -141, 9), '#1F2A78'),
+/** Seven girls who hold hands along the crest of the hill. */
+function drawSevenSisters(): Layer {
+  const waists = DRESS_COLORS.map((_, index): Point => [
+    58 + index * 64,
+    458 + 3.5 * (index - 3) ** 2,
   ]);
+  const traceEach = (traceFigure: (x: number, y: number, index: number) => string): string =>
+    waists.map(([x, y], index) => traceFigure(x, y, index)).join('');
+  const legs = traceEach(
+    (x, y, index) =>
+      `M${x - 6} ${y + 20}v36h-4M${x + 6} ${y + 20}${index % 2 === 0 ? 'l14 14-6 16' : 'l3 36h4'}`,
+  );
+  const arms = traceEach((x, y, index) =>
+    traceCurve(
+      [x - 32, y - 36 - 3.5 * (index - 3)],
+      [x, y - 8],
+      [x + 32, y - 36 + 3.5 * (index - 3)],
+    ),
+  );
+  const hair = traceEach(
+    (x, y, index) =>
+      traceCircle(x, y - 44, 13) +
+      (index % 2 === 0
+        ? traceCircles([
+            [x - 15, y - 52, 6],
+            [x + 15, y - 52, 6],
+          ])
+        : traceCircle(x, y - 61, 7)),
+  );
+  const dresses = waists.map(([x, y], index) =>
+    fillPath(
+      `M${x - 8} ${y - 29}h16l1 20q14 14 18 34q-27 12-54 0q4-20 18-34Z`,
+      createGradient([DRESS_COLORS[index], mixColors(DRESS_COLORS[index], '#5A2A80', 0.45)]),
+    ),
+  );
+  const faces = traceEach((x, y) => traceEllipse(x, y - 40, 10.5, 10));
+  const eyesAndSmiles = traceEach((x, y) => `M${x - 4} ${y - 43}v1m8-1v1m-7 5q3 3 6 0`);
+  return [
+    strokePath(legs, HAIR_COLOR, 6.5),
+    strokePath(arms, SKIN_COLOR, 6.5),
+    dresses,
+    fillPath(hair, HAIR_COLOR),
+    fillPath(faces, SKIN_COLOR),
+    strokePath(eyesAndSmiles, HAIR_COLOR, 2),
+  ];
 }
 
 export default function drawMoonAndPleiades(): CardArt {
+  const hill = 'M-10 570Q250 456 510 570V710H-10Z';
   return {
     background: [
-      drawSky('#060A30', [0.42, '#152A7A'], [0.64, '#6A5AA8'], [0.76, '#F0A07E']),
-      drawStars({ seed: 18 }),
-      drawGlow({ x: 310, y: 196, radius: 230, radiusY: 170, color: '#2F7BFF', opacity: 0.7 }),
+      drawSky('#050A33', [0.35, '#14298A'], [0.62, '#4F4FB8'], [0.78, '#F5A8B8']),
+      drawStars({ seed: 19, count: 110, bounds: [0, 0, 500, 400] }),
       PLEIADES.map(([x, y, radius]) =>
-        drawGlow({ x, y, radius: radius * 2.2, color: '#8FD3FF', opacity: 0.95 }),
+        drawGlow({ x, y, radius: radius * 3, color: '#5AB0FF', opacity: 0.75 }),
       ),
-      drawHills({ seed: 4, y: 540, height: 56, peakCount: 2, fill: '#8F5580' }),
-      fillPath(DUNE, createGradient(['#D18A70', '#4F2A52'])),
-      fillPath(DUNE_SLIP_FACE, '#4A2A5E'),
+      fillCircle(106, 256, 77, '#2F3F9E'),
+      drawRidge({ seed: 2, y: 540, height: 60, fill: '#8F6AB8', peakCount: 4 }),
+      drawRimLitShape({
+        pathData: hill,
+        fill: createGradient(['#23307A', '#0B0F33']),
+        rimColor: '#9FB8FF',
+        shadowOffset: [0, 3],
+      }),
+      drawDots({
+        seed: 3,
+        count: 40,
+        bounds: [20, 556, 460, 60],
+        color: '#CFE6FF99',
+        maxRadius: 2.6,
+      }),
     ],
     subject: [
-      drawSparkles(PLEIADES),
       drawMoon({
-        x: 134,
-        y: 352,
-        radius: 86,
-        phaseDeg: 60,
-        rotationDeg: 54,
-        shadowColor: '#3B4A96',
+        x: 106,
+        y: 256,
+        radius: 78,
+        phaseDeg: 58,
+        rotationDeg: 44,
+        shadowColor: '#2F3F9E',
       }),
-      drawCamelRider({ x: 392, y: 521, scale: 0.85 }),
-      drawCamelRider({ x: 262, y: 533, scale: 0.62, rotationDeg: -14 }),
+      drawSparkles(PLEIADES),
+      drawSevenSisters(),
     ],
   };
 }

@@ -2,118 +2,105 @@ import {
   clipLayer,
   createGradient,
   createRadialGradient,
-  createRandomGenerator,
   fillCircle,
   fillPath,
-  getPolarPoint,
+  fillRect,
   strokePath,
   traceCircle,
-  traceCircles,
-  traceEllipse,
-  tracePolygon,
   traceRect,
   traceRepeated,
-  type Circle,
   type Layer,
-  type Point,
 } from '@/art/drawing';
+import { traceMarkGrid } from '@/art/layers/markGrid';
 import { drawMoon } from '@/art/layers/moon';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
+import { drawPerson } from '@/art/layers/person';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
-const MOON = { x: 160, y: 222, radius: 112 };
-/** The Earth's umbra is about 2.6 lunar radii wide at the distance of the Moon. */
-const UMBRA: Circle = [470, 310, 290];
-const GIRAFFE =
-  'M250 268Q252 250 278 242Q306 226 322 204Q350 186 378 208Q396 228 400 270Q420 440 500 590V700H388Q384 480 350 296Q322 296 290 296Q262 302 254 288L276 280Q254 282 250 268Z';
-const EAR = 'M376 214Q394 180 434 180Q426 220 384 228Z';
-const OSSICONES = 'M342 200L340 160M362 202L370 162';
-const MANE = 'M394 232Q404 260 406 290Q428 440 500 578';
-const ACACIA_TRUNK = 'M130 560q6-40-6-60l-44-28M126 506l12-40M128 516l56-42';
+const MOON = { x: 268, y: 200, radius: 122 };
+const MOON_DISC = traceCircle(MOON.x, MOON.y, MOON.radius);
 
 function drawEclipsedMoon(): Layer {
-  const umbraFill = createRadialGradient([
-    [0.7, '#8A2E1CE6'],
-    [0.92, '#2E1424F0'],
-    [1, '#2E142400'],
+  const umbra = createRadialGradient([
+    [0.5, '#A8401F'],
+    [0.8, '#4A1A24F5'],
+    [0.93, '#22122EE6'],
+    [1, '#22122E00'],
   ]);
-  return [
-    drawGlow({ x: 110, y: 210, radius: 220, color: '#FFE9C7', opacity: 0.65 }),
-    drawMoon(MOON),
-    clipLayer(
-      traceCircle(MOON.x, MOON.y, MOON.radius + 0.5),
-      fillCircle(UMBRA[0], UMBRA[1], UMBRA[2] + 16, umbraFill),
-    ),
-  ];
+  return [drawMoon(MOON), clipLayer(MOON_DISC, fillCircle(420, 90, 196, umbra))];
 }
 
-function drawGiraffe(): Layer {
-  const getRandom = createRandomGenerator(4);
-  const patches = traceRepeated(30, (index) => {
-    const rowIndex = Math.floor(index / 3);
-    const center: Point = [
-      352 + (index % 3) * 38 + rowIndex * 5.5,
-      280 + rowIndex * 39 + (index % 3) * -16,
-    ];
-    return tracePolygon(
-      ...[0, 60, 120, 180, 240, 300].map((angleDeg) =>
-        getPolarPoint(center, getRandom(14, 20), angleDeg + getRandom(-14, 14)),
-      ),
-    );
-  });
+function drawTemple(): Layer {
+  const columns = traceMarkGrid(
+    { origin: [100, 410], step: [55, 0], columnCount: 6 },
+    'h26v7l-4 5 4 96h-26l4-96-4-5Z',
+  );
+  const flutes = traceMarkGrid(
+    { origin: [110, 424], step: [55, 0], columnCount: 6 },
+    'l-1 92m8 0l-1-92',
+  );
+  const pediment = 'M80 380L250 326 420 380Z';
+  const tympanum = 'M126 374L250 337 374 374Z';
+  const triglyphs = traceMarkGrid(
+    { origin: [107, 384], step: [27.5, 0], columnCount: 11 },
+    'h12v13h-12Z',
+  );
+  const steps = traceRepeated(3, (index) =>
+    traceRect(88 - index * 14, 518 + index * 12, 324 + index * 28, 11),
+  );
   return [
-    strokePath(MANE, '#6B2F1C', 16, { dashPattern: [5, 2], lineCap: 'butt' }),
-    strokePath(OSSICONES, '#D9964A', 10),
-    fillPath(
-      traceCircles([
-        [340, 158, 8],
-        [371, 160, 8],
-      ]),
-      '#6B2F1C',
-    ),
+    fillPath(traceRect(88, 520, 324, 30), '#7A4A4E'),
     drawRimLitShape({
-      pathData: GIRAFFE,
-      fill: createGradient(['#F5BE6B', '#B8692F']),
-      rimColor: '#FFF0CF',
-      shadowOffset: [3, 2],
-      markings: [
-        fillPath(
-          patches +
-            traceCircles([
-              [330, 266, 8],
-              [356, 246, 8],
-              [310, 272, 5],
-              [378, 238, 6],
-            ]),
-          '#8A3F1F',
-        ),
-        drawGlow({ x: 256, y: 274, radius: 56, color: '#6B2F1C', opacity: 0.9 }),
-      ],
+      pathData: columns,
+      fill: createGradient(['#C9908A', '#FFE0A0']),
+      rimColor: '#FFF6DC',
+      shadowOffset: [3, 0],
     }),
-    fillPath(EAR, '#A8572A', { stroke: '#F5BE6B', strokeWidth: 5 }),
-    fillPath(traceLeaf([320, 236], 26, -20, 15) + traceLeaf([262, 262], 13, -30), '#24101A'),
-    fillCircle(329, 230, 2.4, '#FFFFFF'),
+    strokePath(flutes, '#9A5A4E66', 2),
+    fillRect(92, 380, 316, 30, createGradient(['#A87888', '#F0C09A'])),
+    fillPath(triglyphs, '#6B4468'),
+    drawRimLitShape({
+      pathData: pediment,
+      fill: '#E0B8A8',
+      rimColor: '#FFFBEB',
+      shadowOffset: [0, 4],
+    }),
+    fillPath(tympanum, createGradient(['#54345E', '#8F5A70'])),
+    fillPath(steps, createGradient(['#FFE0A8', '#B8786A'])),
   ];
 }
 
 export default function drawPartialLunarEclipse(): CardArt {
-  const acaciaCrown =
-    traceEllipse(130, 460, 62, 15) + traceEllipse(78, 472, 44, 10) + traceEllipse(186, 474, 46, 10);
+  const headland = 'M-10 590L36 552H462L510 584V710H-10Z';
+  const cypresses =
+    traceLeaf([34, 580], 200, -90, 34) +
+    traceLeaf([470, 580], 170, -90, 30) +
+    traceLeaf([496, 590], 130, -90, 26);
+  const unshadowedMoon = 'M234 83A122 122 0 1 0 370 267A186 186 0 0 1 234 83Z';
+  const temple = drawTemple();
   return {
     background: [
-      drawSky('#101638', [0.45, '#33306B'], [0.7, '#8F4F7A'], [0.8, '#D9825F']),
-      drawStars({ seed: 16 }),
+      drawSky('#0F1038', [0.45, '#35286B'], [0.72, '#9A4A80']),
+      drawStars({ seed: 14, count: 90, bounds: [0, 0, 500, 420] }),
+      drawGlow({ x: 230, y: 230, radius: 250, color: '#F5DDE6', opacity: 0.55 }),
       drawEclipsedMoon(),
-      strokePath(traceCircle(...UMBRA), '#FFC9A866', 2, { dashPattern: [2, 10] }),
-      drawHills({ seed: 3, y: 550, height: 40, peakCount: 2, fill: '#7A3F5E' }),
-      strokePath(ACACIA_TRUNK, '#2B1733', 6),
-      fillPath(acaciaCrown + traceRect(0, 556, 500, 144), '#2B1733'),
-      drawGrassBlades({ seed: 2, count: 50, bounds: [0, 560, 500, 4], height: 26 }, '#2B1733'),
+      drawHills({ seed: 4, y: 490, height: 36, fill: '#54306E' }),
+      fillRect(0, 488, 500, 212, createGradient(['#4A3C8F', '#141440'])),
+      drawGlow({ x: 250, y: 500, radius: 250, radiusY: 120, color: '#FFA85A', opacity: 0.8 }),
+      drawRimLitShape({
+        pathData: headland,
+        fill: createGradient(['#4A2844', '#170F28']),
+        rimColor: '#C9805E',
+        shadowOffset: [0, 4],
+      }),
+      fillPath(cypresses, createGradient(['#1F3A4A', '#10142C'])),
     ],
-    subject: drawGiraffe(),
+    subject: temple,
+    foreground: drawPerson({ x: 250, y: 519, height: 58, pose: 'pointing', color: '#24142E' }),
+    silhouette: [fillPath(unshadowedMoon, '#000000'), temple],
   };
 }

@@ -1,85 +1,123 @@
 import {
   createGradient,
+  fillCircle,
   fillPath,
   fillRect,
   strokePath,
   traceCircle,
-  traceRect,
+  traceEllipse,
+  traceScattered,
+  transformLayer,
   type Layer,
-  type Point,
 } from '@/art/drawing';
-import { drawBillows } from '@/art/layers/billows';
-import { drawFogBand } from '@/art/layers/clouds';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { drawCloudStreaks, drawFogBand } from '@/art/layers/clouds';
+import { drawEyes } from '@/art/layers/eyes';
 import { drawMoon } from '@/art/layers/moon';
-import { drawGrassBlades } from '@/art/layers/plants';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
 import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines } from '@/art/layers/trees';
 import { drawRippleRings, drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
-const HERON =
-  'M290 232Q304 212 328 220Q350 232 338 266Q322 296 330 314Q346 310 368 322Q424 352 446 436L420 426L426 442Q380 436 346 412Q300 384 298 330Q298 296 316 262Q320 246 290 244Z';
-const WING = 'M336 336Q396 326 446 436Q350 420 336 336Z';
-const WING_FEATHERS = 'M360 360q20 36 54 56M378 356q18 30 42 50M304 350l-8 36M310 366l-4 34';
-const BILL = 'M294 229L230 238L294 246Z';
-const CREST = 'M304 224Q340 206 384 246Q342 224 314 232Z';
-const LEGS = 'M362 418l6 58-6 62M384 428l18 44-44 18-6 14';
-const CATTAILS: Point[] = [
-  [34, 400],
-  [70, 448],
-  [104, 486],
-  [474, 440],
-];
-
-function drawHeron(): Layer {
-  return [
-    strokePath(LEGS, '#3D2A4F', 5),
-    fillPath(BILL, '#FFB547'),
+function drawKingfisher(): Layer {
+  const body =
+    'M-52-146C-44-186 8-198 36-168C52-152 52-136 58-120C88-86 96-40 96-10L124 52 98 60 58-2C20 10-34-14-46-70Q-52-100-46-120Z';
+  const breast = 'M-60-112Q-10-116 14-96Q16-40 70 6L-60 10Z';
+  const cheek = 'M-54-148Q-10-158 24-140L20-122Q-14-136-52-134Z';
+  const throatAndCollar =
+    'M-54-128Q-26-126-10-110Q-32-100-52-106ZM22-142Q44-134 54-116Q32-110 18-122Z';
+  const wing = 'M14-106C54-112 88-60 98 10C50-4 0-46 14-106Z';
+  const quills = 'M40-56Q60-24 86-4M56-62Q72-36 88-18M28-52Q44-24 70-8';
+  const beak = 'M-48-152L-150-150-48-126Z';
+  const speckles =
+    traceScattered({ seed: 2, count: 16, bounds: [-22, -180, 50, 20] }, (x, y) =>
+      traceEllipse(x, y, 3, 1.6),
+    ) +
+    traceScattered({ seed: 5, count: 12, bounds: [24, -96, 30, 34] }, (x, y) =>
+      traceCircle(x, y, 2),
+    );
+  const feet = 'M6-4l-4 16m4-16l5 17M30-2l-3 16m3-16l7 16';
+  return transformLayer({ x: 316, y: 462, rotationDeg: 6, scale: 1.05 }, [
+    fillPath(beak, createGradient(['#5A4468', '#1A1430'])),
     drawRimLitShape({
-      pathData: HERON,
-      fill: createGradient(['#E3DDF5', '#6A629E']),
-      rimColor: '#FFF0D6',
-      shadowOffset: [3, 0],
+      pathData: body,
+      fill: createGradient(['#1BB5D9', '#1257A8']),
+      rimColor: '#FFE2B8',
+      shadowOffset: [3, -1],
+      markings: [
+        fillPath(breast + cheek, createGradient(['#FFA63D', '#E0552A'])),
+        fillPath(throatAndCollar, '#FFF4E6'),
+      ],
     }),
-    fillPath(WING, createGradient(['#5F5C9E', '#2A2657'])),
-    strokePath(WING_FEATHERS, '#BDB5E3', 2),
-    fillPath(CREST + traceCircle(303, 233, 3), '#211C45'),
-  ];
-}
-
-function drawReeds(): Layer {
-  return [
-    drawGrassBlades({ seed: 3, count: 20, bounds: [-10, 700, 130, 0], height: 280 }, '#3A2C5E'),
-    strokePath(CATTAILS.map(([x, y]) => `M${x} ${y - 16}V700`).join(''), '#2A2048', 3),
-    fillPath(CATTAILS.map(([x, y]) => traceRect(x - 7, y, 14, 52, 7)).join(''), '#4F2A45'),
-  ];
+    fillPath(wing, createGradient(['#0F86B8', '#123C84'])),
+    strokePath(quills, '#4FD6F080', 2.5),
+    fillPath(speckles, '#9CF3FF'),
+    drawEyes([[-20, -148, 8]]),
+    strokePath(feet, '#F0442E', 6),
+  ]);
 }
 
 export default function drawWaningCrescent(): CardArt {
+  const perch = traceTaperedCurve(
+    [
+      [510, 540],
+      [400, 470],
+      [300, 480],
+      [170, 470],
+    ],
+    30,
+    9,
+  );
+  const willowLeaves =
+    traceLeaf([176, 470], 60, 200, 13) +
+    traceLeaf([196, 472], 56, 130, 13) +
+    traceLeaf([232, 474], 46, 230, 11) +
+    traceLeaf([466, 514], 60, -70, 13);
   return {
     background: [
-      drawSky('#2B2F73', [0.3, '#6D62AD'], [0.52, '#E79BB0'], [0.66, '#FFDDB0']),
-      drawStars({ seed: 9, count: 24, bounds: [270, 0, 230, 190] }),
-      drawGlow({ x: 40, y: 460, radius: 240, color: '#FFF0B8', opacity: 0.9 }),
-      drawBillows({ seed: 4, from: [170, 466], to: [520, 450], radius: 28 }, '#B07FAD', '#E8B0B8'),
-      fillRect(0, 464, 500, 236, createGradient(['#FFD6B8', [0.35, '#C487B0'], '#3F3A80'])),
-      drawFogBand(466, 60, '#FFEBDDCC'),
-      drawRippleRings([[362, 538, 62]], '#FFF0E0B3'),
-      drawWaterHighlights({ seed: 3, x: 368, y: 550, width: 60, height: 70, color: '#4F407F99' }),
+      drawSky('#25236B', [0.3, '#6A55B0'], [0.52, '#F09AB0'], [0.66, '#FFE2A8']),
+      drawStars({ seed: 9, count: 36, bounds: [0, 0, 500, 230] }),
+      fillCircle(160, 178, 99, '#5A4CA3'),
+      drawGlow({ x: 40, y: 460, radius: 260, color: '#FFF0C2', opacity: 0.95 }),
+      drawCloudStreaks(
+        [
+          [100, 372, 110],
+          [440, 250, 90],
+        ],
+        '#FFD9D199',
+      ),
+      drawHills({ seed: 5, y: 452, height: 60, fill: '#C98AB8' }),
+      drawPines({ seed: 6, fromX: 150, toX: 510, y: 466, height: 64, count: 18, fill: '#9A68AC' }),
+      fillRect(0, 460, 500, 240, createGradient(['#FFDDB8', [0.3, '#C47DB4'], '#2E2468'])),
+      drawFogBand(460, 50, '#FFF0E0CC'),
+      drawWaterHighlights({ seed: 3, x: 90, y: 490, width: 150, height: 90, color: '#FFF3DC99' }),
+      drawRippleRings([[250, 570, 90]], '#FFFFFF80'),
     ],
     subject: [
       drawMoon({
         x: 160,
-        y: 184,
-        radius: 96,
-        phaseDeg: 312,
-        rotationDeg: -44,
-        limbColor: '#FFEFD1',
-        shadowColor: '#5C559E',
+        y: 178,
+        radius: 100,
+        phaseDeg: 308,
+        rotationDeg: -42,
+        shadowColor: '#5A52A3',
       }),
-      drawHeron(),
+      drawRimLitShape({
+        pathData: perch,
+        fill: '#4A2A48',
+        rimColor: '#F5B08F',
+        shadowOffset: [0, 4],
+      }),
+      fillPath(willowLeaves, createGradient(['#4FA08F', '#23566B'])),
+      drawKingfisher(),
     ],
-    foreground: drawReeds(),
+    foreground: drawGrassBlades(
+      { seed: 4, count: 22, bounds: [-10, 660, 110, 40], height: 230 },
+      '#2E1E55',
+    ),
   };
 }

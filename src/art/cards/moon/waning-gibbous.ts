@@ -1,119 +1,141 @@
 import {
   createGradient,
+  fillEllipse,
   fillPath,
   fillRect,
   strokePath,
-  traceArc,
   traceCircle,
   traceCircles,
-  traceLine,
-  tracePolygon,
   traceRect,
-  traceRepeated,
   transformLayer,
-  type Circle,
   type Layer,
 } from '@/art/drawing';
-import { drawGlowingMoon } from '@/art/layers/moon';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { drawBillows } from '@/art/layers/billows';
+import { traceCloud } from '@/art/layers/clouds';
+import { drawEyes } from '@/art/layers/eyes';
+import { traceMarkGrid } from '@/art/layers/markGrid';
+import { drawMoon } from '@/art/layers/moon';
 import { drawRimLitShape } from '@/art/layers/rimLight';
-import { drawSky, drawStars } from '@/art/layers/sky';
-import { drawRidge } from '@/art/layers/terrain';
-import { drawPines } from '@/art/layers/trees';
+import { drawSky } from '@/art/layers/sky';
+import { drawHills } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
-/** The train's paths have y = 0 on the rails. */
-const LOCOMOTIVE =
-  'M222-22V-98H214V-108H286V-98H280V-80H306q0-20 13-20t13 20H366L360-118H390L384-80Q406-78 406-54Q406-34 400-30L424-4H396V-22Z';
-const BOILER_BANDS = 'M296-78v46M342-78v46M378-78v46M226-32H400';
-const WHEELS: Circle[] = [
-  [252, -22, 21],
-  [300, -22, 21],
-  [348, -13, 12],
-  [378, -13, 12],
-  [100, -11, 10],
-  [186, -11, 10],
-  [44, -11, 10],
-];
-const SMOKE_PUFFS: Circle[] = [
-  [372, -130, 13],
-  [352, -146, 19],
-  [320, -156, 25],
-  [282, -160, 28],
-  [246, -152, 22],
-  [212, -156, 24],
-  [180, -148, 16],
-  [150, -148, 11],
-];
-const TRACK_TRANSFORM = { x: 10, y: 478, rotationDeg: -6 };
+const SKIN_COLOR = '#B9744A';
 
-function drawTrain(): Layer {
-  const carriages = [-62, 76].map((x) => traceRect(x, -88, 132, 70, 9)).join('');
-  const windows = [-22, 8, 38, 86, 116, 146, 176].map((x) => traceRect(x, -72, 21, 25, 4)).join('');
+function drawScooter(): Layer {
+  const frame = 'M-62-22H52L82-62M94-20L68-186h-22';
   return [
-    fillRect(0, -28, 240, 6, '#081C24'),
-    drawRimLitShape({
-      pathData: carriages,
-      fill: createGradient(['#B8323C', '#5C1A30']),
-      rimColor: '#E3F7E8',
-      shadowOffset: [0, 4],
-    }),
-    drawRimLitShape({
-      pathData: LOCOMOTIVE,
-      fill: createGradient(['#1D4552', '#06161F']),
-      rimColor: '#E3F7E8',
-      shadowOffset: [2, 3],
-    }),
-    strokePath(BOILER_BANDS, '#E8B04A', 3),
-    fillPath(windows + traceRect(236, -90, 30, 28, 4) + traceCircle(406, -62, 8), '#FFE08A'),
-    fillPath(traceCircles(WHEELS), '#0A1A22', { stroke: '#E0473F', strokeWidth: 4 }),
-    strokePath(traceLine([252, -14], [300, -14], [352, -28]), '#CFE3E0', 4),
+    fillPath(
+      traceCircles([
+        [-66, -18, 14],
+        [94, -18, 14],
+      ]),
+      '#FFFFFF',
+      { stroke: '#252A55', strokeWidth: 10 },
+    ),
+    strokePath(frame, '#F0403A', 11),
   ];
 }
 
-function drawViaduct(): Layer {
-  // The piers lean by 22 in 210 to cancel the rotation of TRACK_TRANSFORM.
-  const arches = 'l22-210a44 44 0 0 0-88 0l-22 210h-28'.repeat(5);
-  const voussoirs = traceRepeated(5, (index) => traceArc([486 - index * 116, 90], 51, 180, 360));
+function drawSchoolchild(): Layer {
+  const pushingLeg = 'M-24-132L-62-88-118-76';
+  const standingLeg = 'M-16-132L18-92 2-46';
+  const shoes = 'M-12-48H14Q36-42 36-28H-12ZM-116-92L-112-66Q-112-46-126-42L-136-88Z';
+  const jacket = 'M-6-216Q16-226 32-206L8-124Q-20-114-44-132Q-34-180-6-216Z';
+  const arm = 'M10-200L26-172 54-184';
+  const plait = traceTaperedCurve(
+    [
+      [10, -246],
+      [-20, -226],
+      [-34, -262],
+      [-62, -244],
+    ],
+    20,
+    5,
+  );
+  const helmet = 'M-4-244C-12-296 56-302 60-262L68-258Q30-264-4-244Z';
+  const vents = 'M12-270l6-8M28-272l4-10M44-272v-6';
+  const smile = 'M38-231q7 4 13-2';
   return [
-    fillPath(`M-60 0H530L508 300${arches}Z`, createGradient(['#3E6B70', [0.6, '#0C232E']])),
-    strokePath(voussoirs, '#8FB8AE', 12, { dashPattern: [9, 3], lineCap: 'butt' }),
-    fillRect(-60, 0, 600, 9, '#A9CFC2'),
+    strokePath(pushingLeg, '#1F2F6E', 23),
+    strokePath(standingLeg, '#2F4AA0', 24),
+    fillPath(shoes, '#FFFFFF'),
+    transformLayer({ x: -44, y: -190, rotationDeg: 24 }, [
+      drawRimLitShape({
+        pathData: traceRect(-28, -36, 54, 72, 14),
+        fill: createGradient(['#B8246B', '#F0508F'], [0, 0], [1, 0]),
+        rimColor: '#FFC2DB',
+        shadowOffset: [-2, 3],
+      }),
+      fillPath(traceRect(-34, -2, 26, 30, 6), '#2FD0C0'),
+    ]),
+    drawRimLitShape({
+      pathData: jacket,
+      fill: createGradient(['#FFD23D', '#F5931E']),
+      rimColor: '#FFF6C2',
+      shadowOffset: [-3, 2],
+    }),
+    fillPath(plait, '#2E1A20'),
+    strokePath(arm, '#F08A1A', 18),
+    fillPath(
+      traceCircles([
+        [30, -246, 28],
+        [58, -243, 5],
+        [58, -186, 10],
+      ]),
+      SKIN_COLOR,
+    ),
+    fillPath(helmet, createGradient(['#4FE6D1', '#0F9A9E'])),
+    strokePath(vents, '#0B6670', 4),
+    drawEyes([[45, -249, 4]]),
+    strokePath(smile, '#5A2420', 2.4),
+  ];
+}
+
+function drawSchool(): Layer {
+  const roofs = 'M362 452l16-28H500v28ZM416 392l24-32 24 32Z';
+  const windows = traceMarkGrid(
+    { origin: [382, 464], step: [30, 0], columnCount: 4 },
+    'h16v26h-16Z',
+  );
+  const clockHands = 'M440 401v8l-6 3';
+  return [
+    fillRect(370, 450, 130, 66, '#FFE9C7'),
+    fillPath(roofs, '#DB6A54'),
+    fillRect(422, 392, 36, 44, '#FFE9C7'),
+    fillPath(windows + traceCircle(440, 409, 12), '#8FC4E6'),
+    strokePath(clockHands, '#252A55', 2),
   ];
 }
 
 export default function drawWaningGibbous(): CardArt {
-  const headlightBeam = tracePolygon([406, -66], [520, -110], [520, -6], [406, -58]);
+  const speedLines = 'M20 400h64M44 424h56M10 448h44';
   return {
     background: [
-      drawSky('#04161F', [0.4, '#0F4650'], [0.75, '#5CA89A']),
-      drawStars({ seed: 7, count: 70, bounds: [0, 0, 500, 340] }),
-      drawGlowingMoon({
-        x: 176,
-        y: 176,
-        radius: 98,
-        phaseDeg: 234,
-        rotationDeg: -24,
-        glowColor: '#7CC4B0',
-        limbColor: '#F0E8BD',
-        shadowColor: '#082A35',
-      }),
-      drawRidge({
-        seed: 3,
-        y: 480,
-        height: 150,
-        peakCount: 2,
-        fill: createGradient(['#1F6068', [0.6, '#7DBFAE']]),
-      }),
-      drawPines({ seed: 4, fromX: 0, toX: 500, y: 690, height: 150, count: 12, fill: '#23616A' }),
-      transformLayer(TRACK_TRANSFORM, [
-        drawViaduct(),
-        fillPath(headlightBeam, createGradient(['#FFE9A8E6', '#FFE9A800'], [0, 0], [1, 0])),
-      ]),
+      drawSky('#1F6FD6', [0.4, '#62B8F5'], [0.7, '#E0F5FA']),
+      fillPath(traceCloud(80, 330, 170) + traceCloud(470, 320, 110), '#FFFFFFCC'),
+      drawHills({ seed: 4, y: 490, height: 60, fill: '#A8DBB0' }),
+      drawSchool(),
+      drawBillows({ seed: 5, from: [0, 514], to: [500, 520], radius: 26 }, '#6FC763', '#23804F'),
+      fillRect(0, 528, 500, 172, createGradient(['#F0D9B8', '#8A7488'])),
+      fillEllipse(210, 560, 140, 9, '#4A3A6650'),
+      strokePath(speedLines, '#FFFFFF', 4),
     ],
-    subject: transformLayer(TRACK_TRANSFORM, [
-      fillPath(traceCircles(SMOKE_PUFFS), createGradient(['#F4FFF4', '#7FB5B0'])),
-      drawTrain(),
-    ]),
+    subject: [
+      drawMoon({
+        x: 364,
+        y: 168,
+        radius: 92,
+        phaseDeg: 232,
+        rotationDeg: 14,
+        highlightColor: '#FFFFFF',
+        limbColor: '#E3F0FC',
+        mariaColor: '#4F8FD6',
+        shadowColor: '#4A9CE8',
+      }),
+      transformLayer({ x: 208, y: 558, scale: 1.06 }, [drawScooter(), drawSchoolchild()]),
+    ],
   };
 }

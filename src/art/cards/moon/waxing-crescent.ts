@@ -1,102 +1,101 @@
 import {
+  clipLayer,
   createGradient,
+  createRadialGradient,
+  fillCircle,
   fillPath,
   strokePath,
-  traceCurve,
+  traceCircle,
+  traceLine,
   traceRect,
   traceRepeated,
+  transformLayer,
   type Layer,
+  type Transform,
 } from '@/art/drawing';
-import { drawBuildingRow } from '@/art/layers/buildingRow';
 import { drawCloudStreaks } from '@/art/layers/clouds';
 import { drawMoon } from '@/art/layers/moon';
-import { traceLeaf } from '@/art/layers/plants';
+import { drawPerson } from '@/art/layers/person';
 import { drawRimLitShape } from '@/art/layers/rimLight';
-import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
+import { drawGlow, drawSky, drawSparkles, drawStars, traceRays } from '@/art/layers/sky';
+import { drawHills, drawRidge } from '@/art/layers/terrain';
+import { tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
-const CAT =
-  'M92 470Q72 420 108 378Q128 356 130 334Q116 318 120 300L110 266L142 282L156 254L170 284Q184 288 194 298Q196 320 180 334Q198 366 184 404L182 456Q196 458 194 470Z';
-const CAT_TAIL = 'M98 458C50 462 44 500 58 524S50 566 34 550';
-const WHISKERS = 'M186 310l34-12M186 314l36 0M184 318l30 10';
-const ROOF = 'M0 520H250L380 700H0Z';
+/** The +x axis of this frame points at the Sun, below the horizon. */
+const BOW_FRAME: Transform = { x: 208, y: 248, rotationDeg: 52 };
+const MOON_RADIUS = 150;
 
-function drawRooftop(): Layer {
-  const tiles = traceRepeated(
-    7,
-    (rowIndex) => `M${(rowIndex % 2) * -16} ${530 + rowIndex * 24}${'q16 22 32 0'.repeat(12)}`,
-  );
-  const mortar =
-    'M90 504h104M90 522h104M90 540h104M124 486v18M160 486v18M142 504v18M124 522v18M160 522v18';
-  return [
-    drawRimLitShape({
-      pathData: ROOF,
-      fill: createGradient(['#7A3445', '#2B1633']),
-      rimColor: '#FFB27A',
-      shadowOffset: [-3, 3],
-      markings: strokePath(tiles, '#2B1633AA', 2.5),
+function drawBowAndArrow(): Layer {
+  const bowstring = traceLine([0, -MOON_RADIUS], [-120, 0], [0, MOON_RADIUS]);
+  const arrowhead = 'M252 0L196 24 208 0 196-24Z';
+  const fletching = 'M-62 0L-88 22H-150L-126 0-150-22H-88Z';
+  const barbs = traceRepeated(3, (index) => `M${index * 16 - 130}-21l22 21-22 21`);
+  return transformLayer(BOW_FRAME, [
+    drawGlow({ x: 110, y: 0, radius: 150, radiusY: 220, color: '#FFF0C2', opacity: 0.45 }),
+    drawMoon({
+      x: 0,
+      y: 0,
+      radius: MOON_RADIUS,
+      phaseDeg: 50,
+      limbColor: '#FFE6A8',
+      mariaColor: '#B8A07F',
+      shadowColor: '#1A5878',
     }),
+    strokePath(bowstring, '#E0FAFF', 3),
+    drawSparkles([
+      [0, -MOON_RADIUS, 18],
+      [0, MOON_RADIUS, 18],
+    ]),
+    fillPath(fletching, createGradient(['#FF8A5A', '#E0305A'])),
+    strokePath(barbs, '#FFE9D1', 3),
     fillPath(
-      traceRect(90, 480, 104, 78) + traceRect(78, 468, 128, 18, 3),
-      createGradient(['#3E1F3D', '#C4634E'], [0, 0], [1, 0]),
+      traceRect(-128, -4.5, 340, 9, 4) + arrowhead,
+      createGradient(['#FFF0A8', '#F5A524', '#B8541E']),
     ),
-    strokePath(mortar, '#2B163380', 2),
-  ];
+  ]);
 }
 
 export default function drawWaxingCrescent(): CardArt {
+  const river =
+    'M392 520C330 534 420 546 330 566S200 620 150 700H380C330 640 400 610 420 574S370 536 402 520Z';
+  const knoll = 'M-10 528Q90 500 190 570T300 710H-10Z';
   return {
     background: [
-      drawSky('#0D2A52', [0.35, '#1F6F8B'], [0.6, '#E8B08A'], [0.76, '#FF8A5B']),
-      drawStars({ seed: 2, count: 36, bounds: [0, 0, 200, 230] }),
-      drawGlow({ x: 480, y: 530, radius: 280, color: '#FFE29A', opacity: 0.95 }),
-      drawGlow({ x: 370, y: 256, radius: 150, color: '#FFF3D1', opacity: 0.35 }),
+      drawSky(
+        '#0A2447',
+        [0.36, '#17708A'],
+        [0.58, '#8FBFA0'],
+        [0.68, '#FFC078'],
+        [0.76, '#FF7F54'],
+      ),
+      drawStars({ seed: 8, count: 60, bounds: [0, 0, 500, 320] }),
+      drawGlow({ x: 410, y: 520, radius: 240, radiusY: 170, color: '#FFF0A8', opacity: 1 }),
+      clipLayer(
+        traceCircle(424, 540, 260),
+        fillPath(traceRays([424, 540], 260, 16), createRadialGradient(['#FFF6D180', '#FFF6D100'])),
+      ),
+      transformLayer(BOW_FRAME, fillCircle(0, 0, MOON_RADIUS - 1, '#14587A')),
       drawCloudStreaks(
         [
-          [390, 396, 130],
-          [60, 420, 120],
+          [90, 450, 120],
+          [450, 340, 70],
         ],
-        '#FFD9B8AA',
+        '#FFD1A899',
       ),
-      drawBuildingRow({
-        seed: 3,
-        y: 580,
-        height: 110,
-        count: 11,
-        fill: '#B8606A',
-        windowColor: '#FFE3A3',
-      }),
-      drawBuildingRow({
-        seed: 6,
-        y: 700,
-        height: 170,
-        count: 7,
-        fill: '#5E3056',
-        windowColor: '#FFD27A',
-      }),
-      drawRooftop(),
-    ],
-    subject: [
-      drawMoon({
-        x: 322,
-        y: 206,
-        radius: 112,
-        phaseDeg: 56,
-        rotationDeg: 42,
-        limbColor: '#FFE9B8',
-        shadowColor: '#1B4A73',
-      }),
-      strokePath(CAT_TAIL, '#17122E', 15),
+      drawRidge({ seed: 3, y: 524, height: 44, fill: '#B85A74', peakCount: 4 }),
+      drawHills({ seed: 6, y: 534, height: 16, fill: createGradient(['#6B3A6B', '#241A44']) }),
+      fillPath(river, createGradient(['#FFE0A0', '#C9587A'])),
       drawRimLitShape({
-        pathData: CAT,
-        fill: createGradient(['#17122E', '#33234A'], [0, 0], [1, 0]),
-        rimColor: '#FFC48F',
-        shadowOffset: [-3, 0],
-        markings: strokePath(traceCurve([128, 334], [156, 348], [184, 336]), '#F0544F', 6),
+        pathData: knoll,
+        fill: '#1C1638',
+        rimColor: '#F59A6A',
+        shadowOffset: [-2, 3],
       }),
-      fillPath(traceLeaf([166, 304], 15, -28, 8), '#E8F77A'),
-      strokePath(WHISKERS, '#FFF3D190', 1.4),
+      fillPath(tracePine(28, 530, 130), '#1C1638'),
+      drawPerson({ x: 104, y: 532, height: 62, pose: 'pointing', color: '#1C1638' }),
     ],
+    subject: drawBowAndArrow(),
   };
 }

@@ -32,7 +32,7 @@ function drawSailingStone(): Layer {
       rimColor: '#FFE9B0',
       shadowOffset: [-2, 3],
     }),
-    fillPath(topFace, createGradient(['#F0B078', '#A5604E'], [0.8, 0], [0.3, 1])),
+    fillPath(topFace, createGradient(['#F0B078', '#A5604E'])),
     fillPath(sideFace, createGradient(['#96504A', '#542C3A'])),
     strokePath(
       'M170 468L160 500L176 524M124 470L118 504M206 484l10 30M176 424l26 12 24-6',

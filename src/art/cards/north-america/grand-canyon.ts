@@ -1,21 +1,22 @@
 import {
+  clipLayer,
   createGradient,
   createRandomGenerator,
-  fillEllipse,
   fillPath,
+  fillRect,
   interpolatePoint,
+  traceEllipse,
   tracePolygon,
   traceRect,
   traceRepeated,
-  traceScattered,
   transformLayer,
-  type Color,
   type Layer,
   type Point,
   type StopInput,
 } from '@/art/drawing';
-import { drawBillows } from '@/art/layers/billows';
+import { drawMirroredPair } from '@/art/layers/mirroring';
 import { drawPerson } from '@/art/layers/person';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawSun } from '@/art/layers/sky';
 
@@ -29,94 +30,128 @@ function generateTerraces(top: Point, bottom: Point, stepCount: number): Point[]
     const [x, y] = interpolatePoint(top, bottom, index / stepCount);
     return [
       [x, y],
-      [x + Math.sign(bottom[0] - top[0]) * 4, y + stepHeight * getRandom(0.4, 0.75)],
+      [x + Math.sign(bottom[0] - top[0]) * 4, y + stepHeight * getRandom(0.4, 0.7)],
     ];
   });
   return [...steps.flat(), bottom];
 }
 
-function traceButte([x, y]: Point, topWidth: number, baseWidth: number, baseY: number): string {
-  const leftSide = generateTerraces([x - topWidth / 2, y], [x - baseWidth / 2, baseY], 5);
-  const rightSide = generateTerraces([x + topWidth / 2, y], [x + baseWidth / 2, baseY], 5);
-  return tracePolygon(...leftSide.reverse(), ...rightSide);
+interface ButteOptions {
+  summit: Point;
+  summitWidth: number;
+  baseWidth: number;
+  baseY: number;
 }
 
-function drawCanyonWalls(
-  pathData: string,
-  stops: StopInput[],
-  rimColor: Color,
-  offsetX = -6,
+function drawButte(
+  { summit: [x, y], summitWidth, baseWidth, baseY }: ButteOptions,
+  ...stops: StopInput[]
 ): Layer {
-  const strata = traceRepeated(20, (index) =>
-    traceRect(0, 236 + index * 21, 500, 3 + (index % 3) * 3),
+  const leftSide = generateTerraces(
+    [x - summitWidth / 2, y],
+    [x - baseWidth / 2, baseY],
+    4,
+  ).reverse();
+  const rightSide = generateTerraces([x + summitWidth / 2, y], [x + baseWidth / 2, baseY], 4);
+  const nearRidge = generateTerraces(
+    [x - summitWidth / 6, y],
+    [x - baseWidth / 10, baseY + baseWidth / 14],
+    4,
   );
-  const ravines = traceScattered(
-    { seed: 7, count: 26, bounds: [0, 240, 500, 260] },
-    (x, y) => `M${x} ${y}l5 34 12 12 3 30 16 22h-52l10-24 2-36Z`,
+  const outline = tracePolygon(...leftSide, ...rightSide, nearRidge[nearRidge.length - 1]);
+  const stratumHeight = (baseY - y) / 7;
+  const strata = traceRepeated(7, (index) =>
+    traceRect(0, y + index * stratumHeight, 500, stratumHeight * (0.45 - (index % 3) * 0.14)),
   );
-  return drawRimLitShape({
-    pathData,
-    fill: createGradient(stops),
-    rimColor,
-    shadowOffset: [offsetX, 4],
-    markings: [fillPath(strata, '#FFD9B026'), fillPath(ravines, '#34185030')],
-  });
+  return [
+    fillPath(outline, createGradient(stops)),
+    clipLayer(outline, fillPath(strata, '#FFE6B847')),
+    fillPath(tracePolygon(...leftSide, ...nearRidge), '#3A1F6B66'),
+  ];
 }
 
 function drawCondor(): Layer {
-  const wing =
-    'M0-12Q40-34 84-26L128-40L106-22L136-26L110-12L136-8L108-2L128 8L100 6Q60 26 10 16L16 44Q6 49-1 48Z';
-  const wingPatch = 'M12-8Q44-24 84-18Q50-6 14 4Z';
-  const half = [fillPath(wing, '#231632'), fillPath(wingPatch, '#FFEEDD')];
-  return transformLayer({ x: 264, y: 150, rotationDeg: -14, scale: 1.05 }, [
-    half,
-    transformLayer({ isMirrored: true }, half),
-    fillPath('M-5-20Q-8-34 0-44Q8-34 5-20Z', '#F2704A'),
-    fillEllipse(0, 0, 12, 25, '#231632'),
+  const wing = 'M0-14Q44-38 100-30V8Q60 28 12 18L20 48Q8 55 0 54Z';
+  const primaries = traceRepeated(6, (index) =>
+    traceLeaf([86, index * 6 - 24], 64 - index * 3, index * 9 - 24, 8),
+  );
+  const wingPatch = 'M14-9Q46-28 90-22Q56-6 16 4Z';
+  return transformLayer({ x: 244, y: 152, rotationDeg: -12, scale: 1.28 }, [
+    drawMirroredPair(0, [fillPath(wing + primaries, '#231632'), fillPath(wingPatch, '#FFEEDD')]),
+    fillPath(traceEllipse(0, -33, 6.5, 10) + traceLeaf([0, -36], 16, -90), '#F2704A'),
+    fillPath(traceEllipse(0, 6, 13, 34) + traceEllipse(0, -22, 11, 7), '#33203F'),
   ]);
 }
 
 export default function drawGrandCanyon(): CardArt {
   const river =
-    'M262 356C226 368 292 378 256 396C206 420 290 440 240 476C196 510 280 530 220 580L190 700H300L270 590C330 530 236 512 272 480C330 436 236 420 272 398C310 376 244 368 268 356Z';
+    'M290 340C170 356 330 378 250 402S150 440 260 476S250 560 170 700H330C360 590 440 500 310 462S230 432 290 408S220 364 310 340Z';
+  const overlook = 'M-10 520H118L128 540 108 556 132 590 124 630 160 710H-10Z';
+  const leftButte = drawButte(
+    { summit: [70, 290], summitWidth: 70, baseWidth: 330, baseY: 410 },
+    '#FFA86A',
+    '#E0604F',
+    '#8A4470',
+  );
+  const rightButte = drawButte(
+    { summit: [440, 310], summitWidth: 90, baseWidth: 350, baseY: 452 },
+    '#FF9450',
+    '#D1483A',
+    '#74305E',
+  );
   return {
     background: [
-      drawSky([0, '#2A7C9E'], [0.2, '#A8CCC0'], [0.34, '#FFE0A0']),
-      drawSun({ x: 440, y: 204, radius: 22 }),
-      drawBillows({ seed: 3, from: [-10, 206], to: [170, 244], radius: 34 }, '#FFF8E6', '#F5B8A0'),
-      fillPath(
-        'M0 238H120L128 246H300L306 236H500V700H0Z',
-        createGradient([
-          [0, '#E0A6AC'],
-          [0.3, '#A487BC'],
-          [0.55, '#4A2E68'],
-        ]),
+      drawSky('#2A7C9E', [0.2, '#A8CCC0'], [0.34, '#FFE0A0']),
+      drawSun({ x: 452, y: 216, radius: 20 }),
+      fillRect(
+        0,
+        246,
+        500,
+        454,
+        createGradient(['#E6B0B0', [0.2, '#9A74A8'], [0.5, '#63386E'], '#2E1A48']),
       ),
-      drawCanyonWalls(
-        traceButte([350, 262], 130, 250, 358) + traceButte([110, 256], 190, 330, 358),
-        ['#D890A0', '#9472B0'],
-        '#FAD0B0',
+      drawButte(
+        { summit: [330, 256], summitWidth: 130, baseWidth: 300, baseY: 322 },
+        '#F7BE9E',
+        '#B87FA0',
       ),
-      fillPath(river, createGradient(['#D6FFF0', [0.3, '#2CC4C0'], '#14648A'])),
-      drawCanyonWalls(traceButte([60, 290], 190, 400, 424), ['#D86C6C', '#74488C'], '#FFC088'),
-      drawCanyonWalls(
-        traceButte([470, 304], 190, 410, 486),
-        ['#DC5C3E', '#9A3C58', '#4A2E68'],
-        '#FFB066',
-        3,
+      fillPath(river, createGradient(['#D6FFF0', [0.3, '#3FD0C4'], '#14648A'])),
+      drawButte(
+        { summit: [186, 264], summitWidth: 36, baseWidth: 230, baseY: 340 },
+        '#FFB88A',
+        '#B8668A',
       ),
-      drawCanyonWalls(traceButte([0, 388], 230, 520, 700), ['#A83630', '#2C163E'], '#F98A44'),
-      drawCanyonWalls(traceButte([520, 470], 230, 540, 720), ['#40183A', '#1E1230'], '#C8543E', 3),
+      leftButte,
+      rightButte,
+      drawButte(
+        { summit: [10, 384], summitWidth: 130, baseWidth: 460, baseY: 530 },
+        '#E8643A',
+        '#9A3044',
+        '#54265A',
+      ),
+      drawButte(
+        { summit: [530, 450], summitWidth: 130, baseWidth: 400, baseY: 650 },
+        '#9A3040',
+        '#34183F',
+      ),
     ],
     subject: drawCondor(),
-    foreground: drawPerson({
-      x: 56,
-      y: 390,
-      height: 54,
-      pose: 'pointing',
-      color: '#231632',
-      coatColor: '#12A0B0',
-    }),
-    silhouette: [drawCondor(), fillPath(traceButte([250, 300], 170, 420, 540), '#000000')],
+    foreground: [
+      drawRimLitShape({
+        pathData: overlook,
+        fill: '#24122E',
+        rimColor: '#FFA05A',
+        shadowOffset: [-3, 4],
+      }),
+      drawPerson({
+        x: 64,
+        y: 522,
+        height: 62,
+        pose: 'pointing',
+        color: '#231632',
+        coatColor: '#FFE08A',
+      }),
+    ],
+    silhouette: [drawCondor(), leftButte, rightButte, fillPath(river, '#000000')],
   };
 }

@@ -1,128 +1,111 @@
 import {
   createGradient,
-  createRadialGradient,
+  fillEllipse,
   fillPath,
   fillRect,
   strokePath,
-  traceCircle,
-  traceRect,
-  traceRepeated,
+  traceCircles,
+  transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { traceBillows } from '@/art/layers/billows';
-import { drawFogBand } from '@/art/layers/clouds';
-import { traceMarkGrid } from '@/art/layers/markGrid';
-import { drawDots, drawRain } from '@/art/layers/particles';
+import { drawBillows } from '@/art/layers/billows';
+import { drawEyes } from '@/art/layers/eyes';
+import { drawMirroredPair } from '@/art/layers/mirroring';
+import { drawDots } from '@/art/layers/particles';
 import { drawRimLitShape } from '@/art/layers/rimLight';
-import { drawGlow, drawSky, drawSun } from '@/art/layers/sky';
+import { drawSky, drawSun } from '@/art/layers/sky';
+import { drawHills } from '@/art/layers/terrain';
+import { tracePine } from '@/art/layers/trees';
 import { drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
-function drawSnowBand(): Layer {
-  const tiers = [
-    {
-      outline: traceBillows(4, [470, 300, 20], [340, 210, 48], [180, 130, 70], [0, 100, 84]),
-      stops: ['#F5E6F0', '#8088BC'],
-      rimColor: '#FFF8E6',
-    },
-    {
-      outline: traceBillows(9, [490, 322, 14], [320, 276, 34], [150, 232, 52], [-10, 220, 60]),
-      stops: ['#A8A8D4', '#4E5890'],
-      rimColor: '#F5DCE0',
-    },
-    {
-      outline: traceBillows(2, [470, 330, 10], [260, 312, 24], [-10, 296, 38]),
-      stops: ['#59629C', '#343E74'],
-      rimColor: '#9498C8',
-    },
-  ];
-  return [
-    fillPath('M0 230L300 262L440 326L400 456H0Z', createGradient(['#4E5890', '#C4CCE8EE'])),
-    drawRain({
-      seed: 2,
-      count: 70,
-      bounds: [0, 326, 430, 80],
-      length: 56,
-      color: '#FFFFFF44',
-      strokeWidth: 2.5,
-    }),
-    tiers.map(({ outline, stops, rimColor }) =>
-      drawRimLitShape({
-        pathData: outline,
-        fill: createGradient(stops),
-        rimColor,
-        shadowOffset: [-7, 9],
-      }),
-    ),
-  ];
-}
+const SNOW = createGradient(['#FFFFFF', '#C7D6F5']);
 
-function drawPierLight(): Layer {
-  const tower = 'M306 530L322 300H378L394 530Z';
-  const lanternRoof = 'M322 254Q330 232 347 228V214H353V228Q370 232 378 254Z';
-  const gallery = `M308 278H392${traceMarkGrid({ origin: [308, 278], step: [14, 0], columnCount: 7 }, 'v20')}`;
-  const icicles = traceRepeated(
-    10,
-    (index) => `M${306 + index * 9} 302h9l-5 ${18 + ((index * 17) % 36)}Z`,
-  );
-  return [
-    fillPath(
-      tower + lanternRoof,
-      createGradient(['#7A1430', '#DC2A32', '#FF7A54'], [0, 0], [1, 0]),
-    ),
-    drawGlow({ x: 350, y: 270, radius: 110, color: '#FFE08A', opacity: 0.85 }),
-    fillPath(traceRect(329, 254, 42, 42), createRadialGradient(['#FFFFFF', '#FFC247']), {
-      stroke: '#7A1430',
-      strokeWidth: 3,
+/** A moose that stands up to its chest in snow, with a heap on each antler. */
+function drawMoose(): Layer {
+  const shoulders = 'M-50-20C-110 20-126 90-124 150H124C126 90 110 20 50-20Z';
+  const antler =
+    'M22-62Q60-70 70-92L58-134 80-112 88-146 104-114 122-148 130-112 156-140 156-104 190-124C186-60 120-42 76-52Q50-44 24-46Z';
+  const antlerSnow =
+    'M70-98Q40-128 62-152Q58-184 88-190Q100-226 134-212Q160-212 164-184Q196-172 186-144Q202-120 170-96Z';
+  const ear = 'M36-42Q76-48 100-16Q62 0 38-20Z';
+  const head =
+    'M0-72C34-72 50-48 46-14Q40 14 48 44C60 96 30 112 0 112S-60 96-48 44Q-40 14-46-14C-50-48-34-72 0-72Z';
+  const nostril = 'M14 62Q32 50 34 70Q26 82 14 62Z';
+  const smile = 'M-24 92q24 14 48 0';
+  const snowCap = 'M-36-58C-36-106 36-106 36-58Q24-46 12-56Q0-44-12-56Q-26-46-36-58Z';
+  return transformLayer({ x: 250, y: 390, rotationDeg: -4, scale: 1.08 }, [
+    fillPath(shoulders, createGradient(['#34202A', '#6B4034'], [0, 0], [1, 0])),
+    drawMirroredPair(0, [
+      fillPath(antlerSnow, SNOW),
+      fillPath(antler, createGradient(['#F5D9A3', '#B8844F'])),
+      fillPath(ear, '#6B4034'),
+    ]),
+    drawRimLitShape({
+      pathData: head,
+      fill: createGradient(['#7A4A34', '#96603F']),
+      rimColor: '#FFD9A8',
+      shadowOffset: [-3, 1],
+      markings: fillEllipse(0, 80, 58, 46, createGradient(['#C28F63', '#9A6644'])),
     }),
-    strokePath(gallery, '#4A1028', 2.5),
+    drawMirroredPair(0, fillPath(nostril, '#34202A')),
+    strokePath(smile, '#34202A', 3),
     fillPath(
-      traceCircle(352, 384, 7) + traceCircle(352, 430, 7) + traceRect(338, 474, 26, 50, 10),
-      '#3A1028',
+      traceCircles([
+        [-26, -18, 11],
+        [26, -18, 11],
+      ]),
+      '#FFF6E6',
     ),
-    fillPath(
-      `${icicles + traceRect(302, 294, 96, 11, 5)}M320 252Q328 226 350 226T380 252Q366 240 356 244Q338 238 320 252Z`,
-      '#F4FAFF',
-    ),
-  ];
-}
-
-function drawCatwalk(): Layer {
-  const trestles = traceRepeated(
-    5,
-    (index) =>
-      `M${270 - index * 62} ${530 + index * 8}v${-54 - index * 6}q14-26 28 0v${54 + index * 6}`,
-  );
-  return [
-    strokePath(`${trestles}M312 460L0 470M312 444L0 448`, '#1C2448', 4.5),
-    strokePath('M310 456L0 465', '#FFFFFF', 5),
-  ];
+    drawEyes([
+      [-24, -21, 7],
+      [24, -21, 7],
+    ]),
+    fillPath(snowCap, SNOW),
+  ]);
 }
 
 export default function drawLakeEffectSnow(): CardArt {
-  const snowyPier =
-    'M-10 556Q100 530 200 536Q270 510 330 520Q400 506 436 536Q456 570 410 590L200 710H-10Z';
+  const nearDrift = 'M-10 520Q70 486 140 520T290 532T510 500V710H-10Z';
   return {
     background: [
-      drawSky([0, '#1E5C9C'], [0.36, '#7CC0DC'], [0.62, '#FFE6B0']),
-      drawSun({ x: 470, y: 410, radius: 18 }),
-      drawSnowBand(),
-      fillRect(0, 452, 500, 248, createGradient(['#2A7C98', '#0A2444'])),
-      drawWaterHighlights({ seed: 3, x: 468, y: 462, width: 70, height: 100, color: '#FFE6B0AA' }),
-      drawFogBand(452, 50, '#FFFFFFAA'),
-      drawCatwalk(),
-    ],
-    subject: drawPierLight(),
-    foreground: [
-      drawRimLitShape({
-        pathData: snowyPier,
-        fill: createGradient(['#DCE6FA', '#7C90C8']),
-        rimColor: '#FFFFFF',
-        shadowOffset: [-8, 10],
+      drawSky('#27498F', [0.35, '#6A94C9'], [0.6, '#FFDDB0']),
+      drawSun({ x: 458, y: 388, radius: 18 }),
+      fillRect(
+        0,
+        0,
+        500,
+        430,
+        createGradient(['#3A4488', [0.5, '#4A5494B3'], '#4A549400'], [0, 0], [1, 0]),
+      ),
+      drawBillows({ seed: 9, from: [-10, 110], to: [510, 84], radius: 50 }, '#3A4080', '#7F7FBD'),
+      drawBillows({ seed: 4, from: [-10, 30], to: [500, 10], radius: 66 }, '#5A5A9E', '#C2B8E0'),
+      fillRect(0, 418, 500, 90, createGradient(['#3F9AB0', '#14507A'])),
+      drawWaterHighlights({ seed: 3, x: 452, y: 424, width: 80, height: 50, color: '#FFE9B8' }),
+      drawHills({
+        seed: 3,
+        y: 484,
+        height: 30,
+        fill: createGradient(['#E6EEFF', [0.4, '#9AAEE0']]),
       }),
-      drawDots({ seed: 6, count: 110, bounds: [0, 240, 420, 340], maxRadius: 3.4 }),
+      drawRimLitShape({
+        pathData: tracePine(40, 540, 130) + tracePine(456, 540, 96),
+        fill: '#1F4F68',
+        rimColor: '#FFFFFF',
+        shadowOffset: [0, 9],
+      }),
     ],
-    silhouette: [drawPierLight(), drawCatwalk()],
+    subject: drawMoose(),
+    foreground: [
+      fillPath(nearDrift, createGradient(['#FFFFFF', [0.4, '#B8C8F0'], '#5A6AB0'])),
+      drawDots({
+        seed: 7,
+        count: 110,
+        bounds: [0, 80, 500, 480],
+        color: '#FFFFFFE6',
+        maxRadius: 3.8,
+      }),
+    ],
   };
 }

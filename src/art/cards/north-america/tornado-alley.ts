@@ -40,7 +40,7 @@ function drawSupercell(): Layer {
         vertexCount: 30,
         roughness: 0.07,
       }),
-      createGradient(stops, [0.6, 0.3], [0.35, 1]),
+      createGradient(stops, [0, 0.3], [0, 1]),
       { stroke: '#A8D0B833', strokeWidth: 3 },
     ),
   );

@@ -36,12 +36,12 @@ function drawAntenna(placement: Transform): Layer {
     transformLayer({ x: -20, y: -228, rotationDeg: -32 }, [
       fillPath(
         backStructure + traceRect(-30, 80, 60, 44),
-        createGradient(['#A08CBC', '#33356E'], [0, 0], [1, 0.6]),
+        createGradient(['#A08CBC', '#33356E'], [0, 0], [0, 0.6]),
         { stroke: '#4A4884', strokeWidth: 1 },
       ),
       fillPath(
         traceEllipse(0, 0, 160, 62),
-        createGradient(['#8F96D0', '#F0E6F5', '#FFEBD6'], [0, 0.7], [1, 0.3]),
+        createGradient(['#8F96D0', '#F0E6F5', '#FFEBD6'], [0, 0], [1, 0]),
         { stroke: '#FFFFFF', strokeWidth: 4 },
       ),
       strokePath(

@@ -1,98 +1,78 @@
 import {
   createGradient,
+  fillEllipse,
   fillPath,
   fillRect,
   strokePath,
+  traceCircle,
+  traceEllipse,
   traceRect,
   traceRepeated,
+  transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawBuildingRow } from '@/art/layers/buildingRow';
-import { drawCloudStreaks } from '@/art/layers/clouds';
+import { drawEyes } from '@/art/layers/eyes';
+import { drawDots } from '@/art/layers/particles';
 import { drawGlowingPlanet } from '@/art/layers/planets';
 import { drawRimLitShape } from '@/art/layers/rimLight';
-import { drawSky, drawStars } from '@/art/layers/sky';
+import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
+import { drawHills } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
-function drawCat(): Layer {
+const SPOT_COLOR = '#3A1C24';
+
+function drawCheetah(): Layer {
   const body =
-    'M96 424C70 380 96 318 136 284Q146 272 144 258Q128 236 138 210L134 164 168 188Q182 184 194 188L220 164 222 208Q230 220 232 232L240 240Q234 262 212 268C230 306 214 346 210 408Q228 412 224 424Z';
-  const tail = 'M104 414C50 420 44 466 58 500Q66 530 42 534';
-  const stripes =
-    'M132 290q20 4 32 20q-22-6-42-10ZM110 316q26 2 42 22q-26-8-48-10ZM94 348q24-2 40 14q-22-4-44-2ZM140 226l26 8-24 4Z';
-  return [
-    strokePath(tail, '#2E2448', 18),
+    'M-112-26C-84-54-40-34 0-38S62-58 92-48L122-58Q124-80 138-74L144-64Q168-66 182-48L198-38Q200-22 182-18Q160-10 138-22Q118-10 106 6L146 26 196 30Q210 38 198 46L140 46 76 26C40 40-10 14-58 8Q-72 34-104 36L-142 34-182 66Q-202 70-196 56L-152 16-116 10Q-124-10-112-26Z';
+  const farLegs =
+    'M60 10L108 56 152 76Q168 76 160 62L122 42 98 0ZM-96 10L-84 46-122 54-150 92Q-146 104-134 96L-110 70-66 62-50 0Z';
+  const belly = 'M-60 0C0-4 40 22 84 12Q112-24 140-32L200-34V0L110 0 70 50-60 20Z';
+  const tail = 'M-110-24C-150-30-160-76-200-70';
+  const tailRings = 'M-176-66Q-188-72-200-70';
+  const tearMarkAndMouth = 'M170-46Q178-38 176-28L192-26';
+  const spots = traceRepeated(120, (index) => {
+    const row = Math.floor(index / 20);
+    return traceCircle(
+      -158 + (index % 20) * 15 + (row % 2) * 7,
+      -48 + row * 15 + 3.5 * Math.sin(index * 2.4),
+      2.9 + Math.sin(index * 1.7),
+    );
+  });
+  return transformLayer({ x: 252, y: 456, rotationDeg: -3, scale: 1.1 }, [
+    fillPath(farLegs, '#A8602E'),
+    strokePath(tail, '#EBA043', 12),
+    strokePath(tailRings, SPOT_COLOR, 12, { dashPattern: [5, 5], lineCap: 'butt' }),
     drawRimLitShape({
       pathData: body,
-      fill: createGradient(['#241C40', '#5E4468'], [0, 0], [1, 0.3]),
-      rimColor: '#FFC48A',
-      shadowOffset: [-4, -1],
+      fill: createGradient(['#FFC35A', '#D9802E']),
+      rimColor: '#FFF0C2',
+      shadowOffset: [0, 3],
+      markings: [fillPath(belly, '#FFEBC7CC'), fillPath(spots, SPOT_COLOR)],
     }),
-    fillPath(stripes, '#17122E'),
-    fillPath(
-      'M212 268C224 294 221 322 215 352Q186 316 194 268ZM190 424q-2-16 20-16q18 4 14 16Z',
-      '#F7D9C4',
-    ),
-    fillPath('M142 178L160 192 145 204ZM214 180L215 202 202 193Z', '#D9808E'),
-    fillPath('M196 224q10-12 22 0q-10 12-22 0Z', '#D9F56A'),
-    strokePath('M210 220v8M132 376Q176 366 176 420', '#17122E', 3.5),
-    strokePath('M218 250l44-2M216 254l40 12M206 252l-34 8', '#FFE7CFB3', 1.4),
-  ];
-}
-
-function drawRooftop(): Layer {
-  const mortar = traceRepeated(
-    6,
-    (index) =>
-      `M90 ${466 + index * 20}h140M${118 + (index % 2) * 22} ${446 + index * 20}v20m44 0v-20m44 0v20`,
-  );
-  const tiles = traceRepeated(
-    5,
-    (row) => `M${-20 - (row % 2) * 18} ${560 + row * 26}` + 'q16 24 36 7'.repeat(15),
-  );
-  return [
-    fillRect(90, 440, 140, 160, createGradient(['#4E2238', '#B4523E'], [0, 0], [1, 0])),
-    strokePath(mortar, '#2A142E73', 2),
-    drawRimLitShape({
-      pathData: traceRect(78, 424, 164, 22, 3),
-      fill: '#5A4460',
-      rimColor: '#FFC48A',
-      shadowOffset: [-4, 0],
-    }),
-    drawRimLitShape({
-      pathData: 'M0 540L500 638V700H0Z',
-      fill: '#4A1E34',
-      rimColor: '#F08A5A',
-      shadowOffset: [0, 4],
-    }),
-    strokePath(tiles, '#96443E', 2.5),
-  ];
+    strokePath(tearMarkAndMouth, SPOT_COLOR, 2.6),
+    fillPath(traceEllipse(196, -37, 5, 4) + traceEllipse(133, -68, 4, 5), SPOT_COLOR),
+    drawEyes([[166, -49, 4.6]]),
+  ]);
 }
 
 export default function drawEveningMercury(): CardArt {
+  const planetTrail =
+    traceRect(30, 208, 250, 9, 4) + traceRect(-20, 242, 290, 13, 6) + traceRect(60, 280, 220, 9, 4);
+  const speedLines = 'M20 574h130M190 584h170M330 566h130';
   return {
     background: [
-      drawSky([0, '#1F3560'], [0.34, '#56608F'], [0.6, '#C77C78'], [0.76, '#FFAE5C']),
-      drawStars({ seed: 71, count: 30, bounds: [0, 0, 500, 220] }),
-      drawCloudStreaks(
-        [
-          [380, 210, 120],
-          [50, 300, 90],
-        ],
-        '#F7A98C59',
-      ),
-      drawGlowingPlanet({ planet: 'mercury', x: 372, y: 356, radius: 76, sunAngleDeg: 65 }),
-      drawBuildingRow({
-        seed: 12,
-        y: 650,
-        height: 150,
-        count: 11,
-        fill: '#7A4460',
-        windowColor: '#FFD98A',
-      }),
-      drawRooftop(),
+      drawSky('#1C1F5C', [0.35, '#54388A'], [0.56, '#B8487F'], [0.72, '#FF8A54']),
+      drawStars({ seed: 52, count: 50, bounds: [0, 0, 500, 240] }),
+      fillPath(planetTrail, createGradient(['#FFE2C200', '#FFE2C2B3'], [0, 0], [1, 0])),
+      drawGlowingPlanet({ planet: 'mercury', x: 318, y: 248, radius: 96, sunAngleDeg: 70 }),
+      drawHills({ seed: 4, y: 510, height: 44, fill: '#B03F5E' }),
+      fillRect(0, 526, 500, 174, createGradient(['#6B2448', '#1F1030'])),
+      drawGlow({ x: 50, y: 540, radius: 130, radiusY: 40, color: '#FFB88A', opacity: 0.7 }),
+      fillEllipse(250, 568, 170, 9, '#1F103099'),
+      strokePath(speedLines, '#E0785A66', 3),
+      drawDots({ seed: 3, count: 22, bounds: [0, 506, 90, 56], color: '#FFD0A0', maxRadius: 3 }),
     ],
-    subject: drawCat(),
+    subject: drawCheetah(),
   };
 }

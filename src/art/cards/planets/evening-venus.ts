@@ -43,7 +43,7 @@ function drawChildOnSwing(): Layer {
 
 function drawOak(): Layer {
   const trunkAndLimb =
-    'M0 620V0H44Q40 60 62 78Q150 76 300 30L304 42Q180 104 72 122Q42 200 46 400Q46 560 100 620Z';
+    'M0 710V0H44Q40 60 62 78Q150 76 300 30L304 42Q180 104 72 122Q42 200 46 400Q46 560 100 620L60 710Z';
   return [
     drawRimLitShape({
       pathData: trunkAndLimb,

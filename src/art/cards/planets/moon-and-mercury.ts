@@ -1,97 +1,85 @@
 import {
-  clipLayer,
   createGradient,
-  createRandomGenerator,
   fillCircle,
   fillPath,
   fillRect,
-  getPolarPoint,
-  strokePath,
-  traceCircle,
-  traceCircles,
-  traceEllipse,
-  tracePolygon,
-  traceRepeated,
+  traceRect,
   type Layer,
-  type Point,
 } from '@/art/drawing';
-import { drawBillows } from '@/art/layers/billows';
+import { drawMirroredPair, drawWaterReflection } from '@/art/layers/mirroring';
 import { drawMoon } from '@/art/layers/moon';
 import { drawGlowingPlanet } from '@/art/layers/planets';
-import { traceLeaf } from '@/art/layers/plants';
 import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
+import { drawHills } from '@/art/layers/terrain';
+import { drawRippleRings, drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
-function drawGiraffe(): Layer {
-  const neckAndHead =
-    'M340 700C356 540 366 380 344 256Q318 262 292 266Q262 280 246 264Q234 246 254 232L306 186Q326 166 358 172Q388 184 394 222C420 360 456 500 520 590V700Z';
-  const mane = 'M380 190Q402 200 408 226C434 360 468 480 520 560V640L400 500Z';
-  const getRandom = createRandomGenerator(5);
-  const patches = traceRepeated(30, (index) => {
-    const row = Math.floor(index / 3);
-    const radius = 13 + row * 1.5;
-    const center: Point = [
-      352 + ((index % 3) + (row % 2) * 0.5) * radius * 2.2,
-      262 + row * (27 + row * 1.5),
-    ];
-    return tracePolygon(
-      ...[30, 90, 150, 210, 270, 330].map((angleDeg) =>
-        getPolarPoint(center, radius * getRandom(0.82, 1.1), angleDeg + getRandom(-14, 14)),
-      ),
-    );
-  });
+const WATERLINE_Y = 556;
+
+function drawTorii(): Layer {
+  const roof = 'M38 268Q250 312 462 268L452 292Q250 326 48 292Z';
+  const lintel = 'M62 290Q250 322 438 290L432 314Q250 336 68 314Z';
+  const tieBeam = traceRect(78, 352, 344, 20);
+  const pillar = 'M100 318H128L142 556H106Z';
+  const supportPost =
+    traceRect(164, 464, 20, 92) + traceRect(120, 482, 76, 10) + traceRect(120, 518, 76, 10);
+  const postCapAndTideMarks = 'M154 466l20-16 20 16ZM105 534h36l1 22h-36ZM164 538h20v18h-20Z';
+  const vermilion = createGradient(['#FF6A3D', '#B01F30']);
   return [
-    strokePath('M332 178L328 142M354 178L360 142', '#C98A48', 10),
-    fillPath(mane + traceCircle(328, 138, 9) + traceCircle(361, 138, 9), '#4E2824'),
+    drawMirroredPair(250, [
+      fillPath(supportPost, '#A82238'),
+      drawRimLitShape({
+        pathData: pillar,
+        fill: vermilion,
+        rimColor: '#FFC48A',
+        shadowOffset: [3, 0],
+      }),
+      fillPath(postCapAndTideMarks, '#2A1C34'),
+    ]),
     drawRimLitShape({
-      pathData: neckAndHead,
-      fill: createGradient(['#FFDA94', '#C98A54'], [0.2, 0], [0.9, 0.5]),
-      rimColor: '#FFF3CF',
-      shadowOffset: [3, -1],
+      pathData: lintel + tieBeam,
+      fill: vermilion,
+      rimColor: '#FFB37A',
+      shadowOffset: [0, -3],
     }),
-    clipLayer(
-      neckAndHead,
-      fillPath(
-        patches +
-          traceCircles([
-            [362, 228, 10],
-            [340, 238, 7],
-            [382, 236, 7],
-            [246, 252, 24],
-          ]),
-        '#9A4E2A',
-      ),
-    ),
-    fillPath(traceLeaf([372, 196], 62, -28, 28), '#8A4A38', { stroke: '#F0C080', strokeWidth: 6 }),
-    fillPath(traceEllipse(324, 206, 8, 7) + traceEllipse(254, 244, 4, 2.5), '#24121A'),
-    strokePath('M250 262q16 2 32-8M316 200l-7-5M322 198l-4-8', '#24121A', 2),
-    fillCircle(321, 204, 2.2, '#FFFFFF'),
+    drawRimLitShape({ pathData: roof, fill: '#1C2238', rimColor: '#9FE0D1', shadowOffset: [0, 3] }),
+    fillPath(traceRect(236, 316, 28, 42, 2), '#1C2238', { stroke: '#FFCF6B', strokeWidth: 4 }),
   ];
 }
 
 export default function drawMoonAndMercury(): CardArt {
+  const moon = { x: 226, y: 154, radius: 82 };
+  const torii = drawTorii();
   return {
     background: [
-      drawSky([0, '#0E2A3E'], [0.4, '#1F5E62'], [0.64, '#8A9A62'], [0.8, '#FFB85A']),
-      drawStars({ seed: 83, count: 50, bounds: [0, 0, 500, 300] }),
-      drawGlow({ x: 116, y: 214, radius: 140, color: '#F5F9D9', opacity: 0.35 }),
-      drawMoon({
-        x: 130,
-        y: 184,
-        radius: 80,
-        phaseDeg: 306,
-        rotationDeg: -62,
-        shadowColor: '#2E5A6A',
-      }),
-      drawGlowingPlanet({ planet: 'mercury', x: 170, y: 398, radius: 56, sunAngleDeg: 118 }),
-      drawBillows({ seed: 4, from: [0, 560], to: [500, 550], radius: 28 }, '#6A7440', '#2E4A34'),
-      fillRect(0, 566, 500, 134, '#2E4A34'),
+      drawSky(
+        '#08203A',
+        [0.35, '#115A68'],
+        [0.58, '#2F8A88'],
+        [0.68, '#A8C48A'],
+        [0.74, '#FFD07A'],
+      ),
+      drawStars({ seed: 42, count: 60, bounds: [0, 0, 500, 280] }),
+      drawGlow({ x: 232, y: 210, radius: 150, color: '#E6FFE6', opacity: 0.35 }),
+      fillCircle(moon.x, moon.y, moon.radius, '#14505E'),
+      drawHills({ seed: 3, y: 520, height: 56, fill: '#4A7F7A' }),
+      fillRect(0, 514, 500, 186, createGradient(['#F0C880', [0.25, '#2F7F84'], '#08203A'])),
+      drawWaterHighlights({ seed: 2, x: 250, y: 524, width: 170, height: 90, color: '#FFF0C299' }),
+      drawWaterReflection(torii, WATERLINE_Y, 0.35),
+      drawRippleRings(
+        [
+          [112, WATERLINE_Y, 76],
+          [388, WATERLINE_Y, 76],
+        ],
+        '#FFFFFF80',
+      ),
     ],
-    subject: drawGiraffe(),
-    foreground: [
-      drawBillows({ seed: 7, from: [0, 680], to: [520, 640], radius: 76 }, '#1C3E30', '#0A1E1E'),
+    subject: [
+      drawMoon({ ...moon, phaseDeg: 42, rotationDeg: 85, shadowColor: '#1F6470' }),
+      drawGlowingPlanet({ planet: 'mercury', x: 250, y: 438, radius: 56, sunAngleDeg: 85 }),
+      torii,
     ],
   };
 }

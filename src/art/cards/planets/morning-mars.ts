@@ -87,7 +87,7 @@ export default function drawMorningMars(): CardArt {
       [70, 204, 52],
       [14, 226, 56],
     ]),
-    createGradient(['#8A8EC4', '#FFF0E2'], [0.1, 0], [0.7, 1]),
+    createGradient(['#8A8EC4', '#FFF0E2']),
   );
   const headlightBeam = fillPath(
     'M364 370L500 340V430L364 382Z',

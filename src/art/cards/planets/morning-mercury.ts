@@ -1,91 +1,147 @@
 import {
+  createAbsoluteGradient,
   createGradient,
-  fillCircle,
   fillEllipse,
   fillPath,
+  fillRect,
   strokePath,
-  traceCircle,
-  traceCircles,
+  traceRepeated,
+  traceScattered,
   transformLayer,
   type Layer,
 } from '@/art/drawing';
-import { drawFogBand } from '@/art/layers/clouds';
-import { drawDots } from '@/art/layers/particles';
+import { traceTaperedCurve } from '@/art/layers/bezierCurves';
+import { drawBillows } from '@/art/layers/billows';
+import { drawMirroredPair } from '@/art/layers/mirroring';
 import { drawGlowingPlanet } from '@/art/layers/planets';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawRimLitShape } from '@/art/layers/rimLight';
-import { drawGlow, drawSky } from '@/art/layers/sky';
-import { drawHills } from '@/art/layers/terrain';
+import { drawSky, drawStars } from '@/art/layers/sky';
+import { tracePalm } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
-function drawLeapingHare(): Layer {
-  const farLimbs =
-    'M-70 10L-104 62-160 88Q-170 102-150 102L-90 80-36 30ZM60 20L120 22 164 34Q176 46 156 48L70 46ZM104-52C84-84 72-128 80-152C110-130 122-90 122-54Z';
-  const body =
-    'M-112-14C-90-64-10-58 60-38L88-48C52-68 22-106 20-134C62-124 96-92 114-62C142-66 168-42 176-22Q166-2 124 0Q114 22 98 34L116 56 150 72Q156 86 136 84L100 72 58 44Q10 48-36 30Q-58 52-108 48L-186 74Q-206 72-192 58L-122 22Z';
-  const paleFur =
-    'M124 0Q114 22 98 34Q96 10 108-10Q140-4 172-16Q160-1 124 0ZM58 44Q10 48-36 30Q10 26 58 44Z';
-  return transformLayer({ x: 262, y: 414, rotationDeg: -10 }, [
-    fillPath(farLimbs, '#6A4440'),
-    fillPath(
-      traceCircles([
-        [-122, -26, 17],
-        [-132, -36, 11],
-        [-116, -40, 11],
-      ]),
-      '#FFF8EC',
-    ),
-    drawRimLitShape({
-      pathData: body,
-      fill: createGradient(['#D49A5E', '#7E5040'], [0.9, 0.3], [0.1, 0.8]),
-      rimColor: '#FFF3C4',
-      shadowOffset: [-3, 2],
-    }),
-    fillPath(paleFur, '#FAE6C8'),
-    fillPath(traceLeaf([98, -60], 90, 224, 15), '#E8A79C'),
-    strokePath('M-76-20Q-26-20-36 30M52-6Q46 22 58 44', '#5E383459', 3.5),
-    fillPath(traceCircle(138, -38, 6.5) + traceCircle(174, -23, 4), '#24161E'),
-    fillCircle(140, -40, 2, '#FFFFFF'),
+function drawSlothHead(): Layer {
+  const eyeStripe = 'M10-10Q24-20 36-8L50 12Q40 20 28 10Q10 6 10-10Z';
+  const closedEye = 'M16-5q7 7 14 1';
+  const smile = 'M-17 21q17 14 34 0';
+  return transformLayer({ x: 150, y: 300, rotationDeg: -24 }, [
+    fillEllipse(0, 0, 64, 57, createGradient(['#B8895E', '#8A5E44'])),
+    fillEllipse(0, 5, 50, 41, createGradient(['#FFF3DB', '#F0D1A3'])),
+    drawMirroredPair(0, [fillPath(eyeStripe, '#5E3A2E'), strokePath(closedEye, '#FFF3DB', 2.8)]),
+    fillEllipse(0, 9, 11, 8, '#34201E'),
+    strokePath(smile, '#34201E', 3),
   ]);
 }
 
-export default function drawMorningMercury(): CardArt {
-  const speedLines = strokePath(
-    'M10 196Q70 150 150 144M0 240Q60 196 140 188M30 268Q90 234 160 232',
-    createGradient(['#FFFFFF00', '#FFFFFFB3'], [0, 0], [1, 0]),
-    7,
+function drawSloth(): Layer {
+  const body =
+    'M170 270Q260 236 372 250C420 290 390 356 320 364L308 376 300 366 282 378 274 367 254 376 248 364C200 358 170 330 170 270Z';
+  const farLimbs =
+    traceTaperedCurve(
+      [
+        [190, 290],
+        [150, 220],
+        [156, 166],
+      ],
+      48,
+      26,
+    ) +
+    traceTaperedCurve(
+      [
+        [330, 280],
+        [300, 210],
+        [322, 144],
+      ],
+      54,
+      26,
+    );
+  const nearLimbs =
+    traceTaperedCurve(
+      [
+        [240, 320],
+        [236, 230],
+        [214, 160],
+      ],
+      64,
+      30,
+    ) +
+    traceTaperedCurve(
+      [
+        [350, 316],
+        [410, 240],
+        [378, 140],
+      ],
+      76,
+      30,
+    );
+  const claws = [
+    [156, 170],
+    [214, 164],
+    [322, 148],
+    [378, 144],
+  ]
+    .map(([x, y]) => traceRepeated(3, (index) => `M${x - 9 + index * 9} ${y}q-4-16 3-28`))
+    .join('');
+  const fur = traceScattered(
+    { seed: 4, count: 16, bounds: [230, 280, 130, 54] },
+    (x, y) => `M${x} ${y}q4 8 1 16`,
   );
+  const coat = createAbsoluteGradient(['#8A5E44', '#C7996A'], [0, 150], [0, 370]);
+  return [
+    fillPath(farLimbs, '#5E4038'),
+    drawRimLitShape({ pathData: body, fill: coat, rimColor: '#FFE2A0', shadowOffset: [0, -4] }),
+    fillPath(nearLimbs, coat),
+    strokePath(fur, '#7A503A99', 2.5),
+    strokePath(claws, '#FFF0D1', 5.5),
+    drawSlothHead(),
+  ];
+}
+
+export default function drawMorningMercury(): CardArt {
+  const branch = traceTaperedCurve(
+    [
+      [-10, 182],
+      [200, 140],
+      [510, 116],
+    ],
+    38,
+    22,
+  );
+  const vines = 'M40 170V380M468 120V310';
+  const leaves = traceRepeated(6, (index) => {
+    const angleDeg = index % 2 === 0 ? 130 : 50;
+    return (
+      traceLeaf([40, 196 + index * 36], 54, angleDeg, 26) +
+      traceLeaf([468, 140 + index * 34], 50, angleDeg, 24) +
+      traceLeaf([30 + index * 84, 162 - index * 10], 64, -angleDeg, 28)
+    );
+  });
   return {
     background: [
-      drawSky([0, '#1E5C74'], [0.36, '#5FA8A4'], [0.6, '#D9E8B0'], [0.72, '#FFF0A8']),
-      drawGlow({ x: 460, y: 490, radius: 260, color: '#FFE08A', opacity: 0.9 }),
-      speedLines,
-      drawGlowingPlanet({ planet: 'mercury', x: 206, y: 184, radius: 76, sunAngleDeg: 50 }),
-      drawHills({ seed: 13, y: 510, height: 70, peakCount: 2, fill: '#8FBE9A' }),
-      drawFogBand(510, 70, '#FFFBE0B3'),
-      drawHills({
-        seed: 16,
-        y: 570,
-        height: 44,
-        peakCount: 2,
-        fill: createGradient(['#5CA260', '#164A3E']),
-      }),
-      fillEllipse(270, 562, 130, 10, '#16483A66'),
-    ],
-    subject: drawLeapingHare(),
-    foreground: [
-      drawGrassBlades(
-        { seed: 8, count: 90, bounds: [0, 610, 500, 40], height: 100 },
-        createGradient(['#7CC46A', '#0F3A32']),
+      drawSky('#0B3048', [0.4, '#1F7480'], [0.66, '#4FA098'], [0.76, '#D9D98F'], [0.84, '#FFC46A']),
+      drawStars({ seed: 33, count: 36, bounds: [0, 0, 500, 300] }),
+      drawGlowingPlanet({ planet: 'mercury', x: 330, y: 470, radius: 70, sunAngleDeg: 110 }),
+      fillPath(
+        tracePalm([70, 590], [90, 470], 64) +
+          tracePalm([170, 590], [160, 516], 44) +
+          tracePalm([470, 590], [458, 490], 50),
+        '#2F7A68',
       ),
-      drawDots({
-        seed: 5,
-        count: 30,
-        bounds: [10, 530, 480, 60],
-        maxRadius: 3.5,
-        color: '#FFFDE6',
+      drawBillows({ seed: 3, from: [0, 580], to: [500, 580], radius: 30 }, '#5FA86F', '#1F6454'),
+      fillRect(0, 590, 500, 110, '#1F6454'),
+      drawBillows({ seed: 7, from: [0, 630], to: [500, 636], radius: 48 }, '#1F7054', '#0B2E30'),
+      strokePath(vines, '#2F9A64', 4),
+      fillPath(leaves, createGradient(['#2F9A64', '#8FE08A'])),
+    ],
+    subject: [
+      drawRimLitShape({
+        pathData: branch,
+        fill: '#3F2A2E',
+        rimColor: '#D9A86A',
+        shadowOffset: [0, -3],
       }),
+      drawSloth(),
     ],
   };
 }

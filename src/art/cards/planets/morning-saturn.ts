@@ -1,125 +1,126 @@
 import {
+  clipLayer,
   createGradient,
+  fillCircle,
+  fillEllipse,
   fillPath,
-  fillRect,
-  formatPoint,
-  getPolarPoint,
   strokePath,
-  traceArc,
-  traceCircle,
-  traceLine,
-  tracePolygon,
+  traceEllipse,
   traceRect,
   traceRepeated,
+  transformLayer,
   type Layer,
-  type Point,
 } from '@/art/drawing';
-import { drawCloudStreaks, drawFogBand } from '@/art/layers/clouds';
+import { drawCloudStreaks } from '@/art/layers/clouds';
+import { drawEyes } from '@/art/layers/eyes';
+import { drawDots } from '@/art/layers/particles';
 import { drawGlowingPlanet } from '@/art/layers/planets';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
+import { drawGrassBlades } from '@/art/layers/plants';
 import { drawRimLitShape } from '@/art/layers/rimLight';
-import { drawSky } from '@/art/layers/sky';
+import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
+import { drawHills } from '@/art/layers/terrain';
+import { traceDrip } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
-const WHEEL_HUBS: Point[] = [
-  [130, 476],
-  [368, 476],
-];
-
-function drawBicycle(): Layer {
-  const tyres = WHEEL_HUBS.map((hub) => traceCircle(...hub, 76)).join('');
-  const spokes = WHEEL_HUBS.map((hub) =>
-    traceRepeated(16, (index) => traceLine(hub, getPolarPoint(hub, 74, index * 22.5))),
-  ).join('');
-  const mudguards = traceArc(WHEEL_HUBS[0], 87, 180, 330) + traceArc(WHEEL_HUBS[1], 87, 190, 310);
-  const frame =
-    'M130 476L196 372 232 482ZM196 372H330L336 394 232 482M324 346L348 444Q354 468 368 476';
-  return [
-    strokePath(spokes, '#3A4A5E', 1.4),
-    strokePath(tyres, '#1C2438', 10),
-    strokePath(mudguards, '#FFF0D6', 6),
-    strokePath(
-      'M196 372L188 346M324 346L320 322Q296 312 280 326M232 482l18 28h14' +
-        traceCircle(232, 482, 17),
-      '#2A3450',
-      6,
-    ),
-    strokePath(frame, '#0E8F9E', 10),
-    fillPath('M160 336Q176 328 218 338Q216 346 196 348Q164 356 160 336Z', '#5A2E24'),
-    fillPath(
-      traceRepeated(5, (index) => traceLeaf([370, 344], 58, -130 + index * 22, 14)),
-      '#2E8A52',
-    ),
-    fillPath(
-      [
-        [346, 302],
-        [372, 290],
-        [398, 304],
-      ]
-        .map(([x, y]) => traceTulip(x, y))
-        .join(''),
-      '#F0386A',
-    ),
-    fillPath('M336 330H410L400 378H346Z', createGradient(['#E8AC5C', '#9A5A2E'], [0, 0], [1, 1])),
-    strokePath('M340 342H406M343 354H403M345 366H401', '#6A3A20', 3, { dashPattern: [7, 6] }),
-  ];
+function drawPartyHat(): Layer {
+  const cone = 'M-22 0L0-66 22 0Q0 10-22 0Z';
+  const stripes = 'M-24-4L24-22M-24-28L24-46';
+  return transformLayer({ x: 146, y: -190, rotationDeg: -16 }, [
+    fillPath(cone, '#F0407A'),
+    clipLayer(cone, strokePath(stripes, '#FFE9A8', 8)),
+    fillCircle(0, -68, 8, '#FFD23D'),
+  ]);
 }
 
-function traceTulip(x: number, y: number): string {
-  return `M${formatPoint([x - 11, y - 12])}l7 6 4-8 4 8 7-6q4 26-11 26t-11-26Z`;
-}
-
-function drawTulipFields(): Layer {
-  return ['#E8588A', '#F7C04A', '#A870C8'].map((color, colorIndex) =>
-    fillPath(
-      traceRepeated(5, (index) => {
-        const offset = index * 3 + colorIndex - 7.5;
-        return tracePolygon(
-          [250 + offset * 36, 446],
-          [250 + (offset + 0.8) * 36, 446],
-          [250 + (offset + 0.8) * 130, 560],
-          [250 + offset * 130, 560],
-        );
-      }),
-      color,
-    ),
+function drawTortoise(): Layer {
+  const shell = 'M-150-50C-146-150-80-184-24-184S90-150 104-76Q60-40-20-38T-150-50Z';
+  const scutes =
+    'M-62-146H4L28-106 2-72H-62L-86-106ZM-62-146L-78-176M4-146L22-180M28-106L90-118M-86-106L-138-112M-150-70Q-110-70-62-72M2-72Q60-74 100-96M-112-70v26M-66-72v32M-20-72v34M26-74l4 32M68-82l8 26';
+  const scuteCenters =
+    traceEllipse(-29, -109, 28, 19) +
+    traceEllipse(44, -138, 15, 12) +
+    traceEllipse(-100, -134, 14, 12) +
+    traceEllipse(-28, -165, 24, 8);
+  const neckAndHead =
+    'M70-90Q112-100 118-158C120-200 176-204 196-176Q210-150 184-142L160-136C156-80 130-44 70-42Z';
+  const nearLegs = 'M-124-56H-70L-76 0H-134Q-136-12-124-20ZM26-56H84L86-20Q100-12 98 0H38Z';
+  const farLegs = 'M-70-50H-24L-20-4H-66ZM80-60H112L136-6H96ZM-140-60L-174-38-130-40Z';
+  const toenails = traceRepeated(
+    3,
+    (index) => traceEllipse(60 + index * 14, -4, 5, 5) + traceEllipse(-114 + index * 14, -4, 5, 5),
   );
+  const smileAndWrinkles = 'M198-158Q180-152 166-162M124-126q14 10 30 6M116-106q14 12 30 10';
+  const skin = createGradient(['#B8C978', '#5F8A54']);
+  return transformLayer({ x: 196, y: 556 }, [
+    fillPath(farLegs, '#476B4A'),
+    drawRimLitShape({
+      pathData: neckAndHead,
+      fill: skin,
+      rimColor: '#FFF0C2',
+      shadowOffset: [-3, 1],
+    }),
+    fillPath(nearLegs, createGradient(['#5F8A54', '#8FAD66'])),
+    fillPath(toenails, '#FFF0D1'),
+    drawRimLitShape({
+      pathData: shell,
+      fill: createGradient(['#5E3440', '#B8743A'], [0, 0], [1, 0]),
+      rimColor: '#FFDFA0',
+      shadowOffset: [-3, 4],
+      markings: [fillPath(scuteCenters, '#F5BE6A80'), strokePath(scutes, '#3F2230', 4.5)],
+    }),
+    strokePath(smileAndWrinkles, '#3F5A3A', 2.8),
+    drawEyes([[166, -176, 6.5]]),
+    drawPartyHat(),
+  ]);
+}
+
+function drawBirthdayCake(): Layer {
+  const icing =
+    'M-36-34V-44Q-36-52-28-52H28Q36-52 36-44V-34q-9 14-18 0q-9 14-18 0q-9 14-18 0q-9 14-18 0Z';
+  return transformLayer({ x: 426, y: 558 }, [
+    drawGlow({ x: 0, y: -92, radius: 56, color: '#FFF0A8', opacity: 0.9 }),
+    fillPath(traceRect(-34, -44, 68, 44, 4), createGradient(['#8A4A34', '#5E2E2A'])),
+    fillPath(icing, '#FF8FB8'),
+    fillPath(traceRect(-4, -82, 8, 32, 2) + traceRect(-46, -3, 92, 7, 3), '#FFFFFF'),
+    fillPath(traceDrip(0, -91, 7), '#FF9A1F'),
+  ]);
 }
 
 export default function drawMorningSaturn(): CardArt {
   return {
     background: [
-      drawSky([0, '#3A4A94'], [0.3, '#8A84C4'], [0.5, '#F5B8BE'], [0.64, '#FFF0C2']),
-      drawGlowingPlanet({
-        planet: 'saturn',
-        x: 206,
-        y: 178,
-        radius: 70,
-        tiltDeg: 18,
-        sunAngleDeg: 125,
-      }),
+      drawSky('#2A2F85', [0.35, '#7A6AC2'], [0.56, '#F5A8C2'], [0.72, '#FFE9B8']),
+      drawStars({ seed: 27, count: 30, bounds: [0, 0, 500, 220] }),
       drawCloudStreaks(
         [
-          [430, 140, 90],
-          [60, 330, 100],
+          [70, 340, 110],
+          [450, 400, 80],
         ],
-        '#FFE6E080',
+        '#FFFFFF66',
       ),
-      fillRect(0, 446, 500, 120, '#5A9A6A'),
-      drawTulipFields(),
-      drawFogBand(450, 150, '#FFF0D6E6'),
-      drawRimLitShape({
-        pathData: traceRect(0, 556, 500, 144),
-        fill: '#24483E',
-        rimColor: '#A8C46A',
-        shadowOffset: [0, 4],
+      drawGlowingPlanet({
+        planet: 'saturn',
+        x: 216,
+        y: 176,
+        radius: 80,
+        sunAngleDeg: 50,
+        tiltDeg: -16,
+      }),
+      drawHills({ seed: 2, y: 510, height: 60, fill: '#B8B0C9' }),
+      drawHills({ seed: 5, y: 540, height: 30, fill: createGradient(['#8FC27F', '#1C4A44']) }),
+      fillEllipse(200, 557, 176, 12, '#1C4A4466'),
+    ],
+    subject: [drawTortoise(), drawBirthdayCake()],
+    foreground: [
+      drawGrassBlades({ seed: 3, count: 50, bounds: [0, 582, 500, 30], height: 30 }, '#2F6B4F'),
+      drawDots({
+        seed: 6,
+        count: 26,
+        bounds: [10, 566, 480, 40],
+        color: '#FFE0EE',
+        maxRadius: 3.6,
       }),
     ],
-    subject: drawBicycle(),
-    foreground: drawGrassBlades(
-      { seed: 3, count: 70, bounds: [0, 566, 500, 20], height: 36 },
-      '#24483E',
-    ),
   };
 }

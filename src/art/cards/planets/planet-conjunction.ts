@@ -1,61 +1,67 @@
 import {
   createGradient,
-  fillCircle,
   fillPath,
   fillRect,
   strokePath,
-  traceCircle,
   transformLayer,
+  type Color,
   type Layer,
+  type Transform,
 } from '@/art/drawing';
+import { drawEyes } from '@/art/layers/eyes';
+import { drawMirroredPair } from '@/art/layers/mirroring';
+import { drawDots } from '@/art/layers/particles';
 import { drawGlowingPlanet } from '@/art/layers/planets';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawSky, drawStars } from '@/art/layers/sky';
-import { drawHills } from '@/art/layers/terrain';
-import { drawRippleRings, drawWaterHighlights } from '@/art/layers/water';
+import { drawRippleRings, drawSplashCrown, drawWaterHighlights } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
-/** The left bird of a mirrored pair whose necks form a heart around x = 0. */
-function drawFlamingo(isMirrored: boolean): Layer {
-  const neck = 'M-72 424C-14 420-30 388-62 356C-104 314-92 266-56 266Q-34 266-26 286';
-  const body = 'M-50 424C-60 384-130 372-168 406Q-196 428-214 462L-180 452C-130 476-66 468-50 424Z';
-  const wing = 'M-82 416C-110 388-166 404-196 446L-168 438-176 452-146 444-150 456Q-96 452-82 416Z';
-  return transformLayer({ x: 250, isMirrored }, [
-    strokePath('M-112 460L-108 516-114 574M-128 460L-164 506-104 520l4 12', '#E8608A', 5),
-    strokePath(neck, '#FF9AB0', 19),
-    fillPath(body, createGradient(['#FF9AB0', '#D9487E'], [1, 0.3], [0.3, 1])),
-    fillPath(wing, createGradient(['#FFD0D6', '#F0588A'], [1, 0], [0, 1])),
-    fillCircle(-29, 281, 16, '#FF9AB0'),
-    fillPath('M-16 280Q0 294-2 308L-15 310Q-18 300-30 296Z', '#FFF0E6'),
-    fillPath('M-2 305Q-2 322-14 330L-15 307Z' + traceCircle(-27, 279, 3), '#24142E'),
+function drawDolphin(transform: Transform, backColor: Color): Layer {
+  const body =
+    'M150 14Q152 24 134 24C100 28 80 26 52 24C0 20-60 26-110 66Q-106 92-122 112Q-128 92-132 80Q-148 78-168 82Q-154 58-128 52C-104 4-66-30-22-42Q-26-66-46-82Q0-78 26-50C76-52 116-34 124-2Q140 4 150 14Z';
+  const belly = 'M152 16Q110 12 92 4C30-14-60 0-120 62L-60 70 150 40Z';
+  const flipper = 'M58 10Q50 52 10 62Q26 38 26 12Z';
+  const mouth = 'M146 17Q118 16 100 6';
+  return transformLayer(transform, [
+    drawRimLitShape({
+      pathData: body,
+      fill: createGradient([backColor, '#2A54A0']),
+      rimColor: '#E6FBFF',
+      shadowOffset: [-1, 4],
+      markings: fillPath(belly, '#E3F3FF'),
+    }),
+    fillPath(flipper, '#2F5FA8'),
+    strokePath(mouth, '#1C3470', 2.4),
+    drawEyes([[90, -6, 5.5]]),
   ]);
 }
 
 export default function drawPlanetConjunction(): CardArt {
   return {
     background: [
-      drawSky([0, '#101C4A'], [0.38, '#1C5A84'], [0.6, '#48A8AC'], [0.71, '#FBE0B4']),
-      drawStars({ seed: 88, count: 60, bounds: [0, 0, 500, 300] }),
-      drawHills({ seed: 5, y: 498, height: 30, fill: '#4A8A9A' }),
-      fillRect(0, 496, 500, 204, createGradient(['#9AD8C8', [0.4, '#1C6484'], '#101C4A'])),
-      drawWaterHighlights({ seed: 7, x: 250, y: 504, width: 130, height: 90, color: '#FFF6DC' }),
+      drawSky('#140F45', [0.35, '#45308F'], [0.58, '#C25AA3'], [0.7, '#FFB08A']),
+      drawStars({ seed: 61, count: 70, bounds: [0, 0, 500, 320] }),
+      drawGlowingPlanet({ planet: 'jupiter', x: 322, y: 160, radius: 70, sunAngleDeg: 100 }),
+      drawGlowingPlanet({ planet: 'venus', x: 176, y: 184, radius: 54, sunAngleDeg: 90 }),
+      fillRect(0, 486, 500, 214, createGradient(['#B86AB0', [0.25, '#34449E'], '#0B1445'])),
+      drawWaterHighlights({ seed: 5, x: 250, y: 494, width: 150, height: 110, color: '#FFE2C2B3' }),
       drawRippleRings(
         [
-          [136, 574, 56],
-          [364, 574, 56],
+          [84, 560, 90],
+          [416, 560, 90],
         ],
-        '#FFD0DCB3',
+        '#CFE9FF80',
       ),
-      drawGlowingPlanet({ planet: 'jupiter', x: 318, y: 150, radius: 60, sunAngleDeg: 90 }),
-      drawGlowingPlanet({
-        planet: 'venus',
-        x: 188,
-        y: 172,
-        radius: 46,
-        sunAngleDeg: 90,
-        shadowColor: '#4A5E8A',
-      }),
     ],
-    subject: [drawFlamingo(false), drawFlamingo(true)],
+    subject: [
+      drawDolphin({ x: 122, y: 396, rotationDeg: -42, scale: 0.98 }, '#7FD0F5'),
+      drawDolphin({ x: 378, y: 396, rotationDeg: 42, scale: 0.98, isMirrored: true }, '#A8B8FF'),
+    ],
+    foreground: drawMirroredPair(250, [
+      drawSplashCrown({ x: 170, y: 568, scale: 1.1 }, createGradient(['#FFFFFF', '#9FD0F5'])),
+      drawDots({ seed: 4, count: 14, bounds: [70, 450, 70, 90], color: '#E6F6FF', maxRadius: 3.4 }),
+    ]),
   };
 }

@@ -36,12 +36,8 @@ function drawObserver(): Layer {
       shadowOffset: [-3, 0],
     }),
     strokePath('M-44-16L38-28', '#FFE9DC', 15),
-    drawRimLitShape({
-      pathData: barrel,
-      fill: createGradient(['#6A7AAE', '#20264A']),
-      rimColor: '#39446E',
-      shadowOffset: [4, 15],
-    }),
+    transformLayer({ x: -4, y: -15 }, fillPath(barrel, '#39446E')),
+    fillPath(barrel, createGradient(['#6A7AAE', '#20264A'])),
     fillPath(traceEllipse(108, -21, 6, 19) + traceEllipse(113, -6, 6, 19), '#BFFAF8', {
       stroke: '#20264A',
       strokeWidth: 3,

@@ -40,7 +40,7 @@ function drawRefractor(): Layer {
 }
 
 function drawArcade(): Layer {
-  const arch = 'M46 620V270H34C16 150 170 120 250 52C330 120 484 150 466 270H454V620Z';
+  const arch = 'M34 620V280a216 216 0 0 1 432 0V620Z';
   const balusters = traceRepeated(
     11,
     (index) => traceRect(61 + index * 37, 510, 8, 80) + traceEllipse(65 + index * 37, 558, 10, 20),
@@ -52,23 +52,23 @@ function drawArcade(): Layer {
       rimColor: '#F7C98A',
       shadowOffset: [-1, 2],
     }),
-    fillPath(traceRect(0, 0, 500, 700) + arch, createGradient(['#4A2436', '#24162E']), {
+    fillPath(traceRect(0, 0, 500, 700) + arch, createGradient(['#8A6448', '#24162E']), {
       fillRule: 'evenodd',
     }),
-    strokePath(arch, '#B8683E', 22),
-    strokePath(arch, '#3FD0C4', 10, { dashPattern: [10, 9], lineCap: 'butt' }),
+    strokePath(arch, '#6B4A3A', 38),
+    strokePath(arch, '#D9B88A', 32, { dashPattern: [46, 4], lineCap: 'butt' }),
     fillRect(0, 590, 500, 110, '#24162E'),
   ];
 }
 
 export default function drawVenusElongation(): CardArt {
-  const domedSkyline =
-    'M0 600V486H280V470Q270 440 320 416Q370 440 360 470V486H392V410l9-26 9 26V486H500V600Z';
+  const florenceSkyline =
+    'M0 600V486H262V396h-4v-9h34v9h-4v76h30V446Q320 400 362 384V368l8-22 8 22v16Q420 400 422 446v26h30v14H500V600Z';
   return {
     background: [
       drawSky([0, '#06283E'], [0.42, '#0F6674'], [0.62, '#6CB49C'], [0.74, '#FBD48A']),
       drawStars({ seed: 73, count: 60, bounds: [0, 60, 500, 300] }),
-      fillPath(domedSkyline, '#3A7C7A'),
+      fillPath(florenceSkyline, '#3A7C7A'),
       drawGlow({ x: 346, y: 256, radius: 140, color: '#FFF3C4', opacity: 0.5 }),
       drawArcade(),
     ],

@@ -1,106 +1,87 @@
 import {
   createGradient,
-  createRandomGenerator,
   fillPath,
   fillRect,
-  formatPoint,
   strokePath,
-  traceCurve,
-  traceRepeated,
+  traceRect,
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { getBezierPoint } from '@/art/layers/bezierCurves';
 import { drawBillows } from '@/art/layers/billows';
 import { drawFaintMeteors, drawMeteors } from '@/art/layers/meteorShower';
-import { drawDots } from '@/art/layers/particles';
-import { drawRimLitShape } from '@/art/layers/rimLight';
-import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawHills } from '@/art/layers/terrain';
-import { drawRippleRings } from '@/art/layers/water';
+import { drawMirroredPair } from '@/art/layers/mirroring';
+import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
+import { drawSplashCrown } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
-const RADIANT: Point = [250, 50];
-const FLUKE =
-  'M196 540Q226 470 224 412Q204 384 150 376Q76 356 56 276Q96 304 160 298Q226 296 252 334Q272 290 338 282Q404 280 440 244Q430 330 358 360Q300 376 284 408Q284 480 312 540Z';
-const FLUKE_PATCHES =
-  'M84 312Q130 326 172 318Q214 322 228 356Q130 368 84 312ZM414 284Q376 306 332 304Q290 314 276 350Q376 344 414 284Z';
-const TRAILING_EDGES: Point[][] = [
-  [
-    [66, 310],
-    [100, 380],
-    [206, 392],
-  ],
-  [
-    [432, 286],
-    [400, 362],
-    [304, 388],
-  ],
-];
+const RADIANT: Point = [250, 96];
 
-function drawRunoff(): Layer {
-  const getRandom = createRandomGenerator(3);
-  const streams = TRAILING_EDGES.map((edge) =>
-    traceRepeated(
-      13,
-      (index) =>
-        `M${formatPoint(getBezierPoint(edge, index / 12))}v${Math.round(getRandom(50, 160))}`,
+function drawFountain(): Layer {
+  const stone = createGradient(['#3F7494', [0.4, '#DDF5F0'], '#4A7F9E'], [0, 0], [1, 0]);
+  const stem =
+    'M250 258Q272 280 258 300L262 330 258 372Q282 400 260 430L264 480Q292 510 274 540H226Q208 510 236 480L240 430Q218 400 242 372L238 330 242 300Q228 280 250 258Z';
+  const bowls = 'M182 330H318Q306 366 250 368T182 330ZM128 428H372Q352 478 250 480T128 428Z';
+  const fluting =
+    'M170 440q10 20 30 30M214 440q4 20 14 34M286 440q-4 20-14 34M330 440q-10 20-30 30M250 440v34M216 340q4 14 14 22M284 340q-4 14-14 22M250 340v22';
+  const rims =
+    traceRect(176, 324, 148, 11, 5) +
+    traceRect(120, 421, 260, 13, 6) +
+    traceRect(52, 534, 396, 16, 8);
+  const streams = 'M0 262C14 210 52 230 54 322M72 330Q98 336 102 420M128 428Q164 436 168 532';
+  return [
+    fillPath(stem, stone),
+    fillPath(bowls, stone),
+    strokePath(fluting, '#2F648566', 3),
+    drawMirroredPair(250, [
+      strokePath(streams, '#5FF0E633', 22),
+      strokePath(streams, '#6FE6EB', 8),
+      strokePath(streams, '#FFFFFF', 3, { dashPattern: [16, 14] }),
+      drawSplashCrown({ x: 168, y: 536, scale: 0.55 }, '#DDFFFA'),
+    ]),
+    fillRect(
+      64,
+      546,
+      372,
+      44,
+      createGradient(['#1F4A6B', [0.4, '#7FB8C2'], '#24547A'], [0, 0], [1, 0]),
     ),
-  );
-  return strokePath(streams.join(''), createGradient(['#C7FBFF', '#5EE6F533']), 2.4, {
-    dashPattern: [34, 8, 10, 9, 1, 9, 1, 12],
-  });
+    fillPath(rims, stone),
+  ];
 }
 
 export default function drawDeltaAquariids(): CardArt {
   return {
     background: [
-      drawSky('#03121F', [0.4, '#0A3F5C'], [0.68, '#2FA3B0']),
-      drawStars({ seed: 206 }),
+      drawSky('#03101F', [0.4, '#08405A'], [0.74, '#1F9A9E']),
+      drawStars({ seed: 88, count: 90, bounds: [0, 0, 500, 440] }),
       drawFaintMeteors({
+        seed: 6,
+        count: 34,
+        bounds: [10, 110, 480, 270],
         radiant: RADIANT,
-        seed: 4,
-        count: 26,
-        bounds: [0, 90, 500, 260],
-        color: '#CFFAFEAA',
+        color: '#BFF8FF99',
       }),
       drawMeteors({
         radiant: RADIANT,
         heads: [
-          [76, 214, 4],
-          [210, 250, 4],
-          [350, 226, 5],
-          [450, 146, 3],
+          [58, 226, 5],
+          [112, 330, 5.5],
+          [404, 310, 6],
+          [452, 178, 4],
         ],
-        colors: ['#A5F3FC'],
+        colors: ['#8FF5EB', '#B8D9FF'],
       }),
-      fillRect(0, 474, 500, 226, createGradient(['#0F5C7A', '#03142B'])),
-      drawGlow({ x: 254, y: 530, radius: 260, radiusY: 70, color: '#3DF5F0', opacity: 0.9 }),
-      drawRippleRings([[254, 538, 190]], '#A5F3FC99'),
-      drawRunoff(),
+      drawBillows({ seed: 4, from: [0, 510], to: [500, 510], radius: 44 }, '#14707A', '#0A3F54'),
+      fillRect(0, 530, 500, 170, createGradient(['#0A3F54', '#04142B'])),
+      drawGlow({ x: 250, y: 480, radius: 240, radiusY: 150, color: '#6FF5E6', opacity: 0.5 }),
     ],
-    subject: drawRimLitShape({
-      pathData: FLUKE,
-      fill: createGradient(['#1F3F6B', '#08142E']),
-      rimColor: '#B8F5FF',
-      shadowOffset: [0, 5],
-      markings: [
-        fillPath(FLUKE_PATCHES, createGradient(['#D6EEF5', '#5C94B8'])),
-        drawDots({ seed: 2, count: 50, bounds: [80, 296, 340, 70], color: '#1A3560' }),
-        strokePath(traceCurve([252, 346], [252, 440], [262, 530]), '#3F6B9E80', 4),
-      ],
-    }),
-    foreground: [
-      drawBillows({ seed: 2, from: [176, 540], to: [334, 540], radius: 15 }, '#F0FFFF', '#3DD6E0'),
-      drawDots({ seed: 6, count: 50, bounds: [140, 490, 230, 60], color: '#C7FBFF', maxRadius: 3 }),
-      drawHills({
-        seed: 4,
-        y: 600,
-        height: 44,
-        peakCount: 4,
-        fill: createGradient(['#0B4F70', '#03142B']),
-      }),
-    ],
+    subject: drawFountain(),
+    foreground: drawSparkles([
+      [160, 380, 9],
+      [340, 260, 8],
+      [396, 480, 10],
+      [110, 500, 7],
+    ]),
   };
 }

@@ -43,7 +43,7 @@ const BOUGH: Point[] = [
 ];
 
 function drawLyre(): Layer {
-  const gold = createGradient(['#FFE9A3', [0.5, '#EBA93A'], '#A35A22'], [1, 0], [0, 1]);
+  const gold = createGradient(['#FFE9A3', [0.5, '#EBA93A'], '#A35A22'], [1, 0], [0, 0]);
   const traceAtStrings = (traceMark: (x: number) => string): string =>
     traceRepeated(7, (index) => traceMark(index * 13 - 39));
   return transformLayer({ x: 186, y: 542, rotationDeg: 4, scale: 1.08 }, [

@@ -1,23 +1,21 @@
 import {
   createGradient,
-  createRandomGenerator,
-  fillCircle,
   fillEllipse,
   fillPath,
-  fillRect,
   strokePath,
-  traceCircle,
+  traceCircles,
   traceEllipse,
+  transformLayer,
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { getBezierPoint } from '@/art/layers/bezierCurves';
 import { drawConstellationStars } from '@/art/layers/constellations';
-import { drawMeteors } from '@/art/layers/meteorShower';
+import { drawEyes } from '@/art/layers/eyes';
+import { drawFaintMeteors, drawMeteors } from '@/art/layers/meteorShower';
 import { drawRimLitShape } from '@/art/layers/rimLight';
-import { drawGlow, drawSky, drawStars } from '@/art/layers/sky';
-import { drawRidge } from '@/art/layers/terrain';
-import { drawRippleRings } from '@/art/layers/water';
+import { drawSky, drawStars } from '@/art/layers/sky';
+import { drawHills } from '@/art/layers/terrain';
+import { drawPines, tracePine } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
@@ -31,83 +29,100 @@ const URSA_MINOR = {
   pherkad: [138, 162, 4.5],
   kochab: [172, 202, 6],
 } as const;
-const BEAR_CUB =
-  'M364 292Q372 314 346 334Q330 348 322 368Q336 410 326 460L328 512Q352 516 350 536H286L278 480L268 508Q286 516 280 536H170' +
-  'Q140 540 128 520Q108 516 118 498Q116 420 186 380Q216 362 224 334Q224 316 232 304Q212 290 224 274Q240 264 254 282Q284 266 316 284Q340 280 364 292Z';
-const LIMB_CONTOURS =
-  'M278 480Q268 450 272 424M246 508Q256 450 196 448M330 536v-10M316 536v-10M262 536v-10M248 536v-10M322 368Q296 378 272 366';
-const MOUTH = 'M356 314Q340 326 322 322';
-const FLOE_TOP = 'M50 534L130 508H380L452 530L400 556L130 560Z';
-const FLOE_EDGE = 'M50 534L130 560L400 556L452 530V550L402 580L128 584L50 554Z';
+const RIM_COLOR = '#FFE2A8';
 
-function drawBearCub(): Layer {
-  return [
+function drawCubHead(): Layer {
+  const mouth = 'M8 12v10m-13 2q7 8 13-2q6 10 13 1';
+  return transformLayer({ x: 2, y: -204, rotationDeg: -14 }, [
+    fillPath(
+      traceCircles([
+        [-44, -42, 15],
+        [42, -44, 15],
+      ]),
+      '#E0A878',
+      { stroke: '#9A5A34', strokeWidth: 12 },
+    ),
     drawRimLitShape({
-      pathData: BEAR_CUB,
-      fill: createGradient(['#FBFDF5', [0.5, '#CFE6EB'], '#7A9FC4'], [0.8, 0], [0.2, 1]),
-      rimColor: '#C2FFE3',
-      shadowOffset: [3, 3],
-      markings: [strokePath(LIMB_CONTOURS, '#6B8FB8', 3), fillCircle(236, 288, 8, '#94AECB')],
+      pathData: traceEllipse(0, 0, 62, 54),
+      fill: createGradient(['#B8733F', '#8A4C2E']),
+      rimColor: RIM_COLOR,
+      shadowOffset: [-3, 3],
     }),
-    strokePath(MOUTH, '#4A6385', 2.5),
-    fillPath(traceEllipse(360, 295, 11, 9) + traceCircle(302, 300, 6), '#101A2E'),
-    fillCircle(304, 298, 2, '#FFFFFF'),
-  ];
+    fillEllipse(8, 16, 27, 22, '#F0CB9E'),
+    fillEllipse(8, 6, 11, 8, '#24141E'),
+    strokePath(mouth, '#24141E', 2.6),
+    drawEyes([
+      [-19, -13, 7],
+      [31, -14, 7],
+    ]),
+  ]);
 }
 
-function drawAurora(): Layer {
-  const centerLine: Point[] = [
-    [0, 380],
-    [140, 470],
-    [320, 280],
-    [500, 390],
-  ];
-  const getRandom = createRandomGenerator(5);
-  const rays = Array.from({ length: 16 }, (_, index) => {
-    const [x, y] = getBezierPoint(centerLine, index / 15);
-    return drawGlow({
-      x,
-      y,
-      radius: getRandom(20, 40),
-      radiusY: getRandom(110, 180),
-      color: index % 4 === 0 ? '#A78BFA' : '#5CF5B8',
-      opacity: 0.7,
-    });
-  });
-  return [
-    drawGlow({ x: 250, y: 410, radius: 420, radiusY: 150, color: '#34E8A3', opacity: 0.35 }),
-    rays,
-  ];
+/** A brown bear cub that stands on its hind legs and reaches for a meteor. */
+function drawBearCub(): Layer {
+  const body =
+    'M-42-170H44C70-130 76-84 62-48L58-20Q80-16 78 0H18L10-36H-12L-20 0H-78Q-80-16-60-20L-64-48C-78-84-68-130-42-170Z';
+  const arms = 'M40-146Q92-156 108-206M-42-146Q-84-130-92-92';
+  const scarf = 'M-42-160Q2-138 48-168M-36-158Q-70-176-104-164';
+  const pawPads = traceCircles([
+    [108, -202, 9],
+    [97, -215, 3.6],
+    [108, -219, 3.6],
+    [119, -214, 3.6],
+  ]);
+  return transformLayer({ x: 226, y: 556 }, [
+    strokePath(arms, '#96562F', 40),
+    drawRimLitShape({
+      pathData: body,
+      fill: createGradient(['#63341F', '#A86638'], [0, 0], [1, 0]),
+      rimColor: RIM_COLOR,
+      shadowOffset: [-3, 1],
+    }),
+    fillPath(traceEllipse(4, -92, 38, 46) + pawPads, '#DBA673'),
+    strokePath(scarf, '#E8384A', 20),
+    strokePath(scarf, '#FFF0E0', 20, { dashPattern: [5, 16], lineCap: 'butt' }),
+    drawCubHead(),
+  ]);
 }
 
 export default function drawUrsids(): CardArt {
+  const pines = tracePine(40, 560, 230) + tracePine(470, 560, 180);
   return {
     background: [
-      drawSky('#050D21', [0.45, '#0B2E47'], [0.7, '#146B70']),
+      drawSky('#050D2B', [0.45, '#12356B'], [0.74, '#3F8FB0']),
       drawStars({ seed: 213 }),
-      drawAurora(),
+      drawFaintMeteors({
+        seed: 3,
+        count: 14,
+        bounds: [10, 240, 480, 160],
+        radiant: RADIANT,
+        color: '#FFF0B880',
+      }),
       drawMeteors({
         radiant: RADIANT,
         heads: [
-          [60, 356, 5],
-          [440, 236, 4.5],
+          [388, 306, 8],
+          [84, 320, 4.5],
+          [456, 214, 4],
           [50, 104, 3],
         ],
-        colors: ['#FFF0B8'],
+        colors: ['#FFE08A'],
         trailFraction: 0.66,
       }),
-      drawRidge({
-        seed: 3,
-        y: 490,
-        height: 50,
-        peakCount: 5,
-        fill: createGradient(['#CFF5EB', [0.25, '#3F8FA3']]),
+      drawPines({ seed: 5, fromX: -10, toX: 510, y: 536, height: 100, count: 18, fill: '#24608F' }),
+      drawHills({
+        seed: 2,
+        y: 540,
+        height: 22,
+        fill: createGradient(['#DDF0FF', [0.4, '#7FA8DB'], '#24407F']),
       }),
-      fillRect(0, 488, 500, 212, createGradient(['#12586B', '#04142B'])),
-      drawRippleRings([[250, 560, 250]], '#8FF5D14D'),
-      fillPath(FLOE_EDGE, '#4A9EBD'),
-      fillPath(FLOE_TOP, createGradient(['#9ED1DE', '#E8FAFA'])),
-      fillEllipse(232, 537, 130, 9, '#4A7FA880'),
+      drawRimLitShape({
+        pathData: pines,
+        fill: '#0F2F54',
+        rimColor: '#DDF0FF',
+        shadowOffset: [0, 9],
+      }),
+      fillEllipse(212, 557, 110, 10, '#3F5FA866'),
     ],
     subject: [
       drawConstellationStars(URSA_MINOR, [

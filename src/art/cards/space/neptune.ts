@@ -74,30 +74,18 @@ function drawRingHalves(side: number): Layer {
 }
 
 function drawTritonSurface(): Layer {
-  const surface = traceCircle(120, 1240, 720);
-  const iceRidges =
-    'M-20 560L24 496L48 530L68 516L120 590L220 640L340 620L400 560L420 574L462 512L520 580V700H-20Z';
-  const dimples = traceScattered({ seed: 4, count: 46, bounds: [0, 526, 500, 130] }, (x, y) =>
-    traceEllipse(x, y, (y - 490) * 0.2, (y - 500) * 0.06),
+  const limb = 'M-10 560Q250 480 510 560V710H-10Z';
+  const dimples = traceScattered(
+    { seed: 3, count: 34, bounds: [0, 536, 500, 110] },
+    (x, y, getRandom) => traceEllipse(x, y, getRandom(10, 26), getRandom(2.5, 5)),
   );
-  return [
-    drawRimLitShape({
-      pathData: surface,
-      fill: createGradient([
-        [0, '#E0C0CC'],
-        [0.1, '#54508C'],
-      ]),
-      rimColor: '#FFF0F0',
-      shadowOffset: [0, 3],
-      markings: fillPath(dimples, '#54487C44'),
-    }),
-    drawRimLitShape({
-      pathData: iceRidges,
-      fill: createGradient(['#54508C', '#1E1C48']),
-      rimColor: '#E6D6F0',
-      shadowOffset: [9, 3],
-    }),
-  ];
+  return drawRimLitShape({
+    pathData: limb,
+    fill: createGradient(['#E0C2D1', [0.4, '#8F7FB8'], '#2A2458']),
+    rimColor: '#FFF0F0',
+    shadowOffset: [0, 4],
+    markings: fillPath(dimples, '#54468A4D', { stroke: '#FFE9F04D', strokeWidth: 1.5 }),
+  });
 }
 
 export default function drawNeptune(): CardArt {

@@ -2,138 +2,115 @@ import {
   createGradient,
   createRadialGradient,
   fillPath,
-  interpolatePoint,
   setAlpha,
   traceSparkle,
+  transformLayer,
   type Circle,
-  type Color,
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { traceTaperedCurve } from '@/art/layers/bezierCurves';
 import { traceBillows } from '@/art/layers/billows';
 import { traceRoundedOutline } from '@/art/layers/irregularOutline';
 import { drawRimLitShape } from '@/art/layers/rimLight';
-import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
+import { drawGlow, drawSky, drawSparkles, drawStars, traceRays } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
 
-const CORE: Point = [236, 300];
-const WINGS =
-  'M226 250C150 250 90 220 40 150C30 290 80 440 210 510C330 560 450 480 470 330C400 350 330 330 290 270Z';
+const CORE: Point = [262, 286];
 const TRAPEZIUM: Circle[] = [
-  [232, 318, 26],
-  [262, 304, 15],
-  [226, 288, 13],
-  [252, 280, 10],
+  [256, 300, 44],
+  [222, 268, 19],
+  [266, 246, 16],
+  [300, 274, 23],
 ];
 
-/** Nested translucent outlines, which accumulate to a soft-edged cloud. */
-function drawGasCloud([x, y, radius]: Circle, colors: readonly Color[]): Layer {
-  return colors.map((color, index) => {
-    const fraction = index / colors.length;
-    const [centerX, centerY] = interpolatePoint([x, y], CORE, fraction);
+/** From the outermost shell of gas to the cavity around the core. */
+const SHELL_COLORS = [
+  '#3A1F94',
+  '#6B24AD',
+  '#A32AB0',
+  '#DB349E',
+  '#FA4F8A',
+  '#FF7F7A',
+  '#FFB080',
+  '#FFE0B0',
+  '#A8F5E6',
+  '#E0FFFA',
+];
+const PILLARS =
+  traceBillows(2, [30, 660, 90], [84, 520, 42], [120, 450, 22], [150, 404, 24]) +
+  traceBillows(8, [190, 680, 70], [226, 560, 28], [240, 496, 17]) +
+  traceBillows(5, [330, 700, 70], [470, 640, 84], [410, 520, 36], [372, 446, 20]);
+const FIELD_STARS: Circle[] = [
+  [110, 130, 22],
+  [424, 150, 15],
+];
+const NEWBORN_STARS: Circle[] = [
+  [160, 386, 20],
+  [243, 480, 14],
+  [364, 428, 17],
+];
+
+function drawGasShells(): Layer {
+  return SHELL_COLORS.map((color, index) => {
+    const radius = 290 - index * 26;
     const outline = traceRoundedOutline({
-      seed: index + x,
-      x: centerX,
-      y: centerY,
-      radius: radius * (1 - fraction * 0.86),
-      vertexCount: 30,
-      roughness: 0.14,
+      seed: index + 3,
+      x: 0,
+      y: radius * 0.16,
+      radius,
+      radiusY: radius * 0.8,
+      vertexCount: 22,
+      roughness: 0.2,
     });
-    return fillPath(
-      outline,
-      createRadialGradient([
-        [0.5, setAlpha(color, 0.75)],
-        [1, setAlpha(color, 0.14)],
-      ]),
+    return transformLayer(
+      { x: CORE[0], y: CORE[1], rotationDeg: -32 },
+      fillPath(outline, createRadialGradient([[0.5, color], setAlpha(color, 0.2)])),
     );
   });
 }
 
-function drawDustLanes(): Layer {
-  const darkBay = traceBillows(3, [500, 220, 52], [380, 236, 32], [310, 246, 20], [278, 268, 8]);
-  const westernLane = traceBillows(6, [-10, 120, 44], [100, 200, 24], [200, 232, 8]);
-  const pillars =
-    traceBillows(2, [20, 640, 80], [84, 520, 34], [128, 456, 14]) +
-    traceBillows(8, [160, 660, 70], [330, 640, 64], [500, 590, 76]) +
-    traceBillows(5, [410, 590, 40], [366, 500, 13]);
-  return [
-    drawRimLitShape({
-      pathData: darkBay + westernLane,
-      fill: createGradient(['#160C34', '#3A1450']),
-      rimColor: '#FF9AA8',
-      shadowOffset: [0, -4],
-    }),
-    drawRimLitShape({
-      pathData: pillars,
-      fill: createGradient(['#5A1C50', [0.5, '#160C30']]),
-      rimColor: '#FFB890',
-      shadowOffset: [0, 5],
-    }),
-  ];
-}
-
 export default function drawOrionNebula(): CardArt {
-  const filamentCurves: Point[][] = [
-    [
-      [200, 300],
-      [90, 300],
-      [50, 190],
-    ],
-    [
-      [210, 350],
-      [110, 400],
-      [60, 290],
-    ],
-    [
-      [240, 370],
-      [270, 500],
-      [400, 450],
-    ],
-    [
-      [280, 330],
-      [380, 420],
-      [460, 330],
-    ],
-    [
-      [220, 360],
-      [170, 450],
-      [250, 520],
-    ],
-  ];
+  const stars = drawSparkles([...TRAPEZIUM, ...NEWBORN_STARS, ...FIELD_STARS]);
+  const cloudOutline = traceRoundedOutline({
+    seed: 5,
+    x: 250,
+    y: 330,
+    radius: 190,
+    vertexCount: 26,
+    roughness: 0.22,
+  });
   return {
     background: [
-      drawSky('#0A0828', '#1E0E44', '#0A0828'),
-      drawGlow({ x: 290, y: 140, radius: 190, radiusY: 130, color: '#3C8CFF', opacity: 0.85 }),
-      drawGlow({ x: 272, y: 180, radius: 60, color: '#FF9AD0', opacity: 1 }),
+      drawSky('#080626', '#170D40', '#0A0828'),
+      drawGlow({ x: 110, y: 130, radius: 170, color: '#2F8FF5', opacity: 0.8 }),
+      drawGasShells(),
+      fillPath(traceRays(CORE, 250, 13), createRadialGradient(['#FFFFFF66', '#FFFFFF00'])),
+      drawGlow({ x: 262, y: 286, radius: 110, color: '#3FD9F0', opacity: 0.9 }),
+      drawStars({ seed: 44, count: 130, bounds: [0, 0, 500, 600] }),
     ],
     subject: [
-      drawGasCloud(
-        [256, 380, 250],
-        ['#4A2090', '#7A249C', '#B82C94', '#E8448C', '#FF7A8A', '#FFB0A0', '#A8ECE6', '#F0FFFA'],
+      drawRimLitShape({
+        pathData: PILLARS,
+        fill: createGradient(['#6B2A70', [0.4, '#2E144F'], '#120A2E']),
+        rimColor: '#FFB8B0',
+        shadowOffset: [1, 7],
+      }),
+      NEWBORN_STARS.map(([x, y, radius]) =>
+        drawGlow({ x, y, radius: radius * 2.6, color: '#FFF3C2', opacity: 0.9 }),
       ),
-      fillPath(
-        filamentCurves.map((curve) => traceTaperedCurve(curve, 30)).join(''),
-        createRadialGradient([
-          [0.25, '#FFE0E000'],
-          [0.7, '#FFC8DC66'],
-          [1, '#FF9AC833'],
-        ]),
-      ),
-    ],
-    foreground: [
-      drawDustLanes(),
-      drawStars({ seed: 57, count: 110, bounds: [0, 0, 500, 600] }),
-      drawGlow({ x: 240, y: 300, radius: 70, color: '#22B8D8', opacity: 0.7 }),
-      drawSparkles([...TRAPEZIUM, [272, 180, 16], [340, 108, 12], [130, 440, 12], [364, 484, 10]]),
+      stars,
     ],
     silhouette: [
-      fillPath(WINGS + traceSparkle(240, 380, 84), '#000000', { fillRule: 'evenodd' }),
-      drawSparkles([
-        [290, 170, 50],
-        [390, 240, 30],
-      ]),
+      fillPath(
+        cloudOutline +
+          traceSparkle(...CORE, 80) +
+          traceSparkle(160, 370, 34) +
+          traceSparkle(330, 390, 28),
+        '#000000',
+        { fillRule: 'evenodd' },
+      ),
+      drawSparkles(FIELD_STARS),
     ],
   };
 }

@@ -29,7 +29,7 @@ function drawHuygensProbe(): Layer {
   const lines = [-104, -64, -22, 22, 64, 104].map((x) => traceLine([x, 2], [0, 140])).join('');
   return transformLayer({ x: 176, y: 190, rotationDeg: -10 }, [
     strokePath(`${lines}M0 140L-30 180M0 140L30 180M0 140V180`, '#FFF0D0', 1.8),
-    fillPath(canopy, createGradient(['#E8B888', '#FFFAEA'], [0, 0.5], [1, 0])),
+    fillPath(canopy, createGradient(['#E8B888', '#FFFAEA'], [0, 0], [1, 0])),
     fillPath(darkGores, createGradient(['#C8361E', '#8A2018'])),
     fillPath('M-56 200Q0 254 56 200Z', createGradient(['#54281A', '#E8A030'], [0, 0], [1, 0])),
     fillPath(

@@ -89,5 +89,6 @@ export default function drawAnnularSolarEclipse(): CardArt {
       { seed: 2, count: 90, bounds: [0, 586, 500, 20], height: 52 },
       '#24261C',
     ),
+    silhouette: [strokePath(RING, '#000000', 18), drawNearMoai(), distantMoai],
   };
 }

@@ -47,7 +47,7 @@ function drawRooster(): Layer {
       rimColor: '#FFF0B8',
       shadowOffset: [-4, 0],
     }),
-    fillPath(wing, createGradient(['#E0582A', '#7C1F26'], [1, 0], [0, 1])),
+    fillPath(wing, createGradient(['#E0582A', '#7C1F26'])),
     strokePath(
       'M284 352Q256 372 214 366M270 340Q246 352 216 350M286 372Q264 388 232 384',
       '#FFAE5C99',

@@ -1,131 +1,117 @@
 import {
-  clipLayer,
   createGradient,
+  createRadialGradient,
   fillPath,
-  fillRect,
-  getPolarPoint,
+  formatPoint,
   strokePath,
+  traceArc,
   traceCircle,
-  traceEllipse,
-  traceRect,
-  traceRepeated,
+  transformLayer,
+  type Circle,
   type Layer,
   type Point,
 } from '@/art/drawing';
-import { drawDots } from '@/art/layers/particles';
-import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
+import { drawEyes } from '@/art/layers/eyes';
+import { traceBlossoms } from '@/art/layers/plants';
 import { drawRimLitShape } from '@/art/layers/rimLight';
-import { drawGlow, drawSky, drawSparkles, drawSun, traceRays } from '@/art/layers/sky';
+import { traceRadialTicks } from '@/art/layers/scaleMarks';
+import { drawGlow, drawSky, drawSparkles, traceRays } from '@/art/layers/sky';
+import { drawHills } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
-const GLASS =
-  'M150 130C132 250 232 280 238 322C232 364 132 394 150 516H350C368 394 268 364 262 322C268 280 368 250 350 130Z';
+const CLOCK_CENTER: Point = [170, 214];
+const CLOCK_RADIUS = 118;
+const SUNLIGHT = createRadialGradient(['#FFFDE0', '#FFE05E', '#FFB02E']);
 
-function drawGlassContents(): Layer {
-  const upperLight = 'M130 232Q250 256 370 232L256 330H244Z';
-  const lowerHeap = 'M130 520V500Q206 490 250 448Q294 490 370 500V520Z';
-  return clipLayer(GLASS, [
-    fillRect(
-      130,
-      130,
-      240,
-      390,
-      createGradient(['#4FC3F0', [0.3, '#FFF3C2'], [0.55, '#2F7F9A'], '#16386A']),
-    ),
-    fillPath(traceRays([250, 214], 150, 14), '#FFFFFF59'),
-    drawSun({ x: 250, y: 214, radius: 44 }),
-    drawGlow({ x: 250, y: 470, radius: 130, color: '#FFD84A', opacity: 0.9 }),
-    fillPath(
-      upperLight + lowerHeap,
-      createGradient(['#FFC21F', [0.3, '#FFF0A0'], [0.75, '#FFF6C0'], '#FFB01F']),
-    ),
-    strokePath('M250 322V452', '#FFF3B0', 6),
-    drawSparkles(
-      [
-        [220, 420, 9],
-        [282, 404, 7],
-        [304, 452, 10],
-        [190, 464, 7],
+/** The Sun as a clock face that lacks the sector of one hour. */
+function drawSunClock(): Layer {
+  const face = `${traceArc(CLOCK_CENTER, CLOCK_RADIUS, 90, 420)}L${formatPoint(CLOCK_CENTER)}Z`;
+  const hourMarks = traceRadialTicks({
+    center: CLOCK_CENTER,
+    radius: 92,
+    length: 14,
+    count: 10,
+    startDeg: 120,
+    stepDeg: 30,
+  });
+  return [
+    fillPath(face, SUNLIGHT, { stroke: '#FFFBE0', strokeWidth: 3 }),
+    strokePath(hourMarks, '#E07A14', 5),
+  ];
+}
+
+/** A barn swallow that carries the missing sector in its beak. */
+function drawSwallow(): Layer {
+  const body =
+    'M-96-2L-80-10C-72-34-42-34-22-22C20-22 50-10 76-4L186-22 100 6 180 44 72 18C30 40-40 42-66 18L-80 6Z';
+  const upperWing = 'M-26-18C-36-70 30-140 130-160C80-110 52-60 36-12Z';
+  const lowerWing = 'M-22 10C-34 60 20 120 100 146C62 100 44 56 34 12Z';
+  const beak = 'M-122-4L-78-12V8Z';
+  const quills = 'M-4-40Q30-100 100-142M14-36Q40-86 78-116';
+  const belly = 'M-50 8Q10-4 80 12L60 50H-60Z';
+  const throat = 'M-90-16H-72L-72-2Q-52-2-48 8L-54 32H-90Z';
+  return transformLayer({ x: 338, y: 396, rotationDeg: 14, scale: 0.86 }, [
+    fillPath(lowerWing, '#17306E'),
+    drawRimLitShape({
+      pathData: body,
+      fill: createGradient(['#2A5AC2', '#14245E'], [0, 0], [1, 0]),
+      rimColor: '#BFE9FF',
+      shadowOffset: [1, 3],
+      markings: [
+        fillPath(belly, createGradient(['#FFFBF0', '#F0D6B8'])),
+        fillPath(throat, '#E0502E'),
       ],
-      '#FFFBE0',
-    ),
+    }),
+    drawRimLitShape({
+      pathData: upperWing,
+      fill: createGradient(['#14245E', '#2A5AC2']),
+      rimColor: '#BFE9FF',
+      shadowOffset: [3, 1],
+    }),
+    strokePath(quills, '#7FB0F580', 2.5),
+    fillPath(beak, '#1A1830'),
+    fillPath(traceCircle(-62, -12, 6.5), '#FFFFFF'),
+    drawEyes([[-63, -12, 5]]),
   ]);
 }
 
-function drawHourglassFrame(): Layer {
-  const plates = traceRect(104, 104, 292, 28, 12) + traceRect(104, 514, 292, 30, 12);
-  const posts = [122, 378]
-    .map(
-      (x) =>
-        traceRect(x - 6, 128, 12, 390) +
-        traceEllipse(x, 322, 13, 20) +
-        traceCircle(x, 150, 11) +
-        traceCircle(x, 496, 11),
-    )
-    .join('');
-  return [
-    strokePath(GLASS, '#F0FFFA', 4),
-    strokePath('M168 152Q166 204 192 240M170 474Q174 430 200 400', '#FFFFFF8C', 7),
-    fillPath(posts, createGradient(['#8A4A22', '#E8A24E', '#8A4A22'])),
-    drawRimLitShape({
-      pathData: plates,
-      fill: createGradient(['#7A3E1E', '#C97C36', '#7A3E1E'], [0, 0], [1, 0]),
-      rimColor: '#FFD98A',
-      shadowOffset: [0, 3],
-    }),
-  ];
-}
-
-function drawVine(): Layer {
-  const stems =
-    'M410 560C420 500 350 480 376 430S410 380 378 340S380 270 412 236M90 560C80 510 146 490 122 440Q108 410 88 396';
-  const leaves =
-    traceLeaf([400, 514], 62, -24) +
-    traceLeaf([386, 412], 66, -14) +
-    traceLeaf([370, 320], 50, -140) +
-    traceLeaf([388, 266], 56, 4) +
-    traceLeaf([100, 516], 60, -160) +
-    traceLeaf([120, 440], 58, 176);
-  const blossomCenters: Point[] = [
-    [416, 228],
-    [84, 388],
-  ];
-  const petals = blossomCenters
-    .map((center) =>
-      traceRepeated(5, (index) => traceCircle(...getPolarPoint(center, 14, index * 72), 11)),
-    )
-    .join('');
-  return [
-    strokePath(stems, '#8FDC5E', 6),
-    fillPath(leaves, createGradient(['#D2F77A', '#55BE4E'])),
-    fillPath(petals, '#FFD3E4'),
-    fillPath(blossomCenters.map((center) => traceCircle(...center, 7)).join(''), '#F59E0B'),
-  ];
-}
-
 export default function drawHourOfLightGained(): CardArt {
+  const sectorTip: Point = [182, 266];
+  const missingSector = `${traceArc(sectorTip, CLOCK_RADIUS, 60, 90)}L${formatPoint(sectorTip)}Z`;
+  const twigs =
+    'M-10 560Q60 520 150 524M50 534Q70 490 60 456M510 110Q450 120 400 170M456 128l10 70';
+  const blossoms: Circle[] = [
+    [60, 456, 22],
+    [34, 530, 24],
+    [96, 516, 20],
+    [150, 526, 23],
+    [400, 170, 22],
+    [452, 126, 24],
+    [466, 198, 19],
+  ];
   return {
     background: [
-      drawSky('#0C4A52', '#1C8A66', '#0E4A3C'),
-      drawGlow({ x: 250, y: 260, radius: 340, color: '#E4F77A', opacity: 0.9 }),
-      drawDots({
-        seed: 5,
-        count: 22,
-        bounds: [0, 40, 500, 460],
-        maxRadius: 26,
-        color: '#F2FFC21F',
-      }),
-      drawGrassBlades(
-        { seed: 3, count: 50, bounds: [-10, 570, 520, 20], height: 190 },
-        '#14705699',
-      ),
-      fillPath('M0 570Q250 504 500 570V700H0Z', createGradient(['#4FA84A', [0.5, '#0C3E34']])),
+      drawSky('#1494A8', [0.45, '#7FDBC9'], [0.78, '#F0FAC9']),
+      fillPath(traceRays(CLOCK_CENTER, 640, 12), '#FFFFFF1F'),
+      drawGlow({ x: 170, y: 214, radius: 250, color: '#FFF6B8', opacity: 0.8 }),
+      drawHills({ seed: 2, y: 570, height: 60, fill: '#A8DB9A' }),
+      drawHills({ seed: 5, y: 610, height: 40, fill: createGradient(['#5FB864', '#1C6048']) }),
+      strokePath(twigs, '#6B3F3A', 7),
+      fillPath(traceBlossoms(blossoms), '#FFE0EB', { stroke: '#F58FB0', strokeWidth: 1.5 }),
+      fillPath(traceBlossoms(blossoms, 5, 0.35), '#E8407F'),
     ],
-    subject: [drawGlassContents(), drawHourglassFrame(), drawVine()],
-    foreground: drawGrassBlades(
-      { seed: 9, count: 70, bounds: [0, 580, 500, 30], height: 60 },
-      '#11523C',
-    ),
+    subject: [
+      drawSunClock(),
+      fillPath(missingSector, createGradient(['#FFFDE0', '#FFD03D', '#FFA01F']), {
+        stroke: '#FFFFFF',
+        strokeWidth: 3,
+      }),
+      drawSwallow(),
+    ],
+    foreground: drawSparkles([
+      [160, 366, 11],
+      [262, 338, 9],
+    ]),
   };
 }

@@ -56,7 +56,7 @@ function drawWindowFrame(): Layer {
       pathData: curtains,
       fill: createGradient(['#0F5E6E', '#123A58']),
       rimColor: '#58B4B8',
-      shadowOffset: [0, -9],
+      shadowOffset: [0, -5],
     }),
     fillPath('M20 520H480L520 580H-20Z', createGradient(['#B58AB4', '#5C4A8E'])),
     fillEllipse(180, 548, 130, 13, '#1A164880'),

@@ -1,92 +1,109 @@
 import {
-  clipLayer,
   createGradient,
   createRadialGradient,
-  createRandomGenerator,
   fillCircle,
   fillPath,
   formatPoint,
   getPolarPoint,
   strokePath,
-  traceCircle,
-  traceEllipse,
+  traceCircles,
+  traceLine,
+  traceRect,
   traceRepeated,
-  traceScattered,
-  type Circle,
+  transformLayer,
   type Layer,
   type Point,
 } from '@/art/drawing';
+import { drawEyes } from '@/art/layers/eyes';
 import { drawGlobe } from '@/art/layers/globe';
-import { traceLeaf } from '@/art/layers/plants';
+import { drawSnowCrystals } from '@/art/layers/iceCrystals';
+import { drawDots } from '@/art/layers/particles';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawStars, traceRays } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
 
-const SUN: Circle = [196, 262, 164];
-const SUN_CENTER: Point = [SUN[0], SUN[1]];
+const SUN: Point = [330, 190];
+const SUN_RADIUS = 132;
 
-function traceProminence(angleDeg: number, height: number, spanDeg: number): string {
-  const formatLimbPoint = (altitude: number, offsetDeg: number): string =>
-    formatPoint(getPolarPoint(SUN_CENTER, SUN[2] + altitude, angleDeg + offsetDeg));
-  return `M${formatLimbPoint(-4, -spanDeg)}C${formatLimbPoint(height, -spanDeg * 1.7)} ${formatLimbPoint(height, spanDeg * 1.7)} ${formatLimbPoint(-4, spanDeg)}`;
+/** The Earth races through the fastest part of its orbit, dressed for the northern winter. */
+function drawEarthOnSnowboard(): Layer {
+  const board = 'M-140 104Q-128 124-100 124H106Q136 124 150 98';
+  const hat = 'M-80-52C-84-130-10-142 30-126Q78-108 80-52Z';
+  const hatPattern = 'M-66-90l16-12 16 10 16-12 16 10 16-10 16 12 16-8 12 12';
+  const hatCuff = 'M-80-52Q0-76 80-52';
+  const scarf = 'M-76 64Q0 98 76 64M-76 64C-120 30-140 84-190 44';
+  const smile = 'M14 30q22 20 44-2';
+  return transformLayer({ x: 244, y: 432, rotationDeg: -14 }, [
+    strokePath(board, '#3FE0D1', 15),
+    fillPath(traceRect(-52, 84, 40, 34, 12) + traceRect(16, 84, 40, 34, 12), '#FFF0E0'),
+    drawGlobe({ x: 0, y: 0, radius: 96, center: [-30, 0], lightAngleDeg: 310 }),
+    fillPath(
+      traceCircles([
+        [12, -8, 17],
+        [56, -10, 16],
+      ]),
+      '#FFFFFF',
+    ),
+    drawEyes([
+      [17, -9, 9],
+      [61, -11, 8.5],
+    ]),
+    strokePath(smile, '#0F2050', 5.5),
+    drawRimLitShape({
+      pathData: hat,
+      fill: createGradient(['#F0455A', '#B01F48']),
+      rimColor: '#FFE0A8',
+      shadowOffset: [-3, 3],
+    }),
+    strokePath(hatPattern, '#FFF0E0', 4),
+    strokePath(
+      hatCuff + traceLine([-20, -142], [-12, -146], [-12, -138], [-20, -142]),
+      '#FFF6EB',
+      24,
+    ),
+    strokePath(scarf, '#F0455A', 24),
+    strokePath(scarf, '#FFF6EB', 24, { dashPattern: [10, 24], lineCap: 'butt' }),
+  ]);
 }
 
-function drawNearSun(): Layer {
-  const getRandom = createRandomGenerator(4);
-  const spicules = traceRepeated(48, (index) =>
-    traceLeaf(getPolarPoint(SUN_CENTER, 140, index * 7.5), getRandom(36, 58), index * 7.5 + 14, 20),
-  );
-  const prominences = traceRepeated(
-    5,
-    (index) =>
-      traceProminence(-28 + index * 1.5, 56 + index * 20, 4 + index * 1.6) +
-      traceProminence(106 - index, 40 + index * 12, 3 + index) +
-      traceProminence(14 + index, 36 + index * 8, 2 + index),
-  );
-  const granules = traceScattered(
-    { seed: 3, count: 130, bounds: [30, 96, 332, 332] },
-    (x, y, getSize) => traceCircle(x, y, getSize(3, 12)),
-  );
-  const sunspots =
-    traceEllipse(262, 216, 10, 8) + traceEllipse(286, 230, 4, 4) + traceEllipse(122, 318, 7, 6);
-  return [
-    strokePath(prominences, '#FF5A2A59', 13),
-    strokePath(prominences, '#FF9A32', 2.6),
-    fillPath(spicules, '#FF7A1F'),
-    fillCircle(
-      ...SUN,
-      createRadialGradient([
-        [0, '#FFFDE8'],
-        [0.5, '#FFE566'],
-        [0.88, '#FFB321'],
-        [1, '#FF9214'],
-      ]),
-    ),
-    clipLayer(traceCircle(...SUN), fillPath(granules, '#FFFBD947')),
-    fillPath(sunspots, '#9A3412', { stroke: '#F08A1C', strokeWidth: 5 }),
-  ];
+function traceFlames(startDeg: number, length: number): string {
+  return traceRepeated(18, (index) => {
+    const formatVertex = (fraction: number, offsetDeg: number): string =>
+      formatPoint(
+        getPolarPoint(SUN, SUN_RADIUS - 14 + fraction * length, startDeg + index * 20 + offsetDeg),
+      );
+    return (
+      `M${formatVertex(0, -9)}C${formatVertex(0.4, 4)} ${formatVertex(0.6, -12)} ${formatVertex(1, 3)}` +
+      `C${formatVertex(0.7, -4)} ${formatVertex(0.4, 15)} ${formatVertex(0, 9)}Z`
+    );
+  });
 }
 
 export default function drawPerihelion(): CardArt {
-  const orbit = strokePath('M-20 520C140 590 330 540 420 430S500 200 470 60', '#FFE2B8B3', 3, {
-    dashPattern: [1, 11],
-  });
-  const motionTrail = fillPath(
-    'M40 540Q230 540 348 428L412 510Q250 590 40 540Z',
-    createGradient(['#7DD3FC00', '#A5E4FFB3'], [0, 0], [1, 0]),
-  );
+  const orbit = 'M-10 590Q270 590 510 450';
   return {
     background: [
-      drawSky('#4A0F2E', '#5E1230', '#1C0A2A'),
-      drawStars({ seed: 21, count: 70, bounds: [0, 0, 500, 640] }),
-      drawGlow({ x: 196, y: 262, radius: 420, color: '#FF4D1F', opacity: 1 }),
-      fillPath(traceRays(SUN_CENTER, 400, 24), createRadialGradient(['#FFB02E80', '#FFB02E00'])),
-      orbit,
-      motionTrail,
+      drawSky('#6B1440', '#3A1454', '#120C34'),
+      drawStars({ seed: 37, count: 90, bounds: [0, 0, 500, 620] }),
+      fillPath(traceRays(SUN, 700, 18), '#FF9A3D1A'),
+      drawGlow({ x: 330, y: 190, radius: 340, color: '#FF7A2A', opacity: 1 }),
+      fillPath(traceFlames(10, 96), '#FF6A24'),
+      fillPath(traceFlames(0, 70), '#FFA52A'),
+      fillCircle(
+        ...SUN,
+        SUN_RADIUS,
+        createRadialGradient(['#FFFDE6', [0.6, '#FFE45E'], '#FFB52E']),
+      ),
+      strokePath(orbit, '#9FD9FF33', 34),
+      strokePath(orbit, '#E0F3FF', 4, { dashPattern: [26, 14] }),
+      drawDots({ seed: 2, count: 40, bounds: [0, 510, 120, 70], color: '#E0F3FF', maxRadius: 4 }),
     ],
-    subject: [
-      drawNearSun(),
-      drawGlobe({ x: 384, y: 468, radius: 56, center: [20, -15], lightAngleDeg: 228 }),
-    ],
+    subject: drawEarthOnSnowboard(),
+    foreground: drawSnowCrystals([
+      [84, 370, 22],
+      [46, 440, 14],
+      [108, 296, 14],
+    ]),
   };
 }

@@ -52,12 +52,12 @@ function drawWalrus(): Layer {
 }
 
 function drawIceFloe(): Layer {
-  return drawRimLitShape({
-    pathData: 'M14 512L90 478H400L484 506 440 540 250 552 70 542Z',
-    fill: createGradient(['#8FB4EA', '#EAF8FF'], [0, 0], [1, 0.6]),
-    rimColor: '#2F7FC0',
-    shadowOffset: [0, -22],
-  });
+  const surface = 'M14 512L90 478H400L484 506 440 540 250 552 70 542Z';
+  const edge = 'M14 512L484 506V528L440 562 250 574 70 564 14 534Z';
+  return [
+    fillPath(edge, '#2F7FC0'),
+    fillPath(surface, createGradient(['#8FB4EA', [0.6, '#EAF8FF']])),
+  ];
 }
 
 export default function drawPolarNight(): CardArt {

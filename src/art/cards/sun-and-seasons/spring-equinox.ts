@@ -63,7 +63,7 @@ export default function drawSpringEquinox(): CardArt {
   );
   const meltingSnow = fillPath(
     'M0 560Q70 530 140 566T290 578T420 552Q470 540 500 556V700H0Z',
-    createGradient(['#FFFFFF', '#8EA5E0'], [0.8, 0], [0.2, 0.7]),
+    createGradient(['#FFFFFF', '#8EA5E0'], [0, 0], [0, 0.7]),
   );
   return {
     background: [drawDayAndNightSky(), meadow],

@@ -1,97 +1,94 @@
 import {
+  clipLayer,
   createGradient,
-  fadeLayer,
   fillPath,
-  formatPoint,
+  fillRect,
+  mixColors,
   strokePath,
   traceLine,
+  traceRect,
   traceRepeated,
   transformLayer,
-  type Bounds,
   type Layer,
 } from '@/art/drawing';
-import { traceLeaf } from '@/art/layers/plants';
-import { drawGlow, drawSky, drawSun } from '@/art/layers/sky';
+import { traceRoundedOutline } from '@/art/layers/irregularOutline';
+import { drawWaterReflection } from '@/art/layers/mirroring';
+import { drawRimLitShape } from '@/art/layers/rimLight';
+import { drawSky, drawSun } from '@/art/layers/sky';
+import { drawPines } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
-const WATERLINE_Y = 440;
-/** `[x, height]` of each mast. */
-const MASTS = [
-  [-92, 250],
-  [0, 316],
-  [92, 272],
+const HORIZON_Y = 410;
+const WATERLINE_Y = 490;
+const STONES = [
+  { x: 250, y: 466, radius: 112, radiusY: 36, color: '#54688F' },
+  { x: 238, y: 408, radius: 80, radiusY: 30, color: '#C98A78' },
+  { x: 258, y: 362, radius: 34, radiusY: 23, color: '#4F8F94' },
+  { x: 246, y: 324, radius: 76, radiusY: 20, color: '#8F7FAD' },
+  { x: 254, y: 288, radius: 36, radiusY: 20, color: '#E0B07F' },
 ];
 
-/** A sail that hangs straight down from a yard centered on `x`, `top`. */
-function traceSlackSail([x, top, width, height]: Bounds): string {
-  const halfWidth = width / 2;
-  const bottom = top + height;
-  return `M${formatPoint([x - halfWidth, top])}h${width}Q${formatPoint([x + halfWidth - 9, top + height / 2])} ${formatPoint([x + halfWidth, bottom])}Q${formatPoint([x, bottom - 14])} ${formatPoint([x - halfWidth, bottom])}Q${formatPoint([x - halfWidth + 9, top + height / 2])} ${formatPoint([x - halfWidth, top])}Z`;
+function drawCairn(): Layer {
+  return STONES.map(({ color, ...ellipse }, seed) =>
+    drawRimLitShape({
+      pathData: traceRoundedOutline({ ...ellipse, seed, vertexCount: 10, roughness: 0.05 }),
+      fill: createGradient([color, mixColors(color, '#1C2450', 0.55)]),
+      rimColor: '#FFF0D1',
+      shadowOffset: [3, 3],
+    }),
+  );
 }
 
-function drawShip(): Layer {
-  const sails = MASTS.flatMap(([x, height]): Bounds[] => [
-    [x, -height * 0.92, 48, height * 0.18],
-    [x, -height * 0.72, 68, height * 0.24],
-    [x, -height * 0.46, 84, height * 0.27],
+/** A feather that balances on the top stone. */
+function drawFeather(): Layer {
+  const vane =
+    'M-96 0C-80-36-40-46-8-44L6-28 6-45C60-48 110-50 150-62C130-20 90 6 44 14L26 2 28 16C-20 22-70 22-96 0Z';
+  const shaft = 'M-140-4Q10 8 140-56';
+  const barbs = traceRepeated(
+    8,
+    (index) =>
+      `M${index * 22 - 56} ${-30 - index * 1.5}l-16 ${28 - index * 2}l22 ${14 - index * 2}`,
+  );
+  return transformLayer({ x: 256, y: 252, rotationDeg: 3 }, [
+    fillPath(vane, createGradient(['#FFFFFF', [0.55, '#FFE9DB'], '#FF7F6B'], [0, 0], [1, 0])),
+    clipLayer(vane, strokePath(barbs, '#D98F8A66', 1.6)),
+    strokePath(shaft, '#B8705E', 3.5),
   ]);
-  const yards = sails
-    .map(([x, top, width]) => traceLine([x - width / 2 - 4, top], [x + width / 2 + 4, top]))
-    .join('');
-  const folds = sails
-    .map(([x, top, width, height]) =>
-      traceRepeated(3, (index) =>
-        traceLeaf([x + (index - 1) * width * 0.24, top], height * 0.88, 90, 5),
-      ),
-    )
-    .join('');
-  const mastsAndBowsprit =
-    MASTS.map(([x, height]) => `M${x}-30V${-height}`).join('') + 'M140-38L208-66';
-  const stays = 'M206-66L92-270L0-314L-92-248L-160-52M180-56L92-196';
-  const jib = 'M138-186Q160-120 192-74Q164-76 146-62Q150-120 138-186Z';
-  const limpPennants = MASTS.map(([x, height]) => traceLeaf([x + 1, -height], 26, 78, 9)).join('');
-  const hull = 'M-166-56H-116V-42Q20-26 160-46Q146-14 122 0H-138Q-160-20-166-56Z';
-  const hullStripe = 'M-150-28Q10-12 142-27';
-  return [
-    strokePath(stays, '#3F3A55', 1.2),
-    strokePath(mastsAndBowsprit, '#4A3038', 5),
-    fillPath(
-      sails.map(traceSlackSail).join('') + jib,
-      createGradient(['#FFFDF2', '#FFE8C9'], [0, 0], [1, 0]),
-    ),
-    fillPath(folds, '#B58F8A66'),
-    strokePath(yards, '#4A3038', 3.4),
-    fillPath(limpPennants, '#E5384B'),
-    fillPath(hull, createGradient(['#6B3F38', '#261C30'])),
-    strokePath(hullStripe, '#F5C771', 7, { dashPattern: [16, 6], lineCap: 'butt' }),
-  ];
 }
 
 export default function drawDeadCalm(): CardArt {
-  const mirrorImage = fadeLayer(
-    0.42,
-    transformLayer({ x: 238, y: WATERLINE_Y, rotationDeg: 180, isMirrored: true }, drawShip()),
-  );
-  const island = 'M390 400Q430 372 460 382T520 376V400Z';
-  const waterGlints = 'M70 441H410M120 486h90M290 512h110M90 548h120';
+  const mountains =
+    'M0 410V330L50 296 120 370 170 410ZM300 410L390 336 420 354 470 300 500 322V410Z';
+  const farShore = [
+    drawSun({ x: 104, y: 336, radius: 24 }),
+    fillPath(mountains, createGradient(['#8F9AC2', '#D9BFC2'])),
+    drawPines({
+      seed: 3,
+      fromX: 370,
+      toX: 510,
+      y: HORIZON_Y + 4,
+      height: 64,
+      count: 8,
+      fill: '#4F7F8F',
+    }),
+  ];
+  const cairn = drawCairn();
   return {
     background: [
-      drawSky(
-        '#1F6F8F',
-        [0.3, '#56ADB0'],
-        [0.5, '#E8C9A0'],
-        [0.571, '#FBB98A'],
-        [0.573, '#FFDDB0'],
-        [0.72, '#6FB8B5'],
-        '#17506F',
+      drawSky('#1C6485', [0.3, '#5FB0B0'], [0.5, '#D9E0C2'], [0.58, '#FFD9B0']),
+      farShore,
+      fillRect(
+        0,
+        HORIZON_Y,
+        500,
+        290,
+        createGradient(['#FFD9B0', [0.25, '#B8D9C2'], [0.6, '#4FA3AB'], '#1C6485']),
       ),
-      drawSun({ x: 52, y: 346, radius: 24, glowColor: '#FFE9C2' }),
-      drawGlow({ x: 52, y: 454, radius: 56, color: '#FFFBEB', opacity: 1 }),
-      fillPath(island, '#9A96A3'),
-      mirrorImage,
-      strokePath(waterGlints, '#FFFFFF66', 1.6),
+      drawWaterReflection(farShore, HORIZON_Y),
+      drawWaterReflection(cairn, WATERLINE_Y, 0.55),
     ],
-    subject: transformLayer({ x: 238, y: WATERLINE_Y }, drawShip()),
+    subject: [clipLayer(traceRect(0, 0, 500, WATERLINE_Y), cairn), drawFeather()],
+    foreground: strokePath(traceLine([150, WATERLINE_Y], [350, WATERLINE_Y]), '#FFFFFFB3', 2),
   };
 }

@@ -13,6 +13,7 @@ import {
   type Layer,
   type Transform,
 } from '@/art/drawing';
+import { traceCloud } from '@/art/layers/clouds';
 import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
 import { drawSky, drawSun } from '@/art/layers/sky';
 
@@ -57,6 +58,18 @@ function drawDeadTree(): Layer {
   return [strokePath(limbs, '#4A1F22', 8), strokePath(twigs, '#4A1F22', 4)];
 }
 
+/** Rain that evaporates below its cloud. */
+function drawVirga(): Layer {
+  const streaks = traceRepeated(
+    12,
+    (index) => `M${34 + index * 12} 150q0 50-18 ${78 + ((index * 7) % 4) * 10}`,
+  );
+  return [
+    strokePath(streaks, createGradient(['#D1DBEBE6', '#D1DBEB00']), 6),
+    fillPath(traceCloud(100, 156, 170), createGradient(['#FFFFFF', '#A3B3D1'])),
+  ];
+}
+
 export default function drawDesertAir(): CardArt {
   const dunes = 'M0 330Q50 310 96 262Q220 370 320 384Q420 350 500 366V700H0Z';
   const duneShadow = 'M96 262C70 330 150 370 110 456H0V330Q50 310 96 262Z';
@@ -69,6 +82,7 @@ export default function drawDesertAir(): CardArt {
     background: [
       drawSky('#0B4F9E', [0.34, '#3FA9D1'], [0.56, '#D9EBD9']),
       drawSun({ x: 414, y: 130, radius: 30, color: '#FFFFFF', glowColor: '#FFF8E0' }),
+      drawVirga(),
       fillPath(dunes, createGradient(['#FF9A47', '#D1521F'])),
       fillPath(duneShadow, createGradient(['#8F2F2F', '#B8452A'])),
       fillRect(0, 454, 500, 246, createGradient(['#FFF0D1', '#E8A866'])),

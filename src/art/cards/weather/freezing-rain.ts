@@ -50,7 +50,7 @@ function drawSignalHead(): Layer {
     fillPath(sideVisors + traceRect(248, 120, 24, 50), '#131C30'),
     fillPath(
       traceRect(190, 160, 140, 300, 26),
-      createGradient(['#F5BE3D', '#A8651A'], [0, 0], [1, 0.4]),
+      createGradient(['#F5BE3D', '#A8651A'], [0, 0], [1, 0]),
     ),
     fillCircle(260, 222, 36, createRadialGradient(['#FFE3D6', '#FF4545', '#D1122F'])),
     fillCircle(260, 312, 36, createRadialGradient(['#7F5A1C', '#3A2812'])),

@@ -54,14 +54,10 @@ function drawSnowLoad(): Layer {
   const bonnetSnow =
     'M112 452C108 416 170 404 250 404S392 416 388 452Q360 462 330 452Q296 478 256 464Q210 478 176 454Q140 462 112 452Z';
   const snowStrata = 'M130 300Q240 326 372 298M132 244Q260 268 370 240';
-  const shading = createGradient(
-    [
-      [0.35, '#FFFFFF'],
-      [1, '#A9BFEB'],
-    ],
-    [0.3, 0],
-    [0.65, 1],
-  );
+  const shading = createGradient([
+    [0.35, '#FFFFFF'],
+    [1, '#A9BFEB'],
+  ]);
   return [
     fillPath(roofSnow, shading),
     strokePath(snowStrata, '#9FB6E555', 3),

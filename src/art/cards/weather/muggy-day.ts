@@ -98,7 +98,7 @@ export default function drawMuggyDay(): CardArt {
         [400, 130, 36],
         [470, 200, 44],
         [420, 300, 90],
-      ),
+      ) + traceEllipse(396, 230, 70, 80),
       createGradient(['#FFF0D6', '#A9A0B5', '#7F819E']),
     ),
     drawBillows({ seed: 5, from: [330, 270], to: [510, 250], radius: 42 }, '#EBDDD1', '#8F8DA800'),

@@ -26,7 +26,7 @@ function drawUmbrella(): Layer {
   const highlight = 'M-146-28Q-116-88-36-102';
   return transformLayer({ x: 274, y: 232, rotationDeg: -9 }, [
     strokePath(shaft, '#26304A', 6),
-    fillPath(canopy, createGradient(['#FF6B4A', '#C81E3A'], [0.2, 0], [0.8, 1])),
+    fillPath(canopy, createGradient(['#FF6B4A', '#C81E3A'])),
     fillPath(lightPanels, '#FFC2A055'),
     strokePath(highlight, '#FFFFFF99', 4),
   ]);

@@ -73,6 +73,7 @@ export default function drawSleet(): CardArt {
     { seed: 12, count: 34, bounds: [10, 70, 480, 400] },
     (x, y, getRandom) => traceDrip(x, y, getRandom(3, 6)),
   );
+  const nearBoot = drawBoot({ x: 170, y: 540, scale: 1.3, rotationDeg: 2 }, '#FF5C8D', '#C2205F');
   const slush = [
     drawBillows({ seed: 5, from: [-10, 560], to: [170, 596], radius: 26 }, '#FFFFFF', '#7F93B0'),
     drawBillows({ seed: 8, from: [350, 596], to: [510, 556], radius: 26 }, '#FFFFFF', '#7F93B0'),
@@ -81,7 +82,7 @@ export default function drawSleet(): CardArt {
     background: [street, fillPath(raindrops, '#BDEBFF')],
     subject: [
       drawBoot({ x: 292, y: 500, scale: 1.2, rotationDeg: -5 }, '#D6336C', '#85164F'),
-      drawBoot({ x: 170, y: 540, scale: 1.3, rotationDeg: 2 }, '#FF5C8D', '#C2205F'),
+      nearBoot,
     ],
     foreground: [
       slush,
@@ -97,6 +98,14 @@ export default function drawSleet(): CardArt {
           [48, 370, 17],
         ],
         2.6,
+      ),
+    ],
+    silhouette: [
+      clipLayer(traceRect(0, 216, 500, 340), nearBoot),
+      drawSnowCrystals([[360, 190, 70]], 9),
+      fillPath(
+        traceDrip(340, 360, 20) + traceDrip(420, 400, 16) + traceDrip(160, 150, 18),
+        '#000000',
       ),
     ],
   };

@@ -92,5 +92,14 @@ export default function drawStarryNight(): CardArt {
     ],
     subject: [drawHaloedStars(), drawCypress()],
     foreground: drawHills({ seed: 2, y: 590, height: 12, fill: '#081230' }),
+    silhouette: [
+      drawCypress(),
+      strokePath(
+        traceSpiral({ center: [270, 270], radius: 108, startDeg: 0, turnCount: 2.5 }),
+        '#000000',
+        16,
+      ),
+      drawSparkles(HALOED_STARS.map(([x, y, radius]) => [x, y, radius * 1.4])),
+    ],
   };
 }

@@ -17,12 +17,14 @@ import {
   type Circle,
   type Layer,
   type Point,
+  type Transform,
 } from '@/art/drawing';
 import { traceLeaf } from '@/art/layers/plants';
 import { drawGlow, drawSparkles } from '@/art/layers/sky';
 
 import type { CardArt } from '../cardArt';
 
+const PLACEMENT: Transform = { x: 256, y: 318, rotationDeg: 18, scale: 1.12 };
 const SKIN_COLOR = '#C98655';
 const ARMS = 'M-26-48L-84-36L-140-62M26-48L86-30L142-44';
 
@@ -133,15 +135,16 @@ export default function drawSummerDay(): CardArt {
   ];
   return {
     background: [lake, drawWaterLilies()],
-    subject: transformLayer({ x: 256, y: 318, rotationDeg: 18, scale: 1.12 }, [
-      drawSwimRing(),
-      drawSwimmer(),
-    ]),
+    subject: transformLayer(PLACEMENT, [drawSwimRing(), drawSwimmer()]),
     foreground: drawSparkles([
       [210, 116, 15],
       [440, 240, 12],
       [64, 320, 11],
       [340, 510, 10],
+    ]),
+    silhouette: transformLayer(PLACEMENT, [
+      strokePath(traceCircle(0, 0, 129), '#000000', 8),
+      drawSwimmer(),
     ]),
   };
 }

@@ -49,7 +49,7 @@ function drawStormCloud(): Layer {
   );
   return [
     overshootingTop,
-    fillPath(anvil, createGradient(['#FFE3D0', [0.4, '#C99BD6'], '#6D5BB5'], [0.8, 0], [0.3, 1])),
+    fillPath(anvil, createGradient(['#FFE3D0', [0.4, '#C99BD6'], '#6D5BB5'])),
     fillPath(anvilStreaks, '#FFF1E655'),
     towers,
     base,

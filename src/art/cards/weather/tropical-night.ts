@@ -15,6 +15,7 @@ import {
   type Point,
   type Transform,
 } from '@/art/drawing';
+import { drawBuildingRow } from '@/art/layers/buildingRow';
 import { drawMoon } from '@/art/layers/moon';
 import { drawDots } from '@/art/layers/particles';
 import { traceLeaf } from '@/art/layers/plants';
@@ -92,6 +93,16 @@ export default function drawTropicalNight(): CardArt {
       drawStars({ seed: 7, count: 50, bounds: [0, 0, 500, 300] }),
       drawGlow({ x: 252, y: 206, radius: 140, color: '#FFE3C2' }),
       drawMoon({ x: 252, y: 206, radius: 38 }),
+      drawGlow({ x: 250, y: 440, radius: 260, radiusY: 130, color: '#FF9A4A', opacity: 0.9 }),
+      drawBuildingRow({
+        seed: 5,
+        y: 441,
+        height: 96,
+        count: 14,
+        roofPitch: 0,
+        fill: '#6B2A70',
+        windowColor: '#FFC878',
+      }),
       fillRect(0, 440, 500, 130, createGradient(['#5A2F85', '#1F2A66'])),
       drawWaterHighlights({ seed: 3, x: 252, y: 446, width: 180, height: 100, color: '#FFD9B888' }),
       fillPath(beach, createGradient(['#6B3560', PALM_COLOR])),

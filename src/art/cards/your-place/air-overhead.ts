@@ -1,111 +1,119 @@
 import {
   createGradient,
+  createRadialGradient,
   fillCircle,
   fillEllipse,
   fillPath,
   strokePath,
+  traceCircle,
   traceCircles,
   traceRect,
+  traceRepeated,
+  transformLayer,
   type Layer,
+  type Transform,
 } from '@/art/drawing';
-import { drawBillows } from '@/art/layers/billows';
-import { traceCloud } from '@/art/layers/clouds';
-import { drawExplorerChild } from '@/art/layers/explorerChild';
-import { drawDots } from '@/art/layers/particles';
+import { drawEyes } from '@/art/layers/eyes';
+import { traceLeaf } from '@/art/layers/plants';
 import { drawSky, drawStars } from '@/art/layers/sky';
 import { drawHills } from '@/art/layers/terrain';
-import { drawPines } from '@/art/layers/trees';
+import { drawWaterBeads } from '@/art/layers/water';
 
 import type { CardArt } from '../cardArt';
 
-function drawCloudElephant(): Layer {
-  const body = fillPath(
-    'M128 262C124 196 190 170 256 184C280 150 350 156 364 208Q372 240 392 228Q406 216 398 186Q410 170 424 182C442 240 408 282 356 270Q342 284 324 288L320 366Q298 376 276 366L270 324Q236 332 206 322L200 366Q176 376 154 366Q150 330 140 310Q128 290 128 262Z',
-    createGradient(['#FFFFFF', '#EAF3FF', '#9FB8EE'], [0.8, 0], [0.3, 1]),
-  );
-  const farLegs = fillPath(
-    traceRect(196, 300, 38, 64, 12) + traceRect(246, 300, 38, 64, 12),
-    '#8CA4E0',
-  );
-  const ear = fillPath(
-    'M304 190C262 160 226 200 242 246C254 286 296 282 306 244Z',
-    createGradient(['#A9BCF0', '#F9DCEB'], [0, 0], [1, 0]),
-  );
-  const tusk = fillPath('M346 258Q366 292 394 284Q370 278 360 254Z', '#FFE9B0');
-  const toenails = fillPath(
-    traceCircles([
-      [166, 364, 5],
-      [178, 366, 5],
-      [190, 364, 5],
-      [287, 364, 5],
-      [299, 366, 5],
-      [311, 364, 5],
+function drawCloudFish(transform: Transform): Layer {
+  const body = traceCircles([
+    [-30, 0, 24],
+    [0, -10, 30],
+    [30, 0, 25],
+    [2, 12, 24],
+  ]);
+  const tail = 'M-46 0Q-64-30-86-26Q-74 0-86 26Q-64 30-46 0Z';
+  return transformLayer(transform, [
+    fillPath(tail, '#DDEBFF'),
+    fillPath(body, createGradient(['#FFFFFF', '#C9DDFA'])),
+    fillCircle(36, -5, 4, '#2F54A8'),
+  ]);
+}
+
+/** A child in a diving helmet, on the floor of the ocean of air. */
+function drawDiver(): Layer {
+  const brass = createRadialGradient(['#FFF0B0', [0.5, '#F0A83D'], '#A8541E'], [0.35, 0.25], 0.8);
+  const limbs = 'M-18-70L-24-18M18-70L24-18M-34-128L-68-104-72-76M34-128L76-136 94-172';
+  const bootsAndBelt =
+    'M-58 0Q-58-26-30-26H-8V0ZM8 0V-26H30Q58-26 58 0Z' + traceRect(-42, -84, 84, 14, 4);
+  const helmet =
+    traceCircle(0, -208, 68) + traceRect(-78, -226, 156, 40, 10) + traceRect(-13, -288, 26, 20, 4);
+  const fringe = 'M-36-216Q-30-246 0-246T36-216Q10-220 0-232Q-12-218-36-216Z';
+  const smile = 'M-11-188q11 11 22 0';
+  return transformLayer({ x: 236, y: 560 }, [
+    strokePath(limbs, '#E04A34', 28),
+    fillPath(
+      traceRect(-42, -150, 84, 92, 22),
+      createGradient(['#FF7A4A', '#D63A34'], [0, 0], [1, 0]),
+    ),
+    fillPath(bootsAndBelt, '#2A2F5E'),
+    fillPath(
+      traceCircles([
+        [-72, -66, 14],
+        [99, -184, 14],
+      ]),
+      '#E8A878',
+    ),
+    fillEllipse(0, -144, 56, 20, brass),
+    fillPath(helmet, brass),
+    fillPath(traceCircle(0, -206, 46), '#17406B', { stroke: '#9A5420', strokeWidth: 8 }),
+    fillCircle(0, -204, 35, '#E8A878'),
+    fillPath(fringe, '#3A2020'),
+    drawEyes([
+      [-13, -208, 5],
+      [13, -208, 5],
     ]),
-    '#FFFFFF',
-  );
-  return [
-    farLegs,
-    strokePath('M132 246Q108 262 110 296', '#C4D4F7', 6),
-    body,
-    ear,
-    tusk,
-    toenails,
-    fillCircle(334, 212, 5, '#26306B'),
-    fillCircle(330, 236, 10, '#FF9FB866'),
-  ];
+    strokePath(smile, '#8A3428', 3),
+    strokePath(traceCircle(0, -206, 57), '#7A3F18', 5, { dashPattern: [0.1, 29.7] }),
+  ]);
 }
 
 export default function drawAirOverhead(): CardArt {
-  const airColumn = fillPath(
-    'M214 440L110 380V0H390V380L286 440Z',
-    createGradient(['#BFE9FF0D', '#D6F3FF59']),
-  );
-  const molecules = [
-    drawDots({ seed: 1, count: 24, bounds: [116, 40, 268, 200], color: '#FFFFFF80', maxRadius: 3 }),
-    drawDots({
-      seed: 2,
-      count: 70,
-      bounds: [116, 240, 268, 140],
-      color: '#FFFFFF80',
-      maxRadius: 3,
-    }),
-  ];
-  const cloudPlatform = drawBillows(
-    { seed: 3, from: [134, 392], to: [366, 392], radius: 27 },
-    '#FFFFFF',
-    '#B4CBF5',
-  );
-
+  const airSurface = `M-10 104${traceRepeated(4, () => 'q33-22 66 0t66 0')}`;
+  const lightShafts = 'M90 116h50L60 520H-30ZM220 116h40l10 404H170ZM350 116h50l120 404H410Z';
+  const kelp = traceRepeated(8, (index) => {
+    const angleDeg = index % 2 === 0 ? -125 : -55;
+    return (
+      traceLeaf([56, 570 - index * 18], 58 - index * 3, angleDeg) +
+      traceLeaf([448, 574 - index * 13], 50 - index * 3, angleDeg)
+    );
+  });
   return {
     background: [
-      drawSky([0, '#141A66'], [0.3, '#2F6FDC'], [0.62, '#7FD0F5'], [0.78, '#FFF0CF']),
-      drawStars({ seed: 21, count: 40, bounds: [0, 0, 500, 150] }),
-      airColumn,
-      strokePath('M110 380V0M390 380V0', '#FFFFFF73', 2, { dashPattern: [8, 9] }),
-      molecules,
-      fillPath(traceCloud(40, 470, 130) + traceCloud(460, 440, 120), '#FFFFFFA6'),
-      drawHills({ seed: 4, y: 550, height: 56, fill: '#7CC9A0' }),
-      drawPines({ seed: 4, fromX: 370, toX: 500, y: 572, height: 70, count: 4, fill: '#23805E' }),
-      fillEllipse(250, 680, 380, 126, createGradient(['#7FD05A', [0.5, '#14603E']])),
+      drawSky('#080A2E', '#2A2A80'),
+      drawStars({ seed: 5, count: 40, bounds: [0, 0, 500, 90] }),
+      fillPath(
+        `${airSurface}V700H-10Z`,
+        createGradient(['#1F4FC2', [0.35, '#3FA3F0'], [0.72, '#D1F3FA']]),
+      ),
+      strokePath(airSurface, '#A8E6FF', 5),
+      fillPath(lightShafts, createGradient(['#FFFFFF00', [0.1, '#FFFFFF33'], '#FFFFFF00'])),
+      drawHills({ seed: 3, y: 520, height: 50, fill: '#8FD1B8' }),
+      drawHills({ seed: 6, y: 550, height: 24, fill: createGradient(['#6FC263', '#14503F']) }),
+      fillPath(kelp, createGradient(['#3FB06A', '#0F6448'])),
+      fillEllipse(236, 560, 80, 9, '#0F403466'),
+      drawWaterBeads(
+        [
+          [240, 250, 9],
+          [258, 216, 13],
+          [238, 176, 10],
+          [260, 140, 16],
+        ],
+        '#1F4FC2',
+      ),
     ],
     subject: [
-      cloudPlatform,
-      drawCloudElephant(),
-      drawExplorerChild({
-        x: 250,
-        y: 560,
-        scale: 0.72,
-        coatColor: '#FF5A47',
-        hatColor: '#FFC531',
-        leftArm: [
-          [-42, -152],
-          [-42, -198],
-        ],
-        rightArm: [
-          [44, -152],
-          [44, -198],
-        ],
-      }),
+      drawCloudFish({ x: 122, y: 214, scale: 1.05, rotationDeg: -8 }),
+      drawCloudFish({ x: 388, y: 262, scale: 0.9, isMirrored: true }),
+      drawCloudFish({ x: 390, y: 164, scale: 0.5, isMirrored: true }),
+      drawCloudFish({ x: 80, y: 334, scale: 0.55 }),
+      drawDiver(),
     ],
   };
 }

@@ -6,6 +6,7 @@ import {
   fillPath,
   fillRect,
   strokePath,
+  traceArc,
   traceCircle,
   traceCircles,
   tracePolygon,
@@ -117,5 +118,16 @@ export default function drawEarthCentre(): CardArt {
       '#FFFFFF',
       3.5,
     ),
+    silhouette: [
+      drawDrillMachine(),
+      fillCircle(...CORE, 60, '#000000'),
+      strokePath(
+        [140, 220, 424]
+          .map((radius) => traceArc(CORE, radius, 180, 235) + traceArc(CORE, radius, 305, 360))
+          .join('') + traceArc(CORE, 424, 230, 310),
+        '#000000',
+        16,
+      ),
+    ],
   };
 }

@@ -2,115 +2,108 @@ import {
   createGradient,
   fillEllipse,
   fillPath,
-  fillRect,
   strokePath,
   traceCircle,
-  traceCircles,
   traceEllipse,
   traceLine,
   traceRect,
   traceRepeated,
   transformLayer,
   type Layer,
+  type Point,
 } from '@/art/drawing';
-import { drawExplorerChild } from '@/art/layers/explorerChild';
-import { drawGlow, drawSky } from '@/art/layers/sky';
+import { traceBillows } from '@/art/layers/billows';
+import { drawEyes } from '@/art/layers/eyes';
+import { drawGrassBlades, traceLeaf } from '@/art/layers/plants';
+import { drawSky, drawSun, traceRays } from '@/art/layers/sky';
+import { drawHills, drawRidge } from '@/art/layers/terrain';
 
 import type { CardArt } from '../cardArt';
 
-function drawPlaza(): Layer {
-  const joints =
-    traceRepeated(13, (index) => traceLine([index * 60 - 110, 230], [index * 130 - 530, 700])) +
-    traceRepeated(8, (index) => `M0 ${246 + index * 22 + index * index * 5}H500`);
-  const arches = traceRepeated(5, (index) => `M${index * 110 - 6} 230V140a36 36 0 0 1 72 0v90Z`);
-  const roofTiles = traceRepeated(21, (index) => traceRect(index * 25 - 6, 30, 23, 36, 10));
-  return [
-    drawSky([0, '#1B9AE0'], [0.1, '#8FDCFA']),
-    fillRect(0, 50, 500, 182, createGradient(['#D9B9B0', [0.25, '#FFF8E8'], '#FFEBC8'])),
-    fillPath(arches, createGradient(['#1F3F8F', '#4C9AD4'])),
-    fillPath(roofTiles, createGradient(['#F58A4E', '#C2482A'])),
-    fillRect(0, 230, 500, 470, createGradient(['#FFDFA0', '#F7A862', '#C9603C'])),
-    strokePath(joints, '#B4553033', 2),
-    drawGlow({ x: 260, y: 400, radius: 280, radiusY: 190, color: '#FFF6D0', opacity: 0.6 }),
-  ];
+const FEET: Point = [244, 484];
+
+function drawLlama(): Layer {
+  const fleece =
+    traceEllipse(-14, -124, 88, 50) +
+    traceBillows(
+      3,
+      [-88, -130, 24],
+      [-60, -92, 22],
+      [46, -92, 22],
+      [60, -150, 24],
+      [62, -240, 23],
+    ) +
+    traceRect(34, -262, 52, 140, 20) +
+    traceCircle(-108, -156, 17);
+  const farLegs = 'M-42-84L-38-6M24-84L20-6';
+  const nearLegs = 'M-70-90L-78-46-72-4M50-90L52-4';
+  const hooves = 'M-74-2h8M-40-4h8M18-4h8M50-2h8';
+  const ears = traceLeaf([48, -280], 58, -108, 16) + traceLeaf([72, -282], 56, -78, 16);
+  const blanket = 'M-62-172Q-20-182 22-170V-108H-62Z';
+  const blanketPattern = 'M-60-136l10-12 10 12 10-12 10 12 10-12 10 12 10-12 10 12';
+  const noseAndSmile = 'M110-266l5 4M112-250q-10 6-20-1';
+  return transformLayer({ x: FEET[0], y: FEET[1] }, [
+    strokePath(farLegs, '#C9A388', 17),
+    strokePath(nearLegs, '#EBD1B3', 19),
+    strokePath(hooves, '#5A3430', 11),
+    fillPath(ears, '#F5DDC2'),
+    fillPath(
+      fleece + traceCircle(62, -264, 32),
+      createGradient(['#FFFFFF', [0.65, '#FFF3DD'], '#DDB894']),
+    ),
+    fillEllipse(96, -257, 24, 18, '#F0D1B0'),
+    strokePath(noseAndSmile, '#6B3F34', 2.6),
+    drawEyes([[72, -270, 5.5]]),
+    fillPath(blanket, createGradient(['#F0407F', '#C21F5E'])),
+    strokePath(blanketPattern + traceLine([-60, -160], [20, -160]), '#FFD23D', 5),
+    strokePath(traceLine([-58, -106], [22, -106]), '#1FC2B8', 12, { dashPattern: [0.1, 15] }),
+  ]);
 }
 
-function drawOrangeTree(): Layer {
-  return [
-    fillEllipse(436, 280, 46, 11, '#6B3A6B66'),
-    strokePath('M420 240V180', '#6B3A22', 6),
-    fillPath('M396 232h48l-8 42h-32Z', createGradient(['#E8794A', '#A8402A'], [0, 0], [1, 0])),
-    fillPath(
-      traceCircles([
-        [420, 150, 40],
-        [392, 172, 26],
-        [448, 172, 27],
-      ]),
-      createGradient(['#8FD45A', '#1F7A4A']),
-    ),
-    fillPath(
-      traceCircles([
-        [404, 142, 6],
-        [436, 156, 6],
-        [388, 176, 6],
-        [420, 178, 6],
-        [456, 180, 6],
-      ]),
-      '#FF9F1C',
-    ),
-  ];
-}
-
+/** The llama's shadow, shortened to a quarter of its height, beside a ruler. */
 function drawShadow(): Layer {
-  const limbs = 'M-16 0L-11 60M16 0L11 60M-16 104L-48 112L-70 136M16 104L48 112L70 136';
-  const torsoAndHead =
-    'M-28 52H28L22 116H-22Z' + traceEllipse(0, 136, 25, 22) + traceCircle(-8, 162, 8);
-  return transformLayer({ x: 200, y: 404, rotationDeg: -26 }, [
-    strokePath(limbs, '#7A4468', 17),
-    fillPath(torsoAndHead, '#7A4468'),
+  const legs = [-82, -48, 10, 42].map((x) => traceRect(x, -2, 20, 28)).join('');
+  const bodyAndNeck =
+    traceEllipse(-14, 34, 98, 16) + traceEllipse(-110, 42, 17, 6) + traceRect(34, 32, 52, 36);
+  const head =
+    traceEllipse(74, 68, 46, 9) +
+    traceLeaf([48, 70], 24, 120, 12) +
+    traceLeaf([74, 70], 22, 70, 12);
+  const rulerMarks = traceRepeated(
+    8,
+    (index) => `M150 ${index * 11 + 6}h${index % 2 === 0 ? 13 : 8}`,
+  );
+  return transformLayer({ x: FEET[0], y: FEET[1] }, [
+    fillPath(legs + bodyAndNeck + head, '#6B2F55'),
+    fillPath(traceRect(148, 0, 26, 90, 3), '#FFFBEB'),
+    strokePath(rulerMarks, '#C21F5E', 2.5),
   ]);
 }
 
 export default function drawNoonShadow(): CardArt {
-  const chalkRuler = transformLayer(
-    { x: 310, y: 376, rotationDeg: -26 },
-    strokePath(
-      'M0 0V168M-14 0H14M-14 168H14' + traceRepeated(7, (index) => `M0 ${21 + index * 21}h10`),
-      '#FFFFFF',
-      4.5,
-    ),
-  );
-  const chalks = [
-    strokePath('M410 480l26-12', '#35B6E8', 9),
-    strokePath('M418 502l28 4', '#FF6FA0', 9),
-  ];
-
   return {
     background: [
-      drawPlaza(),
-      drawOrangeTree(),
-      chalkRuler,
-      chalks,
-      drawGlow({ x: 150, y: 0, radius: 260, color: '#FFFBE0', opacity: 0.9 }),
-    ],
-    subject: [
-      drawShadow(),
-      drawExplorerChild({
-        x: 196,
-        y: 412,
-        scale: 1.35,
-        coatColor: '#14B8A6',
-        hatColor: '#F43F5E',
-        skinColor: '#C98A5E',
-        leftArm: [
-          [-44, -128],
-          [-64, -152],
-        ],
-        rightArm: [
-          [44, -128],
-          [64, -152],
-        ],
+      drawSky('#0F5FC2', [0.4, '#4FB0EB'], [0.62, '#CFF0F5']),
+      fillPath(traceRays([220, 106], 620, 16), '#FFFFFF14'),
+      drawSun({ x: 220, y: 106, radius: 44 }),
+      drawRidge({
+        seed: 5,
+        y: 430,
+        height: 100,
+        fill: createGradient(['#FFFFFF', [0.12, '#9AA3DB'], [0.3, '#7F8AC9']]),
       }),
+      drawHills({
+        seed: 2,
+        y: 436,
+        height: 26,
+        fill: createGradient(['#FFD58A', [0.6, '#F0A05A'], '#8A3F3A']),
+      }),
+      drawShadow(),
+    ],
+    subject: drawLlama(),
+    foreground: [
+      drawGrassBlades({ seed: 2, count: 16, bounds: [20, 500, 44, 8], height: 50 }, '#B8782E'),
+      drawGrassBlades({ seed: 5, count: 16, bounds: [440, 462, 40, 8], height: 36 }, '#B8782E'),
     ],
   };
 }

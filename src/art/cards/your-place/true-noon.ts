@@ -46,13 +46,7 @@ function drawSundial(): Layer {
     pedestal,
     slab,
     fillEllipse(250, 366, 194, 84, '#FFF8E6'),
-    fillEllipse(
-      250,
-      364,
-      172,
-      72,
-      createGradient(['#FFF0A8', '#E8AE3E', '#B9702A'], [1, 0], [0, 1]),
-    ),
+    fillEllipse(250, 364, 172, 72, createGradient(['#FFF0A8', '#E8AE3E', '#B9702A'])),
     strokePath(
       hourLines + traceEllipse(250, 364, 160, 66) + traceEllipse(250, 362, 128, 51),
       '#7A4418',

@@ -1,108 +1,104 @@
 import {
   createGradient,
-  createRadialGradient,
+  fillEllipse,
   fillPath,
   strokePath,
-  traceCircle,
+  traceCircles,
   traceEllipse,
-  traceRect,
   transformLayer,
   type Layer,
 } from '@/art/drawing';
 import { drawBuildingRow } from '@/art/layers/buildingRow';
-import { drawMoon } from '@/art/layers/moon';
-import { traceLeaf } from '@/art/layers/plants';
+import { drawCloudStreaks } from '@/art/layers/clouds';
+import { drawEyes } from '@/art/layers/eyes';
+import { drawMirroredPair } from '@/art/layers/mirroring';
+import { drawRimLitShape } from '@/art/layers/rimLight';
 import { drawGlow, drawSky, drawSparkles, drawStars } from '@/art/layers/sky';
-import { traceDrip } from '@/art/layers/water';
+import { drawHills } from '@/art/layers/terrain';
+import { traceForkedBranch } from '@/art/layers/trees';
 
 import type { CardArt } from '../cardArt';
 
-const IRON = '#1A1238';
-
-function drawLantern(): Layer {
-  const bracket = strokePath(
-    'M0 130H210Q246 130 246 104Q244 86 226 90Q214 98 226 108M0 226Q90 220 110 160Q112 138 90 140Q72 150 88 166M180 130V166',
-    IRON,
-    8,
-  );
-  const glass = 'M122 232H238L216 350H144Z';
-  const cap = fillPath(
-    'M108 234Q150 212 164 178H196Q210 212 252 234ZM138 348H222L206 368H190L180 392L170 368H154Z' +
-      traceCircle(180, 172, 11),
-    IRON,
-  );
-  return [
-    bracket,
-    drawGlow({ x: 180, y: 292, radius: 190, color: '#FFC46B', opacity: 0.75 }),
-    fillPath(glass, createRadialGradient(['#FFFFFF', '#FFE58A', '#FF9F3D'], [0.5, 0.55], 0.65)),
-    fillPath(traceDrip(180, 308, 13), '#FFFFFF'),
-    strokePath(`${glass}M154 232L162 350M206 232L198 350`, IRON, 5),
-    cap,
-  ];
-}
-
-function drawRoofCat(): Layer {
-  const cat =
-    'M346 470C330 440 346 410 362 398Q350 388 353 372L351 348L368 361Q376 358 384 361L400 348L399 374Q401 388 391 398C410 416 418 446 404 470Z';
-  return [
+function drawBat(): Layer {
+  const wing = 'M20-20Q60-24 92-84Q170-84 218-8Q180-22 164 26Q130 0 104 52Q66 26 22 62Z';
+  const fingerBones =
+    'M22-16Q62-22 92-84Q170-84 218-8M92-84Q146-44 164 26M92-84Q108-20 104 52M92-84l-4-14';
+  const ear = 'M8-70Q18-112 48-122Q58-84 36-54Z';
+  const foot = 'M12 66l6 24m-5 4l5-4 6 3';
+  const smile = 'M-11-30q11 10 22 0';
+  return transformLayer({ x: 250, y: 290, rotationDeg: -12, scale: 1.02 }, [
+    drawMirroredPair(0, [
+      fillPath(wing, createGradient(['#3F2370', '#A83F80', '#F5785E'])),
+      strokePath(fingerBones + foot, '#24164A', 5.5),
+      fillPath(ear, '#E889A0', { stroke: '#3A2760', strokeWidth: 8 }),
+    ]),
+    drawRimLitShape({
+      pathData: traceEllipse(0, 22, 36, 54),
+      fill: '#3A2760',
+      rimColor: '#FFB07A',
+      shadowOffset: [0, -4],
+    }),
+    fillEllipse(0, 22, 21, 34, createGradient(['#B88FB8', '#7A5490'])),
+    fillEllipse(0, -46, 42, 36, createGradient(['#4A3478', '#6B4A8F'])),
     fillPath(
-      traceRect(334, 480, 84, 90) + traceRect(326, 468, 100, 16, 3),
-      createGradient(['#6B3050', '#24163F'], [0, 0], [1, 0]),
+      traceCircles([
+        [-17, -52, 11],
+        [17, -52, 11],
+      ]),
+      '#FFF0D6',
     ),
-    strokePath('M402 464Q446 466 440 430Q436 412 450 406', IRON, 9),
-    transformLayer({ x: -2.5, y: -1 }, fillPath(cat, '#FFC98A')),
-    fillPath(cat, IRON),
-    fillPath(traceEllipse(364, 378, 3.5, 4.5) + traceEllipse(381, 378, 3.5, 4.5), '#FFE36B'),
-  ];
+    drawEyes([
+      [-15, -52, 7.5],
+      [19, -52, 7.5],
+    ]),
+    fillEllipse(0, -38, 6, 4, '#F5A0B0'),
+    strokePath(smile, '#FFE0D6', 2.5),
+  ]);
 }
 
 export default function drawYourTwilight(): CardArt {
-  const nearRoof = fillPath('M0 620L250 540H500V700H0Z', createGradient(['#2C1A4A', '#120C2A']));
-  const moths = fillPath(
-    traceLeaf([274, 270], 14, -60) +
-      traceLeaf([274, 270], 14, 10) +
-      traceLeaf([92, 318], 12, 200) +
-      traceLeaf([92, 318], 12, 260),
-    '#FFF0C2',
-  );
-
+  const fireflies = traceCircles([
+    [70, 470, 3],
+    [150, 520, 2.5],
+    [330, 486, 3],
+    [440, 530, 2.5],
+    [400, 430, 2],
+  ]);
   return {
     background: [
       drawSky(
-        [0, '#111A5C'],
-        [0.3, '#3A3FA8'],
-        [0.52, '#B45CA8'],
-        [0.66, '#FF8F6B'],
-        [0.76, '#FFD98A'],
+        '#141C66',
+        [0.25, '#4A5AC2'],
+        [0.48, '#B88AD1'],
+        [0.64, '#FFA88F'],
+        [0.76, '#FFDD8A'],
       ),
-      drawStars({ seed: 17, count: 44, bounds: [0, 0, 500, 260] }),
-      drawSparkles([[336, 236, 11]]),
-      drawMoon({
-        x: 404,
-        y: 160,
-        radius: 28,
-        phaseDeg: 48,
-        rotationDeg: 65,
-        shadowColor: '#5A5FC0',
-      }),
+      drawStars({ seed: 15, count: 40, bounds: [0, 0, 500, 170] }),
+      drawSparkles([[96, 120, 13]]),
+      drawGlow({ x: 250, y: 540, radius: 280, radiusY: 150, color: '#FFF0B0', opacity: 0.9 }),
+      drawCloudStreaks(
+        [
+          [90, 424, 120],
+          [420, 390, 100],
+          [390, 130, 80],
+        ],
+        '#FFC9C299',
+      ),
+      drawHills({ seed: 4, y: 540, height: 50, fill: '#C9668A' }),
       drawBuildingRow({
-        seed: 3,
-        y: 560,
-        height: 84,
+        seed: 6,
+        y: 590,
+        height: 70,
         count: 9,
-        fill: '#8A4682',
-        windowColor: '#FFD98A',
+        fill: '#5E3070',
+        windowColor: '#FFD97A',
       }),
-      drawBuildingRow({
-        seed: 8,
-        y: 630,
-        height: 116,
-        count: 6,
-        fill: '#452566',
-        windowColor: '#FFC95A',
-      }),
+      [1, 3, 5].map((forkCount) =>
+        strokePath(traceForkedBranch([56, 600], 54, -88, forkCount), '#24164A', 12 - forkCount * 2),
+      ),
+      drawHills({ seed: 7, y: 596, height: 22, fill: '#24164A' }),
+      fillPath(fireflies, '#FFFBC2', { stroke: '#FFF08A55', strokeWidth: 9 }),
     ],
-    subject: [drawLantern(), drawRoofCat()],
-    foreground: [nearRoof, moths],
+    subject: drawBat(),
   };
 }
