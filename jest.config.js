@@ -37,7 +37,7 @@ module.exports = {
     logicProject,
     createPlatformProject('ios'),
     // The screens share their code, so their detailed cases run once. The acceptance tests run twice.
-    createPlatformProject('android', ['<rootDir>/test/screens/']),
+    createPlatformProject('android', ['<rootDir>/test/screens']),
   ],
   // The default reserves one core, which leaves a single worker on two cores.
   maxWorkers: '100%',

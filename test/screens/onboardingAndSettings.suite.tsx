@@ -3,7 +3,6 @@ import { act, screen } from '@testing-library/react-native';
 import { buildDeviceLocale, buildOwnedCard, HAMBURG } from '../builders';
 import {
   advanceTimers,
-  openTab,
   pressButton,
   pressControl,
   renderApp,

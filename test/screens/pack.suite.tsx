@@ -12,7 +12,6 @@ import { buildOwnedCard, HAMBURG, HOARFROST_CARD, TROMSO } from '../builders';
 import { createFakeDevice, launchRuntime, type DeviceOptions } from '../fakeDevice';
 import { advanceTimers, launchApp, pressButton, pressControl, restartApp } from '../renderApp';
 import {
-  CAPTURE_MS,
   EMBOSS_MS,
   getEmbossOpacity,
   PACK_URL,
