@@ -36,6 +36,14 @@ export function useUpcomingSkyEvents(): SkyEvent[] | null {
   return useSkyEvents(addDays(useToday(), -1), LISTED_DAY_COUNT + 1);
 }
 
+/** Returns the events of yesterday and today, in the first render if they are cached. */
+export function useCurrentNightEvents(): SkyEvent[] | null {
+  const yesterday = addDays(useToday(), -1);
+  const cachedEvents = getEventCache(usePlace()).readEvents(yesterday, 2);
+  const computedEvents = useSkyEvents(yesterday, 2);
+  return cachedEvents ?? computedEvents;
+}
+
 /** Returns the event as seen from the current place. `date` must be a valid date. */
 export function useSkyEvent(eventId: string, date: IsoDate): SkyEvent | 'loading' | 'notFound' {
   const cachedEvents = getEventCache(usePlace()).readEvents(date, 1);

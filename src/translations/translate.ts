@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 
 import type { Language } from '@/domain/locale/locale';
+import { memoize } from '@/domain/memoize';
 
 import { DE_MESSAGES } from './de';
 import { EN_MESSAGES } from './en';
@@ -28,5 +29,9 @@ export function createTranslate(language: Language): Translate {
     // React Native renders strings as text, so HTML escaping would be displayed literally.
     interpolation: { escapeValue: false },
   });
-  return (key, values) => i18n.t(key, { count: values?.count as number, replace: values });
+  const translateConstant = memoize((key: MessageKey) => i18n.t(key));
+  return (key, values) =>
+    values
+      ? i18n.t(key, { count: values.count as number, replace: values })
+      : translateConstant(key);
 }

@@ -35,6 +35,8 @@ async function runPlaceSteps(runtime: Runtime, trigger: JobTrigger): Promise<unk
   const errors = await runSteps(runtime, [
     () => refreshForecast(runtime, trigger === 'userRefresh'),
   ]);
+  // The forecast is drawn before the pack is built.
+  await runtime.services.yieldToEventLoop();
   // The run for the new place builds the pack, after its own forecast has arrived.
   if (place.getState()?.id !== placeId) return errors;
   return [...errors, ...(await runSteps(runtime, [prepareDailyPack, ...PUBLISH_STEPS]))];

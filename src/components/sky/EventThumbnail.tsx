@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { CARD_HEIGHT, CARD_WIDTH } from '@/art/cards/cardArt';
 import { getCard } from '@/domain/cards/catalogue';
 import type { SkyEvent } from '@/domain/sky/skyEvent';
+import { useTheme } from '@/hooks/useTheme';
 import { radii } from '@/styles/tokens';
 
 import { CardIllustration } from '../card/CardIllustration';
+import { StaggeredMount } from '../cardGrid/StaggeredMount';
 
 export const EVENT_THUMBNAIL_SIZE = 64;
 
@@ -16,11 +18,14 @@ const SCALE = EVENT_THUMBNAIL_SIZE / CARD_WIDTH;
 const CROP_TOP = 55;
 
 export function EventThumbnail({ event }: { event: SkyEvent }): ReactElement {
+  const { colors } = useTheme();
   return (
-    <View style={styles.thumbnail}>
-      <View style={styles.illustration}>
-        <CardIllustration artRef={getCard(event.cardTemplateId).artRef} />
-      </View>
+    <View style={[styles.thumbnail, { backgroundColor: colors.inset }]}>
+      <StaggeredMount>
+        <View style={styles.illustration}>
+          <CardIllustration artRef={getCard(event.cardTemplateId).artRef} />
+        </View>
+      </StaggeredMount>
     </View>
   );
 }

@@ -17,8 +17,12 @@ export type PolarPeriod = 'polarDay' | 'polarNight';
 export type SunStatus =
   { kind: (typeof SUN_EVENT_KINDS)[number]; time: EpochMs } | { kind: PolarPeriod | 'unknown' };
 
+export function isDaylightAltitude(sunAltitudeDeg: number): boolean {
+  return sunAltitudeDeg > MIN_DAYLIGHT_ALTITUDE_DEG;
+}
+
 export function isDaylight(place: Coordinates, time: EpochMs): boolean {
-  return getSunPosition(place, time).altitudeDeg > MIN_DAYLIGHT_ALTITUDE_DEG;
+  return isDaylightAltitude(getSunPosition(place, time).altitudeDeg);
 }
 
 /** Returns the entries of `hours`, all on `date`, at whose midpoint the Sun is up. */

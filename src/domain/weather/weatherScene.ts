@@ -11,15 +11,19 @@ import { findHour, getWeatherAt } from './weatherAt';
 /** A season stands for its vegetation, without frost or snow. */
 export type GroundCover = SeasonName | 'frost' | 'snow';
 
-/** Everything that a picture of the sky and landscape at one instant depends on. */
-export interface WeatherScene {
+/** A scene without the Moon, whose position costs twice as much as the rest. */
+export interface MoonlessScene {
   condition: WeatherCondition;
   sunAltitudeDeg: number;
+  groundCover: GroundCover;
+}
+
+/** Everything that a picture of the sky and landscape at one instant depends on. */
+export interface WeatherScene extends MoonlessScene {
   moonAltitudeDeg: number;
   /** As returned by `getMoonPhaseDeg`. */
   moonPhaseDeg: number;
   isSouthern: boolean;
-  groundCover: GroundCover;
 }
 
 const MIN_SNOW_DEPTH_CM = 1;
@@ -47,18 +51,28 @@ function getGroundCover(cache: ForecastCache | null, place: Place, time: EpochMs
 }
 
 /** The condition is `unknown` if `cache` is `null` or does not cover `time`. */
+export function getMoonlessScene(
+  cache: ForecastCache | null,
+  place: Place,
+  time: EpochMs,
+): MoonlessScene {
+  const weather = cache && getWeatherAt(cache, time);
+  return {
+    condition: getWeatherCondition(weather?.code),
+    sunAltitudeDeg: getSunPosition(place, time).altitudeDeg,
+    groundCover: getGroundCover(cache, place, time),
+  };
+}
+
 export function getWeatherScene(
   cache: ForecastCache | null,
   place: Place,
   time: EpochMs,
 ): WeatherScene {
-  const weather = cache && getWeatherAt(cache, time);
   return {
-    condition: getWeatherCondition(weather?.code),
-    sunAltitudeDeg: getSunPosition(place, time).altitudeDeg,
+    ...getMoonlessScene(cache, place, time),
     moonAltitudeDeg: getMoonPosition(place, time).altitudeDeg,
     moonPhaseDeg: getMoonPhaseDeg(time),
     isSouthern: isSouthernHemisphere(place),
-    groundCover: getGroundCover(cache, place, time),
   };
 }

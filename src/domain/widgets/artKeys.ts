@@ -2,7 +2,7 @@
 import type { WeatherCondition } from '../weather/conditions';
 import type { Expression } from '../weather/expression';
 import type { Outfit } from '../weather/outfit';
-import type { WeatherScene } from '../weather/weatherScene';
+import type { MoonlessScene } from '../weather/weatherScene';
 
 export const SCENE_SUN_ALTITUDES_DEG = { day: 25, lowSun: 1, night: -16 };
 
@@ -28,10 +28,7 @@ export interface SceneVariant extends Pick<WeatherScene, 'condition' | 'groundCo
 }
 
 /** Returns the variant that is closest to `scene`. */
-export function getSceneVariant(
-  scene: Pick<WeatherScene, 'condition' | 'groundCover' | 'sunAltitudeDeg'>,
-  isDay: boolean,
-): SceneVariant {
+export function getSceneVariant(scene: MoonlessScene, isDay: boolean): SceneVariant {
   const { condition, groundCover, sunAltitudeDeg } = scene;
   const isSunLow = sunAltitudeDeg < MIN_DAY_ALTITUDE_DEG && LOW_SUN_CONDITIONS.includes(condition);
   const dayLighting = isSunLow ? 'lowSun' : 'day';

@@ -5,7 +5,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { layoutStyles } from '@/components/layoutStyles';
 import { EventSkeleton } from '@/components/sky/EventSkeleton';
 import type { SkyEvent } from '@/domain/sky/skyEvent';
-import { findCloudOutlook } from '@/domain/skyView/cloudOutlook';
 import { canSetReminder, groupEvents, type EventSection } from '@/domain/skyView/eventList';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useForecast } from '@/state/useForecast';
@@ -63,7 +62,7 @@ export function EventList({ onToggleReminder }: EventListProps): ReactElement {
         event={item}
         today={today}
         timezone={timezone}
-        outlook={findCloudOutlook(item, forecast)}
+        forecast={forecast}
         bringsNewCard={newCardDates.has(item.id)}
         hasBell={canSetReminder(item, now)}
         fireAt={reminders.find(({ eventId }) => eventId === item.id)?.fireAt}
@@ -77,11 +76,11 @@ export function EventList({ onToggleReminder }: EventListProps): ReactElement {
       ref={listRef}
       data={sections.flatMap((section) => [section, ...section.events])}
       renderItem={renderItem}
-      ListHeaderComponent={<SkyListHeader events={events} />}
+      ListHeaderComponent={SkyListHeader}
       ListEmptyComponent={LoadingRows}
       initialNumToRender={7}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={3}
       style={layoutStyles.fill}
       contentContainerStyle={[layoutStyles.column, styles.content]}
     />

@@ -11,9 +11,10 @@ import { NightTheme } from '@/components/sky/NightTheme';
 import { Surface } from '@/components/Surface';
 import { Touchable } from '@/components/Touchable';
 import type { SkyEvent } from '@/domain/sky/skyEvent';
-import type { CloudOutlook } from '@/domain/skyView/cloudOutlook';
+import { findCloudOutlook } from '@/domain/skyView/cloudOutlook';
 import { getEventDate } from '@/domain/skyView/eventList';
 import type { EpochMs } from '@/domain/time';
+import type { ForecastCache } from '@/domain/weather/forecast';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/styles/tokens';
@@ -31,7 +32,7 @@ const HIGHLIGHT_COLORS = ['#2B1D73', '#0E1745'] as const;
 
 interface EventRowProps extends LocalCalendar {
   event: SkyEvent;
-  outlook: CloudOutlook | undefined;
+  forecast: ForecastCache | null;
   bringsNewCard: boolean;
   hasBell: boolean;
   /** Absent without a reminder. */
@@ -40,7 +41,7 @@ interface EventRowProps extends LocalCalendar {
 }
 
 export const EventRow = memo(function EventRow(props: EventRowProps): ReactElement {
-  const { event, outlook, bringsNewCard, hasBell, fireAt, today, timezone } = props;
+  const { event, forecast, bringsNewCard, hasBell, fireAt, today, timezone } = props;
   const localizer = useLocalizer();
   const { t } = localizer;
   const { isLargeText } = useDisplay();
@@ -49,7 +50,7 @@ export const EventRow = memo(function EventRow(props: EventRowProps): ReactEleme
   const isHighlight = event.significance === 'major' && event.visibleHere;
   const name = formatEventName(localizer, event);
   const timing = formatEventTiming(localizer, event, { today, timezone });
-  const pills = listEventPills(t, event, outlook);
+  const pills = listEventPills(t, event, findCloudOutlook(event, forecast));
   if (hasBell && fireAt !== undefined) {
     const time = formatNearbyTime(localizer, fireAt, getEventDate(event, timezone), timezone);
     pills.push({ text: t('sky.reminder.firesAt', { time }), icon: 'notifications', tone: 'info' });

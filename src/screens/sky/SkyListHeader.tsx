@@ -1,11 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
 import { StaleOutlookNotice } from '@/components/sky/StaleOutlookNotice';
 import { isPending } from '@/domain/reminders/reminder';
-import type { SkyEvent } from '@/domain/sky/skyEvent';
 import { useContentWidth } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useForecast } from '@/state/useForecast';
@@ -14,16 +13,18 @@ import { usePermissions } from '@/state/usePermissions';
 import { usePlace } from '@/state/usePlace';
 import { useReminders } from '@/state/useReminders';
 import { useOpenSystemSettings } from '@/state/useSettings';
+import { useCurrentNightEvents } from '@/state/useSkyEvents';
 import { radii, spacing } from '@/styles/tokens';
 
 import { estimateTonightCardHeight, TonightCard } from './TonightCard';
 
 /** The featured card, and notices that apply to every row. */
-export function SkyListHeader({ events }: { events: SkyEvent[] | null }): ReactElement {
+export const SkyListHeader = memo(function SkyListHeader(): ReactElement {
   const { t } = useLocalizer();
   const width = useContentWidth();
   const { timezone } = usePlace();
   const now = useNow();
+  const events = useCurrentNightEvents();
   const forecast = useForecast();
   const hasPendingReminder = useReminders().some((reminder) => isPending(reminder, now));
   const areNotificationsDenied = usePermissions()?.notifications === 'denied';
@@ -47,7 +48,7 @@ export function SkyListHeader({ events }: { events: SkyEvent[] | null }): ReactE
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },

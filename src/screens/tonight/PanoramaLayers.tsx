@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 
 import { DrawingView } from '@/art/DrawingView';
 import { createFullPanorama, drawPanoramaTile, TILE_COUNT } from '@/art/skyView/panorama';
@@ -24,6 +24,21 @@ function groupLabelsByTile(labels: SkyLabel[], tileWidth: number): SkyLabel[][] 
   );
 }
 
+interface TilePictureProps {
+  scene: SkyScene;
+  height: number;
+  tileIndex: number;
+}
+
+const TilePicture = memo(function TilePicture({
+  scene,
+  height,
+  tileIndex,
+}: TilePictureProps): ReactElement {
+  const drawing = drawPanoramaTile(scene, height, tileIndex);
+  return <DrawingView drawing={drawing} width={drawing.width} height={height} />;
+});
+
 /** The labels are a second layer of tiles, because a label can extend over the next drawing. */
 export function PanoramaLayers({
   scene,
@@ -32,10 +47,6 @@ export function PanoramaLayers({
   const { height } = geometry;
   const { t } = useLocalizer();
   const { fontScale } = useDisplay();
-  const drawings = useMemo(
-    () => TILE_INDEXES.map((tileIndex) => drawPanoramaTile(scene, height, tileIndex)),
-    [scene, height],
-  );
   const labelGroups = useMemo(() => {
     const view = createFullPanorama(scene, height);
     return groupLabelsByTile(
@@ -46,9 +57,9 @@ export function PanoramaLayers({
 
   return (
     <>
-      {drawings.map((drawing, tileIndex) => (
+      {TILE_INDEXES.map((tileIndex) => (
         <PanoramaTile key={tileIndex} tileIndex={tileIndex} {...geometry}>
-          <DrawingView drawing={drawing} width={drawing.width} height={height} />
+          <TilePicture scene={scene} height={height} tileIndex={tileIndex} />
         </PanoramaTile>
       ))}
       {labelGroups.map((labels, tileIndex) => (

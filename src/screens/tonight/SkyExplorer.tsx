@@ -80,7 +80,13 @@ export function SkyExplorer(): ReactElement {
     <>
       <ScrollView style={layoutStyles.fill} contentContainerStyle={styles.content}>
         <View style={styles.panorama}>
-          <Panorama {...size} scene={scene} azimuthDeg={azimuthDeg} onSelectBody={selectBody} />
+          <Panorama
+            {...size}
+            scene={scene}
+            azimuthDeg={azimuthDeg}
+            initialAzimuthDeg={initialAzimuthDeg}
+            onSelectBody={selectBody}
+          />
         </View>
         <TurnControls
           azimuthDeg={azimuthDeg}

@@ -3,9 +3,9 @@ import { getLocalDate, type EpochMs } from '@/domain/time';
 import { getConditionMessageKey } from '@/domain/weather/conditionLabel';
 import { getWeatherCondition } from '@/domain/weather/conditions';
 import { isStale, type ForecastCache } from '@/domain/weather/forecast';
-import { isDaylight } from '@/domain/weather/sunTimes';
+import { isDaylight, isDaylightAltitude } from '@/domain/weather/sunTimes';
 import { getUpcomingHours, getWeatherAt } from '@/domain/weather/weatherAt';
-import { getWeatherScene } from '@/domain/weather/weatherScene';
+import { getMoonlessScene } from '@/domain/weather/weatherScene';
 import { getSceneKey, getSceneVariant, getSymbolKey } from '@/domain/widgets/artKeys';
 import { getConditionSymbol } from '@/domain/widgets/systemSymbols';
 import type { HourColumn, WeatherContent, WidgetSnapshot } from '@/domain/widgets/widgetSnapshot';
@@ -55,8 +55,8 @@ function createWeatherContent(
   const weather = getWeatherAt(forecast, time);
   if (!weather) return null;
 
-  const scene = getWeatherScene(forecast, place, time);
-  const isDay = isDaylight(place, time);
+  const scene = getMoonlessScene(forecast, place, time);
+  const isDay = isDaylightAltitude(scene.sunAltitudeDeg);
   const today = getLocalDate(time, place.timezone);
   const day = forecast.daily.find(({ date }) => date === today);
   const extremes = day && { max: formatTemperature(day.max), min: formatTemperature(day.min) };
