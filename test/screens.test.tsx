@@ -5,13 +5,16 @@
 beforeEach(() => jest.clearAllMocks());
 
 describe.each([
-  ['Onboarding and Settings', './screens/onboardingAndSettings.suite'],
+  ['Onboarding', './screens/onboarding.suite'],
+  ['Settings', './screens/settings.suite'],
   ['Today', './screens/today.suite'],
   ['Pack', './screens/pack.suite'],
   ['Card detail', './screens/cardDetail.suite'],
   ['Album', './screens/album.suite'],
+  ['Season book', './screens/seasonBook.suite'],
   ['Sky', './screens/sky.suite'],
-  ['Explainer and Fact', './screens/explainersAndFacts.suite'],
+  ['Explainer', './screens/explainer.suite'],
+  ['Fact', './screens/fact.suite'],
   ['Recovery', './screens/recovery.suite'],
   ['Links', './screens/links.suite'],
 ])('%s', (_, modulePath) => {

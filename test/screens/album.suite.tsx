@@ -1,37 +1,24 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, FlatList, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { ART_MODULE_LOADERS } from '@/art/cards/artIndex';
 import { CARDS } from '@/domain/cards/catalogue';
 import { CardDetailScreen } from '@/screens/cardDetail/CardDetailScreen';
 
-import { buildOwnedCard, DENVER, SYDNEY } from '../builders';
+import { buildOwnedCard, DENVER, HOARFROST_CARD } from '../builders';
+import { advanceTimers, openTab, pressButton, renderApp, typeSearchText } from '../renderApp';
 import {
-  advanceTimers,
-  openTab,
-  pressButton,
-  pressControl,
-  renderApp,
-  setTime,
-  typeSearchText,
-} from '../renderApp';
+  getButton,
+  MISSING_CARD_PATTERN,
+  registerPhoneWindow,
+  scrollGrid,
+  selectOption,
+} from './cardGrid';
 
-const DEFAULT_WINDOW = Dimensions.get('window');
 const SHEET_DURATION_MS = 500;
-const WHOLE_PAGE_HEIGHT = 4000;
-const MISSING_CARD_PATTERN = /not found yet$/;
 
 const renderAlbum = (options = {}) => renderApp({ url: 'skyfolio://album', ...options });
-const renderSeasonBook = (options = {}) => renderApp({ url: 'skyfolio://season', ...options });
-const buildHoarfrost = (overrides = {}) =>
-  buildOwnedCard({ templateId: 'hoarfrost', ...overrides });
-const getButton = (name) => screen.getByRole('button', { name });
 const getCardDetailParams = () => screen.UNSAFE_getByType(CardDetailScreen).props.route.params;
-
-async function selectOption(buttonName, optionName) {
-  await pressButton(buttonName);
-  await pressControl('radio', optionName);
-}
 
 async function searchAlbum(text) {
   await pressButton('Search cards');
@@ -43,32 +30,12 @@ async function openSilhouette(title) {
   await pressButton(new RegExp(`^${title}, card`));
 }
 
-/** Sends the layout and scroll events of a native list. */
-async function scrollGrid(offset, viewportHeight = 600) {
-  const heading = screen.getAllByRole('heading', { name: /found$/ })[0];
-  const layoutMeasurement = { width: 392, height: viewportHeight };
-  const contentSize = { width: 392, height: 15_000 };
-  fireEvent(heading, 'contentSizeChange', contentSize.width, contentSize.height);
-  fireEvent.scroll(heading, {
-    nativeEvent: { contentOffset: { x: 0, y: offset }, contentSize, layoutMeasurement },
-  });
-  await advanceTimers(100);
-}
+registerPhoneWindow();
 
-/** The virtualized list mounts one batch of rows in each render. */
-async function mountWholePage() {
-  await scrollGrid(0, WHOLE_PAGE_HEIGHT);
-  for (let batchIndex = 0; batchIndex < 6; batchIndex++) await advanceTimers(100);
-}
-
-beforeAll(() => Dimensions.set({ window: { width: 392, height: 844, scale: 3, fontScale: 1 } }));
-
-afterAll(() => Dimensions.set({ window: DEFAULT_WINDOW }));
-
-describe('album', () => {
+describe('grid', () => {
   it('shows the overall progress and that of a theme', async () => {
     await renderAlbum({
-      ownedCards: [buildOwnedCard({ templateId: CARDS[0].id }), buildHoarfrost()],
+      ownedCards: [buildOwnedCard({ templateId: CARDS[0].id }), HOARFROST_CARD],
     });
 
     expect(screen.getByText('2 of 240 cards found')).toBeOnTheScreen();
@@ -113,7 +80,7 @@ describe('album', () => {
   });
 });
 
-describe('album scrolling', () => {
+describe('scrolling', () => {
   it('builds no art for a card far below the viewport', async () => {
     const loadFirstArt = jest.spyOn(ART_MODULE_LOADERS, CARDS[0].artRef);
     const loadDistantArt = jest.spyOn(ART_MODULE_LOADERS, 'weather/hoarfrost');
@@ -156,7 +123,7 @@ describe('album scrolling', () => {
   });
 });
 
-describe('album filters', () => {
+describe('filters', () => {
   it('combines theme and rarity', async () => {
     await renderAlbum();
 
@@ -167,7 +134,7 @@ describe('album filters', () => {
   });
 
   it('shows only the found cards of a tier', async () => {
-    await renderAlbum({ ownedCards: [buildOwnedCard(), buildHoarfrost({ tier: 'silver' })] });
+    await renderAlbum({ ownedCards: [buildOwnedCard(), { ...HOARFROST_CARD, tier: 'silver' }] });
 
     await selectOption(/^Tier/, /^Silver/);
 
@@ -204,7 +171,7 @@ describe('album filters', () => {
   });
 });
 
-describe('album search', () => {
+describe('search', () => {
   it('finds a German title that is typed without its umlaut', async () => {
     await renderAlbum({ locale: { languageCodes: ['de'] } });
 
@@ -277,98 +244,5 @@ describe('silhouette', () => {
     await pressButton(/^Wolf Moon/);
 
     expect(screen.getByText('Next chance in Denver')).toBeOnTheScreen();
-  });
-});
-
-describe('season book', () => {
-  const getSummary = (name) => screen.getByRole('group', { name });
-
-  it('counts a card that was seen within the dates of the current page', async () => {
-    await renderSeasonBook({ ownedCards: [buildHoarfrost({ seasonIndexes: [0] })] });
-    await mountWholePage();
-
-    expect(screen.getByText('First Edition · since 1 December')).toBeOnTheScreen();
-    expect(getSummary(/^Winter, \d+\s%, 1 of \d+ cards, 52 days to go$/)).toBeOnTheScreen();
-    expect(getButton(/^Hoarfrost.*counts for this page$/)).toBeOnTheScreen();
-  });
-
-  it('asks to find a card again that was seen only on other dates', async () => {
-    await renderSeasonBook({ ownedCards: [buildHoarfrost({ seasonIndexes: [-1] })] });
-    await mountWholePage();
-
-    expect(getSummary(/^Winter, 0\s%, 0 of/)).toBeOnTheScreen();
-    expect(getButton(/^Hoarfrost.*find it again for this page$/)).toBeOnTheScreen();
-  });
-
-  it('lists a bonus card outside the completion share', async () => {
-    await renderSeasonBook({ ownedCards: [buildOwnedCard({ templateId: 'geminids' })] });
-    await mountWholePage();
-
-    expect(screen.getByRole('heading', { name: /^Bonus cards, 1 of/ })).toBeOnTheScreen();
-    expect(getSummary(/^Winter, 0\s%/)).toBeOnTheScreen();
-  });
-
-  it('shows a page with all its counted cards as complete', async () => {
-    const countedCards = CARDS.filter(({ seasonId, isSeasonBonus }) => seasonId && !isSeasonBonus);
-
-    await renderSeasonBook({
-      ownedCards: countedCards.map(({ id }) => buildOwnedCard({ templateId: id })),
-    });
-
-    expect(getSummary(/^Winter, 100\s%, .*Page complete!$/)).toBeOnTheScreen();
-  });
-
-  it('counts down to a later page', async () => {
-    await renderSeasonBook();
-
-    await pressControl('radio', 'Spring');
-
-    expect(getSummary(/from 1 March\. Starts in 51 days, 18 hours, 0 minutes$/)).toBeOnTheScreen();
-  });
-
-  it('counts down to the First Edition', async () => {
-    await renderSeasonBook({ time: '2026-11-29T22:59+01:00' });
-
-    expect(screen.getByText('First Edition · from 1 December')).toBeOnTheScreen();
-    expect(getSummary(/Starts in 1 day, 1 hour, 1 minute$/)).toBeOnTheScreen();
-  });
-
-  it('turns to the next page at midnight', async () => {
-    const { device } = await renderSeasonBook({ time: '2027-02-28T23:59+01:00' });
-    expect(getSummary(/^Winter.*Ends today$/)).toBeOnTheScreen();
-
-    await setTime(device, '2027-03-01T00:00+01:00');
-
-    expect(getSummary(/^Spring.*92 days to go$/)).toBeOnTheScreen();
-  });
-
-  it('names the January page Summer in Sydney', async () => {
-    await renderSeasonBook({ place: SYDNEY });
-
-    expect(screen.getByRole('radio', { name: 'Summer' })).toBeChecked();
-  });
-
-  it('opens the hint of a silhouette', async () => {
-    await renderSeasonBook();
-
-    fireEvent.press(screen.getAllByLabelText(MISSING_CARD_PATTERN)[0]);
-    await advanceTimers();
-
-    expect(screen.getByRole('heading', { name: 'How to find it' })).toBeOnTheScreen();
-  });
-
-  it('starts a new edition empty', async () => {
-    await renderSeasonBook({ time: '2028-01-10T06:00+01:00', ownedCards: [buildHoarfrost()] });
-
-    expect(screen.getByText('Edition 2 · since 1 December')).toBeOnTheScreen();
-    expect(getSummary(/^Winter, 0\s%/)).toBeOnTheScreen();
-  });
-
-  it('keeps the ended pages of an earlier edition readable', async () => {
-    await renderSeasonBook({ time: '2028-01-10T06:00+01:00', ownedCards: [buildHoarfrost()] });
-
-    await selectOption('Choose an edition', 'First Edition, 2026–2027');
-
-    expect(getSummary(/^Winter, .*, 1 of \d+ cards, Ended on 28 Feb 2027$/)).toBeOnTheScreen();
   });
 });

@@ -12,7 +12,15 @@ describe('fuzzed links', () => {
     fc.constantFrom('2027-01-22', '2027-02-30', '2000-01-01', '2099-12-31', '9999-12-31'),
     fc.constantFrom('rainy-day', 'frost', 'spin-speed-here', 'fullMoon-2027-01-22'),
   );
-  const PARAMETER_NAMES = ['origin', 'cardId', 'factId', 'date', 'screen', 'params', 'state'];
+  const PARAMETER_NAMES = [
+    'origin',
+    'cardId',
+    'factId',
+    'locationFailure',
+    'screen',
+    'params',
+    'state',
+  ];
 
   async function listCrashingUrls(urls) {
     const { device } = await renderApp({ weatherMode: 'offline', ownedCards: [buildOwnedCard()] });
