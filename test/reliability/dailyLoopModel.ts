@@ -1,5 +1,5 @@
 /** Commands on a fake device, and the invariants that must hold after each of them. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { isPending } from '@/domain/reminders/reminder';
 import { findSkyEvents } from '@/domain/sky/findSkyEvents';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { collectPack } from '@/domain/album/collectPack';
 import { createDatabase, STORAGE_KEYS } from '@/storage/database';
