@@ -106,6 +106,16 @@ export const packHistorySchema: z.ZodType<PackHistory> = z.object({
   factShownDates: z.record(isoDate),
 });
 
+/** Skips the objects that `schema` has returned before; stored objects are never mutated. */
+function skipValidated<Data extends object>(schema: z.ZodType<Data>): z.ZodType<Data> {
+  const validObjects = new WeakSet<Data>();
+  return z.custom<Data>().transform((value) => {
+    const data = validObjects.has(value) ? value : schema.parse(value);
+    validObjects.add(data);
+    return data;
+  });
+}
+
 const ownedCardSchema = z.object({
   templateId: z.string(),
   firstFoundAt: isoDate,
@@ -129,7 +139,8 @@ const awardSchema = slotSchema.extend({
 });
 
 export const albumSchema: z.ZodType<Album> = z.object({
-  ownedCards: z.record(ownedCardSchema),
+  // A write changes at most three cards, and each turn of a card in a pack is a write.
+  ownedCards: z.record(skipValidated(ownedCardSchema)),
   openedDateRanges: z.array(z.tuple([isoDate, isoDate])),
   lastOpenedPack: packSchema.extend({ awards: z.array(awardSchema) }).nullable(),
 });

@@ -1,5 +1,6 @@
 import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { getCardNumber } from '@/domain/cards/catalogue';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -56,6 +57,14 @@ interface GridCellProps {
   onSelect: SelectItem;
 }
 
+/** A change to one card of the album creates a new `item` for every cell. */
+function arePropsEqual(
+  { item: previousItem, ...previousProps }: GridCellProps,
+  { item, ...props }: GridCellProps,
+): boolean {
+  return shallow(previousProps, props) && shallow(previousItem, item);
+}
+
 export const GridCell = memo(function GridCell(props: GridCellProps): ReactElement {
   const { item, width, onSelect } = props;
   const localizer = useLocalizer();
@@ -93,7 +102,7 @@ export const GridCell = memo(function GridCell(props: GridCellProps): ReactEleme
       </View>
     </Touchable>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   faded: { flex: 1, opacity: 0.4 },

@@ -23,7 +23,7 @@ const SCENE_SUBSTITUTES: Partial<Record<WeatherCondition, WeatherCondition>> = {
 
 const LOW_SUN_CONDITIONS: WeatherCondition[] = ['clear', 'mostlyClear', 'partlyCloudy'];
 
-export interface SceneVariant extends Pick<WeatherScene, 'condition' | 'groundCover'> {
+export interface SceneVariant extends Pick<MoonlessScene, 'condition' | 'groundCover'> {
   lighting: keyof typeof SCENE_SUN_ALTITUDES_DEG;
 }
 

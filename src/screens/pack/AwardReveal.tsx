@@ -78,7 +78,12 @@ export function AwardReveal(props: AwardRevealProps): ReactElement {
               <CardStack cardCount={stackedCardCount} width={cardWidth} spread={stackSpread} />
             </Animated.View>
           )}
-          <TurningCard award={award} width={cardWidth} {...animation} />
+          <TurningCard
+            award={award}
+            width={cardWidth}
+            hasFront={isAfterFirstFrame || phase !== 'faceDown'}
+            {...animation}
+          />
           {departingAward && <DepartingCard award={departingAward} width={cardWidth} />}
         </Touchable>
         {phase === 'faceDown' && (

@@ -29,11 +29,13 @@ const SHAKE_PERIOD_MS = 110;
 interface TurningCardProps extends RevealAnimation {
   award: AwardedCard;
   width: number;
+  /** `false` defers the front while it is hidden. */
+  hasFront: boolean;
 }
 
 /** A card that contracts and shakes during the build-up, then turns face up. */
 export function TurningCard(props: TurningCardProps): ReactElement {
-  const { award, width, timeline, elapsedMs } = props;
+  const { award, width, hasFront, timeline, elapsedMs } = props;
   const { card, tier, previousTier, found } = award;
   const frontProps = { card, tier, found, width };
   const { isReducedMotion } = useDisplay();
@@ -63,28 +65,30 @@ export function TurningCard(props: TurningCardProps): ReactElement {
       <FlipFace progress={flip} visibleAt={0}>
         <CardCover width={width} />
       </FlipFace>
-      <FlipFace progress={flip} visibleAt={1} style={StyleSheet.absoluteFill}>
-        {previousTier ? (
-          <EmbossedCard
-            {...frontProps}
-            previousTier={previousTier}
-            timeline={timeline}
-            elapsedMs={elapsedMs}
-          />
-        ) : (
-          <CardFront {...frontProps} />
-        )}
-        {!isReducedMotion && (
-          <CardOverlay width={width}>
-            <LightBand
-              width={width}
-              position={sweep}
-              color={TIER_STYLES[tier].titleColor}
-              peakOpacity={previousTier ? 0.85 : 0.25}
+      {hasFront && (
+        <FlipFace progress={flip} visibleAt={1} style={StyleSheet.absoluteFill}>
+          {previousTier ? (
+            <EmbossedCard
+              {...frontProps}
+              previousTier={previousTier}
+              timeline={timeline}
+              elapsedMs={elapsedMs}
             />
-          </CardOverlay>
-        )}
-      </FlipFace>
+          ) : (
+            <CardFront {...frontProps} />
+          )}
+          {!isReducedMotion && (
+            <CardOverlay width={width}>
+              <LightBand
+                width={width}
+                position={sweep}
+                color={TIER_STYLES[tier].titleColor}
+                peakOpacity={previousTier ? 0.85 : 0.25}
+              />
+            </CardOverlay>
+          )}
+        </FlipFace>
+      )}
     </Animated.View>
   );
 }
