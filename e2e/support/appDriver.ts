@@ -17,7 +17,8 @@ function waitForIdleDom(page: Page) {
     const observer = new MutationObserver(() => (idleCount = 0));
     observer.observe(document.body, { subtree: true, childList: true, attributes: true });
     for (; idleCount < requiredCount; idleCount += 1) {
-      await new Promise((resolve) => setTimeout(() => requestIdleCallback(resolve), 17));
+      await new Promise(requestAnimationFrame);
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
     }
     observer.disconnect();
   }, IDLE_FRAME_COUNT);
