@@ -48,6 +48,17 @@ describe('event reminders', () => {
     ]);
   });
 
+  it.each([
+    ['2027-03-28T04:00+02:00', '2027-03-28T00:00+01:00'],
+    ['2027-10-31T04:00+01:00', '2027-10-31T02:00+02:00'],
+  ])('for a peak at %s fire at %s, across the offset change', async (peakTime, expectedTime) => {
+    const event = { ...LUNAR_ECLIPSE, peak: Date.parse(peakTime) };
+
+    const { listScheduled } = await launchWithReminder({ time: '2027-03-27T12:00Z' }, event);
+
+    expect(listScheduled()).toMatchObject([{ fireAt: Date.parse(expectedTime) }]);
+  });
+
   it('move when the lead time changes', async () => {
     const { runtime, listScheduled } = await launchWithReminder();
 
@@ -102,6 +113,15 @@ describe('event reminders', () => {
     expect(listScheduled()).toHaveLength(1);
   });
 
+  it('are cancelled where the event is not visible even without permission', async () => {
+    const { runtime, notifier, listScheduled } = await launchWithReminder();
+    notifier.permissionState = 'denied';
+
+    await travelTo(runtime, DENVER);
+
+    expect(listScheduled()).toEqual([]);
+  });
+
   it('are removed after the peak', async () => {
     const { device } = await launchWithReminder();
     device.setTime(LUNAR_ECLIPSE.peak + MINUTE_MS);
@@ -154,6 +174,38 @@ describe('morning notice', () => {
     });
 
     expect(listScheduled()[0].fireAt).toBe(Date.parse('2028-12-21T07:00-07:00'));
+  });
+
+  it.each([
+    ['2027-03-27T12:00+01:00', '2027-03-28T07:00+02:00'],
+    ['2027-10-30T12:00+02:00', '2027-10-31T07:00+01:00'],
+  ])('scheduled at %s fires at %s, after the offset change', async (time, expectedTime) => {
+    const { listScheduled } = await launchWithPermission({
+      time,
+      settings: { morningNotice: true },
+    });
+
+    expect(listScheduled()[0].fireAt).toBe(Date.parse(expectedTime));
+  });
+
+  it('is cancelled even if the system refuses to schedule a reminder', async () => {
+    const { runtime, notifier } = await launchWithReminder({ settings: { morningNotice: true } });
+    jest.spyOn(notifier, 'schedule').mockRejectedValue(new Error('refused'));
+
+    await updateSettings(runtime, { morningNotice: false });
+    await republishState(runtime);
+
+    expect(notifier.scheduled.has('morning-notice')).toBe(false);
+  });
+
+  it('is scheduled even if the system refuses to schedule a reminder', async () => {
+    const { runtime, notifier } = await launchWithReminder();
+    jest.spyOn(notifier, 'schedule').mockRejectedValue(new Error('refused'));
+
+    await updateSettings(runtime, { morningNotice: true });
+    await republishState(runtime);
+
+    expect(notifier.scheduled.has('morning-notice')).toBe(true);
   });
 
   it('is cancelled when it is switched off', async () => {
