@@ -24,13 +24,11 @@ import type { Runtime } from '@/usecases/runtime';
 
 const FONTS = { Roboto_400Regular, Roboto_500Medium, Roboto_700Bold, ...Ionicons.font };
 
-function AppContent(): ReactElement | null {
+function AppContent({ areFontsSettled }: { areFontsSettled: boolean }): ReactElement | null {
   const { colors, isDark } = useTheme();
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isStorageLoaded = useIsStorageLoaded();
   const loadFailure = useLoadFailure();
-  const isReady =
-    (areFontsLoaded || fontError !== null) && (isStorageLoaded || loadFailure !== null);
+  const isReady = areFontsSettled && (isStorageLoaded || loadFailure !== null);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -49,13 +47,15 @@ function AppContent(): ReactElement | null {
 }
 
 export function App({ runtime }: { runtime: Runtime }): ReactElement {
+  // Without initial metrics `SafeAreaProvider` delays its children, so the fonts load from here.
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
   useDailyJobTriggers(runtime);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <RuntimeContext value={runtime}>
           <PresentationProvider>
-            <AppContent />
+            <AppContent areFontsSettled={areFontsLoaded || fontError !== null} />
           </PresentationProvider>
         </RuntimeContext>
       </SafeAreaProvider>
