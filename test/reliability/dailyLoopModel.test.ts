@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { commandArbitrary, createModel } from './dailyLoopModel';
 
+const SEED = Number(process.env.MODEL_SEED ?? 2027);
 const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 20);
 const TIMEOUT_PER_SEQUENCE_MS = 5000;
 
@@ -19,7 +20,7 @@ it(
           openedPackCount += model.openedDates.length;
         },
       ),
-      { seed: 2027, numRuns: SEQUENCE_COUNT },
+      { seed: SEED, numRuns: SEQUENCE_COUNT },
     );
 
     expect(openedPackCount).toBeGreaterThan(SEQUENCE_COUNT);
