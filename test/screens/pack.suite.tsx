@@ -71,7 +71,7 @@ function rejectWrites(device) {
 }
 
 describe('the cards of a pack', () => {
-  it('shows and announces the count, reason and new record, beside the safety line', async () => {
+  it('shows and announces the count, reason, new record and safety line', async () => {
     await renderPack({ ownedCards: [HOARFROST_CARD] });
 
     await pressOpenPack();
@@ -82,7 +82,9 @@ describe('the cards of a pack', () => {
     expect(screen.getByText('New record! Coldest night: −3 °C')).toBeOnTheScreen();
     expect(screen.getByText(/Never step onto a frozen pond/)).toBeOnTheScreen();
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      expect.stringMatching(/^Hoarfrost, Uncommon.*Seen 2 times.*clear and calm.*New record/s),
+      expect.stringMatching(
+        /^Hoarfrost, Uncommon.*Seen 2 times.*clear and calm.*New record.*frozen pond/s,
+      ),
     );
   });
 

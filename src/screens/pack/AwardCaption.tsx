@@ -42,7 +42,8 @@ export function AwardCaption({ award }: { award: AwardedCard }): ReactElement {
   const elapsedMs = useElapsedTime({ durationMs: durationsMs.normal, isStarted: true });
   const fadeStyle = useAnimatedStyle(() => ({ opacity: elapsedMs.get() / durationsMs.normal }));
   const description = describeCard(localizer, award.card, award.tier);
-  useAnnouncement([description, headline, reason, ...newRecords].join('\n'));
+  const safetyLines = safetyTopic ? [localizer.t(`common.safety.${safetyTopic}`)] : [];
+  useAnnouncement([description, headline, reason, ...newRecords, ...safetyLines].join('\n'));
 
   return (
     <Animated.View style={[styles.caption, fadeStyle]}>

@@ -19,15 +19,16 @@ import { spacing } from '@/styles/tokens';
 import { AwardCaption } from './AwardCaption';
 import { CardStack } from './CardStack';
 import { DepartingCard } from './DepartingCard';
+import type { RevealLayout } from './packLayout';
 import { RevealLights } from './RevealLights';
 import { easeOut, getProgress } from './timeline';
 import { TurningCard } from './TurningCard';
-import { usePackLayout } from './usePackLayout';
 import { useRevealAnimation, type RevealPhase } from './useRevealAnimation';
 
 interface AwardRevealProps extends PropsWithChildren {
   award: AwardedCard;
   phase: RevealPhase;
+  layout: RevealLayout;
   /** The card that was shown before this one. */
   departingAward?: AwardedCard;
   /** The number of face-down cards below this one. */
@@ -38,10 +39,10 @@ interface AwardRevealProps extends PropsWithChildren {
 
 /** One card of the pack over its light, with its caption and then `children` below it. */
 export function AwardReveal(props: AwardRevealProps): ReactElement {
-  const { award, phase, departingAward, stackedCardCount, onPressCard, onFaceUp, children } = props;
+  const { award, phase, layout, departingAward, stackedCardCount, onPressCard, onFaceUp } = props;
   const localizer = useLocalizer();
   const isAfterFirstFrame = useIsAfterFirstFrame();
-  const { cardWidth, cardTop } = usePackLayout();
+  const { cardWidth, cardTop } = layout;
   const scrollOffset = useSharedValue(0);
   const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
@@ -55,7 +56,7 @@ export function AwardReveal(props: AwardRevealProps): ReactElement {
   return (
     <>
       {isAfterFirstFrame && (
-        <RevealLights award={award} scrollOffset={scrollOffset} {...animation} />
+        <RevealLights award={award} layout={layout} scrollOffset={scrollOffset} {...animation} />
       )}
       <Animated.ScrollView
         onScroll={trackScroll}
@@ -92,7 +93,7 @@ export function AwardReveal(props: AwardRevealProps): ReactElement {
           </AppText>
         )}
         {phase === 'faceUp' && <AwardCaption award={award} />}
-        {children}
+        {props.children}
       </Animated.ScrollView>
     </>
   );

@@ -10,7 +10,7 @@ import { useRevealAward } from '@/state/usePack';
 
 import { AwardReveal } from './AwardReveal';
 import { CardTray } from './CardTray';
-import { usePackLayout } from './usePackLayout';
+import type { RevealLayout } from './packLayout';
 import type { RevealPhase } from './useRevealAnimation';
 
 interface Selection {
@@ -22,18 +22,19 @@ interface Selection {
 interface PackRevealProps {
   /** At least one must be unrevealed on mount. */
   awards: AwardedCard[];
+  layout: RevealLayout;
   onDone(): void;
   onClose(): void;
 }
 
 export function PackReveal({
   awards: storedAwards,
+  layout,
   onDone,
   onClose,
 }: PackRevealProps): ReactElement {
   const { t } = useLocalizer();
   const navigation = useNavigation();
-  const { hasRoomForTray } = usePackLayout();
   const revealAward = useRevealAward();
   // The cards are already saved, so the reveal continues even if a flip cannot be recorded.
   const [turnedSlots, setTurnedSlots] = useState<SlotName[]>([]);
@@ -89,12 +90,13 @@ export function PackReveal({
         key={award.slot}
         award={award}
         phase={phase}
+        layout={layout}
         departingAward={selection.departingAward}
         stackedCardCount={awards.filter((other) => !other.isRevealed && other !== award).length}
         onPressCard={pressCard}
         onFaceUp={recordReveal}
       >
-        {hasRoomForTray && awards.length > 1 && (
+        {layout.hasTray && (
           <CardTray awards={awards} selectedIndex={selection.index} onSelect={showCard} />
         )}
       </AwardReveal>

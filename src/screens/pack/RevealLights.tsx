@@ -10,15 +10,16 @@ import Animated, {
 import type { AwardedCard } from '@/domain/pack/awardedCards';
 import { CARD_HEIGHT_RATIO } from '@/styles/cardStyles';
 
+import type { RevealLayout } from './packLayout';
 import { RarityGlow } from './RarityGlow';
 import { ShockWave } from './ShockWave';
 import { SparkleBurst } from './SparkleBurst';
 import { getProgress } from './timeline';
-import { usePackLayout } from './usePackLayout';
 import type { RevealAnimation } from './useRevealAnimation';
 
 interface RevealLightsProps extends RevealAnimation {
   award: AwardedCard;
+  layout: RevealLayout;
   scrollOffset: DerivedValue<number>;
 }
 
@@ -28,12 +29,13 @@ interface RevealLightsProps extends RevealAnimation {
  */
 export function RevealLights({
   award,
+  layout,
   scrollOffset,
   ...animation
 }: RevealLightsProps): ReactElement {
   const { card, tier, previousTier } = award;
   const { timeline, elapsedMs } = animation;
-  const { cardWidth, cardTop } = usePackLayout();
+  const { cardWidth, cardTop } = layout;
   const burst = useDerivedValue(() => getProgress(elapsedMs.get(), timeline.burst));
   const scrollStyle = useAnimatedStyle(() => ({
     opacity: clamp(1 - scrollOffset.get() / (2 * cardTop), 0, 1),

@@ -11,22 +11,23 @@ import { CardCover } from '@/components/card/CardCover';
 import { CARD_HEIGHT_RATIO } from '@/styles/cardStyles';
 
 import { CardStack } from './CardStack';
+import type { RevealLayout } from './packLayout';
 import { easeInOut, easeOut, getProgress } from './timeline';
 import { UNWRAP } from './unwrapTimeline';
-import { usePackLayout } from './usePackLayout';
 
 interface RisingCardsProps {
   cardCount: number;
   packWidth: number;
   /** The offset of the pack from the top of the scrolling content. */
   packTop: number;
+  revealLayout: RevealLayout;
   unwrapMs: DerivedValue<number>;
 }
 
 /** The cards inside the pack. They rise out of it and settle where the reveal draws them. */
 export function RisingCards(props: RisingCardsProps): ReactElement {
-  const { cardCount, packWidth, packTop, unwrapMs } = props;
-  const { cardWidth, cardTop } = usePackLayout();
+  const { cardCount, packWidth, packTop, revealLayout, unwrapMs } = props;
+  const { cardWidth, cardTop } = revealLayout;
   const cardHeight = cardWidth * CARD_HEIGHT_RATIO;
   const settle = useDerivedValue(() => easeInOut(getProgress(unwrapMs.get(), UNWRAP.cardsSettle)));
 

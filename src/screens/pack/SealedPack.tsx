@@ -17,11 +17,10 @@ import { usePlace } from '@/state/usePlace';
 import { TIER_STYLES } from '@/styles/cardStyles';
 import { spacing } from '@/styles/tokens';
 
+import { getSealedPackWidth, type RevealLayout } from './packLayout';
 import { PackSubtitle } from './PackSubtitle';
 import { SliceablePack } from './SliceablePack';
-import { usePackLayout } from './usePackLayout';
-
-const NOTICE_HEIGHT = 120;
+import { usePackViewport } from './usePackViewport';
 
 function AwaitingForecastNotice(): ReactElement {
   const { t } = useLocalizer();
@@ -41,17 +40,19 @@ function AwaitingForecastNotice(): ReactElement {
 
 interface SealedPackProps {
   pack: DailyPack;
+  revealLayout: RevealLayout;
   onUnwrapped(): void;
   onClose(): void;
 }
 
-export function SealedPack({ pack, onUnwrapped, onClose }: SealedPackProps): ReactElement {
+export function SealedPack(props: SealedPackProps): ReactElement {
+  const { pack, revealLayout, onUnwrapped, onClose } = props;
   const { t } = useLocalizer();
   const { isLargeText } = useDisplay();
   const openPack = useOpenPack();
   const isAwaitingForecast = usePlace().id === pack.placeId && pack.isAwaitingForecast;
   const isQuiet = isQuietPack(pack) && !isAwaitingForecast;
-  const { packWidth } = usePackLayout(isAwaitingForecast || isQuiet ? NOTICE_HEIGHT : 0);
+  const packWidth = getSealedPackWidth(usePackViewport(), isAwaitingForecast || isQuiet);
   const isOpened = pack.state === 'opened';
   const textStyle = useAnimatedStyle(() => ({ opacity: withTiming(isOpened ? 0 : 1) }));
 
@@ -73,7 +74,13 @@ export function SealedPack({ pack, onUnwrapped, onClose }: SealedPackProps): Rea
         <Animated.View style={textStyle}>
           <PackSubtitle pack={pack} />
         </Animated.View>
-        <SliceablePack pack={pack} width={packWidth} onCut={openPack} onUnwrapped={onUnwrapped} />
+        <SliceablePack
+          pack={pack}
+          width={packWidth}
+          revealLayout={revealLayout}
+          onCut={openPack}
+          onUnwrapped={onUnwrapped}
+        />
         <Animated.View style={[styles.messages, isLargeText && styles.noticeFirst, textStyle]}>
           <View style={styles.hint}>
             <AppText weight="medium" align="center" maxFontScale={1.5} style={styles.hintText}>

@@ -16,6 +16,7 @@ import { durationsMs } from '@/styles/tokens';
 import { formatEditionName } from '@/translations/editionName';
 
 import { FoilWrapper } from './FoilWrapper';
+import type { RevealLayout } from './packLayout';
 import { RisingCards } from './RisingCards';
 import { getProgress } from './timeline';
 import { UNWRAP, UNWRAP_DURATION_MS } from './unwrapTimeline';
@@ -28,13 +29,14 @@ interface SliceablePackProps {
   /** The wrapper comes off when `pack.state` becomes `opened`. */
   pack: DailyPack;
   width: number;
+  revealLayout: RevealLayout;
   /** Resolves to whether the pack was opened. */
   onCut(): Promise<boolean>;
   onUnwrapped(): void;
 }
 
 export function SliceablePack(props: SliceablePackProps): ReactElement {
-  const { pack, width, onCut, onUnwrapped } = props;
+  const { pack, width, revealLayout, onCut, onUnwrapped } = props;
   const { t } = useLocalizer();
   const { isReducedMotion } = useDisplay();
   const isAfterFirstFrame = useIsAfterFirstFrame();
@@ -84,6 +86,7 @@ export function SliceablePack(props: SliceablePackProps): ReactElement {
               cardCount={cardCount}
               packWidth={width}
               packTop={packTop}
+              revealLayout={revealLayout}
               unwrapMs={unwrapMs}
             />
           </>

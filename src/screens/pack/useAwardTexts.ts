@@ -1,8 +1,8 @@
 import type { SafetyTopic } from '@/domain/cards/cardTemplate';
 import { getRecordFields } from '@/domain/cards/recordFields';
-import { findFact } from '@/domain/facts/factCatalogue';
 import { getFactTeaser } from '@/domain/facts/factTeaser';
 import type { AwardedCard } from '@/domain/pack/awardedCards';
+import { findAwardSafetyTopic } from '@/domain/pack/awardSafetyTopic';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useFactText } from '@/state/useFactText';
 import type { Localizer } from '@/translations/localizer';
@@ -40,13 +40,12 @@ export function useAwardTexts(award: AwardedCard): AwardTexts {
   const { card, factId, triggerMeasurements } = award;
   const localizer = useLocalizer();
   const factText = useFactText(factId);
-  const fact = factId === undefined ? undefined : findFact(factId);
   return {
     headline: formatHeadline(localizer, award),
     reason: factText
       ? getFactTeaser(factText)
       : localizer.formatContent(card, 'reason', triggerMeasurements),
     newRecords: formatNewRecords(localizer, award),
-    safetyTopic: fact?.safetyTopic ?? card.safetyTopic,
+    safetyTopic: findAwardSafetyTopic(award),
   };
 }
