@@ -10,7 +10,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { TIER_STYLES } from '@/styles/cardStyles';
 
 import { ArtText } from './ArtText';
-import { fitFontSize } from './fitFontSize';
+import { allowBreaksAfterHyphens, fitFontSize } from './fitFontSize';
 
 const LAYOUT: FaceLayout = {
   margin: 42,
@@ -19,6 +19,10 @@ const LAYOUT: FaceLayout = {
   diamondRadius: 17,
   diamondSpacing: 37,
 };
+
+/** A longer title can wrap, and its first line needs a taller scrim. */
+const MAX_SHORT_TITLE_LENGTH = 14;
+const LONG_TITLE_LAYOUT: FaceLayout = { ...LAYOUT, scrimHeight: 350 };
 
 const TITLE_BOX = { width: CARD_WIDTH - 2 * LAYOUT.margin, lineCount: 2, maxFontSize: 54 } as const;
 
@@ -35,9 +39,10 @@ interface CardThumbnailProps {
 export const CardThumbnail = memo(function CardThumbnail(props: CardThumbnailProps): ReactElement {
   const { card, tier, width } = props;
   const { formatContent } = useLocalizer();
-  const face = useMemo(() => drawCardFace(card, tier, LAYOUT), [card, tier]);
+  const title = allowBreaksAfterHyphens(formatContent(card, 'title'));
+  const layout = title.length > MAX_SHORT_TITLE_LENGTH ? LONG_TITLE_LAYOUT : LAYOUT;
+  const face = useMemo(() => drawCardFace(card, tier, layout), [card, tier, layout]);
   const scale = width / CARD_WIDTH;
-  const title = formatContent(card, 'title');
   const titleStyle: TextStyle = {
     position: 'absolute',
     left: LAYOUT.margin * scale,

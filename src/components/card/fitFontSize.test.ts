@@ -1,4 +1,4 @@
-import { fitFontSize } from './fitFontSize';
+import { allowBreaksAfterHyphens, fitFontSize } from './fitFontSize';
 
 describe('fitFontSize', () => {
   it('keeps the maximum size for a short title', () => {
@@ -17,6 +17,12 @@ describe('fitFontSize', () => {
     expect(fitFontSize('Partielle Sonnenfinsternis', box)).toBe(
       fitFontSize('Sonnenfinsternis', box),
     );
+  });
+
+  it('fits a hyphenated title on two lines', () => {
+    const box = { width: 416, lineCount: 2, maxFontSize: 54 } as const;
+
+    expect(fitFontSize(allowBreaksAfterHyphens('Breitengrad-Zwilling'), box)).toBe(54);
   });
 
   it('keeps a single word on one line', () => {

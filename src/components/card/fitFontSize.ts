@@ -7,9 +7,17 @@ interface TextBox {
   maxFontSize: number;
 }
 
-/** Returns the length of the longer line when `text` is broken at the most balanced space. */
+/**
+ * Inserts a zero-width space after each hyphen. With hyphenation disabled, Android does not break a
+ * line at a hyphen.
+ */
+export function allowBreaksAfterHyphens(text: string): string {
+  return text.replaceAll('-', '-\u200B');
+}
+
+/** Returns the length of the longer line at the most balanced space or zero-width space. */
 function getTwoLineLength(text: string): number {
-  const lineLengths = [...text.matchAll(/ /g)].map(({ index }) =>
+  const lineLengths = [...text.matchAll(/[ \u200B]/g)].map(({ index }) =>
     Math.max(index, text.length - index - 1),
   );
   return Math.min(text.length, ...lineLengths);

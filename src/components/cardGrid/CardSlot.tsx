@@ -10,7 +10,7 @@ import { CARD_HEIGHT_RATIO, CARD_RADIUS_RATIO } from '@/styles/cardStyles';
 
 import { ArtText } from '../card/ArtText';
 import { formatCardNumber } from '../card/describeCard';
-import { fitFontSize } from '../card/fitFontSize';
+import { allowBreaksAfterHyphens, fitFontSize } from '../card/fitFontSize';
 
 /** Fractions of the slot's width. */
 const FONT_SIZE_RATIO = 0.108;
@@ -28,7 +28,7 @@ interface CardSlotProps extends PropsWithChildren {
 export function CardSlot({ card, width, isTitleVisible, children }: CardSlotProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const title = useLocalizer().formatContent(card, 'title');
+  const title = allowBreaksAfterHyphens(useLocalizer().formatContent(card, 'title'));
   const padding = width * PADDING_RATIO;
   const maxFontSize = width * FONT_SIZE_RATIO;
   const titleWidth = width - 2 * (padding + BORDER_WIDTH);
