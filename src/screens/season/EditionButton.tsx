@@ -4,8 +4,9 @@ import { IconButton } from '@/components/IconButton';
 import { OptionSheet } from '@/components/OptionSheet';
 import type { Edition } from '@/domain/season/edition';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { formatEditionName } from '@/translations/editionName';
 
-import { formatEditionName, formatEditionYears } from './editionText';
+import { formatEditionYears } from './editionText';
 
 interface EditionButtonProps {
   editions: Edition[];
@@ -30,7 +31,7 @@ export function EditionButton(props: EditionButtonProps): ReactElement {
           title={t('season.edition.sheetTitle')}
           options={editions.map((edition) => ({
             value: edition,
-            label: formatEditionName(t, edition),
+            label: formatEditionName(t, edition.number),
             detail: formatEditionYears(edition),
           }))}
           selectedValue={selectedEdition}

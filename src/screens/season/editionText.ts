@@ -1,11 +1,7 @@
 import type { Edition } from '@/domain/season/edition';
 import { getYear, type IsoDate } from '@/domain/time';
+import { formatEditionName } from '@/translations/editionName';
 import type { Localizer } from '@/translations/localizer';
-import type { Translate } from '@/translations/translate';
-
-export function formatEditionName(t: Translate, { number }: Edition): string {
-  return number === 1 ? t('season.edition.first') : t('season.edition.numbered', { number });
-}
 
 /** Returns "2026–2027". */
 export function formatEditionYears({ startDate, endDate }: Edition): string {
@@ -18,7 +14,7 @@ export function describeEdition(
   edition: Edition,
   today: IsoDate,
 ): string {
-  const name = formatEditionName(t, edition);
+  const name = formatEditionName(t, edition.number);
   if (today > edition.endDate) {
     return t('season.edition.ended', { name, years: formatEditionYears(edition) });
   }
