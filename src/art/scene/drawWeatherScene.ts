@@ -19,6 +19,7 @@ import {
 import { getScenePalette, type ScenePalette } from './scenePalette';
 import { createSkyLayers } from './skyLayers';
 import { applyStrongContrast, createTextScrim } from './textScrim';
+import { createWindLayer } from './windLayer';
 
 /** In a narrower scene, the cottage, the Sun and the pines would overlap. */
 const MIN_SCENE_WIDTH = 220;
@@ -53,6 +54,7 @@ export function createSceneLayers(
     createLandscapeLayer(scene, geometry, palette),
     ...(style.overcast === 'fog' ? [createFogLayer(geometry, palette)] : []),
     ...(style.overcast === 'storm' ? [createLightningLayer(geometry)] : []),
+    ...(scene.hasGusts ? [createWindLayer(geometry)] : []),
     ...(style.particles ? createParticleLayers(geometry, style.particles) : []),
     createTextScrim(geometry, palette, isStrongContrast),
   ];

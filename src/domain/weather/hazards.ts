@@ -19,7 +19,7 @@ export function getApparentTempC({ feelsLike, temp }: CurrentWeather): number {
   return feelsLike ?? temp;
 }
 
-function isStormy({ code, windKmh, gustKmh }: CurrentWeather): boolean {
+export function isStormy({ code, windKmh, gustKmh }: CurrentWeather): boolean {
   const factor = isSnowCode(code) ? SNOWSTORM_FACTOR : 1;
   return isAtLeast(windKmh, STORM_WIND_KMH * factor) || isAtLeast(gustKmh, STORM_GUST_KMH * factor);
 }

@@ -24,6 +24,15 @@ describe('getWeatherScene', () => {
     expect(getWeatherScene(cache, BERLIN, cache.fetchedAt).groundCover).toBe(groundCover);
   });
 
+  it.each([
+    [61, false],
+    [62, true],
+  ])('maps gustKmh %d to hasGusts %s', (gustKmh, hasGusts) => {
+    const cache = buildForecastCache(JANUARY_NOON, [{ gustKmh }]);
+
+    expect(getWeatherScene(cache, BERLIN, cache.fetchedAt).hasGusts).toBe(hasGusts);
+  });
+
   it('describes a southern summer in Sydney in January, also without a forecast', () => {
     expect(getWeatherScene(null, SYDNEY, Date.parse(JANUARY_NOON))).toMatchObject({
       condition: 'unknown',

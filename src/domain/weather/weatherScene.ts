@@ -6,6 +6,7 @@ import { getLocalDate, type EpochMs } from '../time';
 import { isSnowCode } from './codeGroups';
 import { getWeatherCondition, type WeatherCondition } from './conditions';
 import type { CurrentWeather, ForecastCache } from './forecast';
+import { isStormy } from './hazards';
 import { findHour, getWeatherAt } from './weatherAt';
 
 /** A season stands for its vegetation, without frost or snow. */
@@ -16,6 +17,8 @@ export interface MoonlessScene {
   condition: WeatherCondition;
   sunAltitudeDeg: number;
   groundCover: GroundCover;
+  /** Whether the wind reaches the limit of the wind hazard. */
+  hasGusts?: boolean;
 }
 
 /** Everything that a picture of the sky and landscape at one instant depends on. */
@@ -61,6 +64,7 @@ export function getMoonlessScene(
     condition: getWeatherCondition(weather?.code),
     sunAltitudeDeg: getSunPosition(place, time).altitudeDeg,
     groundCover: getGroundCover(cache, place, time),
+    hasGusts: weather ? isStormy(weather) : false,
   };
 }
 
