@@ -31,7 +31,7 @@ interface DayRowProps {
   day: DailyWeather;
   isToday: boolean;
   hasNewCard: boolean;
-  /** Whether any row of the list has a new card, so that all rows need room for its mark. */
+  /** Whether any row of the list has a new card, so that all rows reserve space for its mark. */
   hasMarkColumn: boolean;
   scale: TemperatureRange;
   onSelect(date: IsoDate): void;

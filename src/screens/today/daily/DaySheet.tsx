@@ -1,21 +1,20 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { WeatherSymbolView } from '@/art/symbols/WeatherSymbolView';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { layoutStyles } from '@/components/layoutStyles';
+import { LinkSurface } from '@/components/LinkSurface';
 import { SafetyNotice } from '@/components/SafetyNotice';
 import { Sheet } from '@/components/Sheet';
 import { StatTile, StatTileGrid } from '@/components/StatTile';
-import { Surface, TouchableSurface } from '@/components/Surface';
+import { Surface } from '@/components/Surface';
 import { getConditionMessageKey } from '@/domain/weather/conditionLabel';
 import { DAYTIME, getDayHours, isInPeriod } from '@/domain/weather/daySummary/dayHours';
 import type { DailyWeather, Forecast } from '@/domain/weather/forecast';
 import { findHazard } from '@/domain/weather/hazards';
 import { hasDaylight } from '@/domain/weather/sunTimes';
 import { findHour } from '@/domain/weather/weatherAt';
-import { useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useTheme } from '@/hooks/useTheme';
 import { useNow } from '@/state/useNow';
@@ -31,26 +30,22 @@ import { NewCardLegend } from './NewCardMark';
 function DaySummary({ day, onPress }: { day: DailyWeather; onPress(): void }): ReactElement {
   const localizer = useLocalizer();
   const { colors } = useTheme();
-  const { isLargeText } = useDisplay();
   const isDay = hasDaylight(day, usePlace());
   const condition = localizer.t(getConditionMessageKey(day, isDay));
   return (
-    <TouchableSurface
+    <LinkSurface
       isTinted
       label={joinClauses(condition, describeHighAndLow(day, localizer))}
       accessibilityHint={localizer.t('today.explainHint')}
+      thumbnail={<WeatherSymbolView code={day.code} isDay={isDay} size={52} />}
+      trailingIcon={<Icon name="help-circle" size={26} color={colors.primary} />}
       onPress={onPress}
-      style={!isLargeText && styles.summaryRow}
     >
-      <WeatherSymbolView code={day.code} isDay={isDay} size={52} />
-      <View style={!isLargeText && layoutStyles.fill}>
-        <AppText variant="heading">{condition}</AppText>
-        <AppText variant="detail" color="textSecondary">
-          {formatHighAndLow(day, localizer)}
-        </AppText>
-      </View>
-      {!isLargeText && <Icon name="help-circle" size={26} color={colors.primary} />}
-    </TouchableSurface>
+      <AppText variant="heading">{condition}</AppText>
+      <AppText variant="detail" color="textSecondary">
+        {formatHighAndLow(day, localizer)}
+      </AppText>
+    </LinkSurface>
   );
 }
 
@@ -104,11 +99,5 @@ export function DaySheet({ forecast, day, hasNewCard, onClose }: DaySheetProps):
 }
 
 const styles = StyleSheet.create({
-  summaryRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
   hours: { paddingHorizontal: 0, paddingVertical: spacing.md },
 });
