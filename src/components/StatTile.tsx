@@ -15,14 +15,17 @@ interface StatTileProps {
   icon: IconName;
   iconColor: string;
   label: string;
+  /** Replaces `label` for screen readers. */
+  spokenLabel?: string;
   value: string;
   onPress?(): void;
 }
 
-export function StatTile({ icon, iconColor, label, value, onPress }: StatTileProps): ReactElement {
+export function StatTile(props: StatTileProps): ReactElement {
+  const { icon, iconColor, label, spokenLabel = label, value, onPress } = props;
   const { fontScale } = useDisplay();
   const style = [styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }];
-  const accessibleName = `${label}: ${value}`;
+  const accessibleName = `${spokenLabel}: ${value}`;
   const content = (
     <>
       <Icon name={icon} color={iconColor} />

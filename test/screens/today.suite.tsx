@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as fc from 'fast-check';
-import { RefreshControl, ScrollView } from 'react-native';
+import { AccessibilityInfo, RefreshControl, ScrollView } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { forecastReplySchema } from '@/adapters/forecastReplySchema';
@@ -50,6 +50,12 @@ describe('screen reader sentences', () => {
       ),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Nimbo says: Umbrella and wellies today!')).toBeOnTheScreen();
+  });
+
+  it('speaks the unabbreviated German name of a sun event', async () => {
+    await renderApp({ locale: { languageCodes: ['de'] } });
+
+    expect(screen.getByRole('button', { name: 'Sonnenaufgang: 08:14' })).toBeOnTheScreen();
   });
 
   it('marks no day whose card is already found', async () => {
@@ -123,7 +129,7 @@ describe('failed and malformed replies', () => {
       hourly: reply.hourly.slice(0, 72),
     });
 
-    await pressButton(/Refresh the forecast/);
+    await pressButton(/Update the forecast/);
 
     expect(listLabelPrefixes(DAY_LABEL_PATTERN)).toHaveLength(10);
     expect(screen.queryByText(STALE_NOTICE_PATTERN)).toBeNull();
@@ -173,7 +179,7 @@ describe('failed and malformed replies', () => {
 
 describe('refreshing', () => {
   it.each([
-    ['the button', () => pressButton(/Refresh the forecast/)],
+    ['the button', () => pressButton(/Update the forecast/)],
     ['a pull', () => act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())],
   ])('replaces a stale forecast through %s', async (_, requestRefresh) => {
     const { device } = await renderWithCache('2027-01-08T19:00+01:00');
@@ -183,6 +189,24 @@ describe('refreshing', () => {
 
     expect(screen.getByText('Now · updated 19:00')).toBeOnTheScreen();
     expect(screen.queryByText(STALE_NOTICE_PATTERN)).toBeNull();
+  });
+
+  it.each([
+    ['ok', 'The forecast is up to date.'],
+    ['offline', 'The forecast couldn’t be updated. Check your connection.'],
+  ])('announces the result with weatherMode %s', async (weatherMode, expectedMessage) => {
+    const { device } = await renderApp();
+    device.weatherMode = weatherMode;
+
+    await pressButton(/Update the forecast/);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expectedMessage);
+  });
+
+  it('reports a failed request on the button before the forecast is stale', async () => {
+    await renderWithCache('2027-01-08T08:00+01:00');
+
+    expect(screen.getByLabelText(/^Updated 06:00\. The last update didn’t work/)).toBeOnTheScreen();
   });
 });
 

@@ -9,7 +9,7 @@ import { radii, spacing } from '@/styles/tokens';
 const METRIC_COUNT = 4;
 const HOUR_COUNT = 6;
 
-/** Takes the place of the featured card while the first forecast loads. */
+/** The placeholder for the featured card while the first forecast loads. */
 export function FeaturedSkeleton(): ReactElement {
   const { t } = useLocalizer();
   return (
@@ -40,7 +40,7 @@ export function FeaturedSkeleton(): ReactElement {
   );
 }
 
-/** Takes the place of the hourly card while the first forecast loads. */
+/** The placeholder for the hourly card while the first forecast loads. */
 export function HourlySkeleton(): ReactElement {
   return (
     <Surface aria-hidden style={styles.hourly}>

@@ -30,7 +30,7 @@ const METRIC_STYLES = {
   precipitation: { icon: 'rainy', iconColor: metricColors.precipitation, topic: 'chanceOfRain' },
   sun: { icon: 'sunny', iconColor: metricColors.sun, topic: 'sunriseSunset' },
   sunrise: { icon: 'sunny', iconColor: metricColors.sun, topic: 'sunriseSunset' },
-  sunset: { icon: 'moon', iconColor: metricColors.night, topic: 'sunriseSunset' },
+  sunset: { icon: 'sunny-outline', iconColor: metricColors.sun, topic: 'sunriseSunset' },
 } satisfies Record<string, MetricStyle>;
 
 type MetricName = keyof typeof METRIC_STYLES;
@@ -40,6 +40,8 @@ type MetricValues = Partial<Record<MetricName, string>>;
 
 export interface Metric extends MetricStyle {
   label: string;
+  /** `label` without abbreviation, for screen readers. */
+  spokenLabel: string;
   value: string | undefined;
 }
 
@@ -47,6 +49,9 @@ function createMetrics(values: MetricValues, { t }: Localizer): Metric[] {
   return (Object.keys(values) as MetricName[]).map((name) => ({
     ...METRIC_STYLES[name],
     label: t(`weather.metric.${name}`),
+    spokenLabel: t(
+      name === 'sunrise' || name === 'sunset' ? `weather.spoken.${name}` : `weather.metric.${name}`,
+    ),
     value: values[name],
   }));
 }

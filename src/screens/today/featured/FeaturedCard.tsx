@@ -28,7 +28,7 @@ interface FeaturedCardProps {
   weather: InstantWeather;
 }
 
-/** The present weather as a view through a window. All text stays above the scene's open view. */
+/** The current weather over its animated scene. All text stays above the scene's open view. */
 export function FeaturedCard({ forecast, weather }: FeaturedCardProps): ReactElement {
   const localizer = useLocalizer();
   const place = usePlace();
@@ -44,7 +44,7 @@ export function FeaturedCard({ forecast, weather }: FeaturedCardProps): ReactEle
 
   return (
     <Surface style={styles.card}>
-      <View style={styles.window}>
+      <View style={styles.sceneFrame}>
         <SceneView scene={scene} width={width} height={textHeight + OPEN_VIEW_HEIGHT} />
         <View
           style={styles.texts}
@@ -70,7 +70,7 @@ export function FeaturedCard({ forecast, weather }: FeaturedCardProps): ReactEle
 
 const styles = StyleSheet.create({
   card: { padding: 0, borderRadius: radii.featured },
-  window: {
+  sceneFrame: {
     paddingBottom: OPEN_VIEW_HEIGHT,
     borderTopLeftRadius: radii.featured - 1,
     borderTopRightRadius: radii.featured - 1,

@@ -12,10 +12,8 @@ import { MISSING_VALUE_MARK, type Metric } from '../metrics';
 import { useIsNarrow } from '../useIsNarrow';
 
 /** The width of the longest label with its icon at the default text size. */
-const MIN_GRID_CELL_WIDTH = 92;
-/** In a narrower row, the labels use the compact size. */
-const MIN_REGULAR_ROW_WIDTH = 350;
-const LABEL_SIZES = { regular: 11, compact: 10 };
+const MIN_GRID_CELL_WIDTH = 80;
+const ICON_SIZE = 13;
 
 interface MetricRowProps {
   metrics: Metric[];
@@ -27,22 +25,20 @@ export function MetricRow({ metrics, onSelect }: MetricRowProps): ReactElement {
   const { t } = useLocalizer();
   const { fontScale } = useDisplay();
   const isGrid = useIsNarrow();
-  const isCompactRow = useIsNarrow(MIN_REGULAR_ROW_WIDTH) && !isGrid;
-  const labelSize = LABEL_SIZES[isCompactRow ? 'compact' : 'regular'];
   const gridStyle = isGrid && [styles.gridCell, { minWidth: MIN_GRID_CELL_WIDTH * fontScale }];
   return (
     <View style={styles.row}>
       {metrics.map((metric) => (
         <Touchable
           key={metric.label}
-          label={`${metric.label}: ${metric.value ?? t('weather.missingValue')}`}
+          label={`${metric.spokenLabel}: ${metric.value ?? t('weather.missingValue')}`}
           accessibilityHint={t('today.explainHint')}
           onPress={() => onSelect(metric)}
           style={[styles.cell, gridStyle]}
         >
           <View style={styles.label}>
-            <Icon name={metric.icon} size={(labelSize + 2) * fontScale} color={metric.iconColor} />
-            <AppText variant="label" size={labelSize} color="textMuted">
+            <Icon name={metric.icon} size={ICON_SIZE * fontScale} color={metric.iconColor} />
+            <AppText variant="caption" weight="medium" color="textMuted">
               {metric.label}
             </AppText>
           </View>

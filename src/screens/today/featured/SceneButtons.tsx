@@ -28,11 +28,11 @@ interface RefreshButtonProps {
   isCurrent: boolean;
 }
 
-/** Says when the forecast was fetched. Pressing it is the alternative to pulling to refresh. */
+/** Shows `fetchedAt` and whether the last request failed. It is the alternative to pull to refresh. */
 export function RefreshButton({ fetchedAt, isCurrent }: RefreshButtonProps): ReactElement {
   const { t, formatDate, formatTime } = useLocalizer();
   const { timezone } = usePlace();
-  const { isRefreshing, refreshForecast } = useForecastRefresh();
+  const { hasFailed, isRefreshing, refreshForecast } = useForecastRefresh();
   const iconSize = useIconSize();
   const fetchDate = getLocalDate(fetchedAt, timezone);
   const ageName = fetchDate === useToday() ? 'today' : 'earlier';
@@ -45,7 +45,7 @@ export function RefreshButton({ fetchedAt, isCurrent }: RefreshButtonProps): Rea
 
   return (
     <Touchable
-      label={t('today.updated.refresh', { status })}
+      label={t(hasFailed ? 'today.updated.retry' : 'today.updated.refresh', { status })}
       aria-busy={isRefreshing}
       onPress={refreshForecast}
       style={[styles.target, styles.shrinkable]}
@@ -61,7 +61,11 @@ export function RefreshButton({ fetchedAt, isCurrent }: RefreshButtonProps): Rea
         {isRefreshing ? (
           <ProgressDots color={SCENE_TEXT_COLOR} />
         ) : (
-          <Icon name="refresh" size={iconSize} color={SCENE_TEXT_COLOR} />
+          <Icon
+            name={hasFailed ? 'cloud-offline' : 'refresh'}
+            size={iconSize}
+            color={SCENE_TEXT_COLOR}
+          />
         )}
       </View>
     </Touchable>

@@ -16,7 +16,7 @@ import { radii, spacing } from '@/styles/tokens';
 import { BANNER_COLORS, describePackStatus } from './bannerContent';
 import { PackPicture } from './PackPicture';
 
-/** Says what today's pack is waiting for. The pack screen has a state for every status. */
+/** Shows the status of today's pack and opens the pack screen, which handles every status. */
 export function PackBanner(): ReactElement {
   const navigation = useNavigation();
   const { isLargeText } = useDisplay();
