@@ -15,7 +15,7 @@ it('says why the fact of the day was chosen and offers its pack', async () => {
   expect(
     screen.getByText('Chosen because the Moon passes through Earth’s shadow tonight.'),
   ).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Open your pack for its card' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Collect its card' })).toBeOnTheScreen();
 });
 
 it('computes a live fact for the place and names its source', async () => {

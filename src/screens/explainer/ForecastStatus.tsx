@@ -8,7 +8,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useForecastRefresh } from '@/state/useForecast';
 import { spacing } from '@/styles/tokens';
 
-/** Says why weather readings are absent or unreliable, or shows that they are loading. */
+/** A notice for `problem`, or a skeleton while the forecast loads. */
 export function ForecastStatus({ problem }: { problem: ForecastProblem }): ReactElement {
   const { t } = useLocalizer();
   const { hasFailed, isRefreshing, refreshForecast } = useForecastRefresh();

@@ -40,6 +40,7 @@ export function ReadingRow({ reading }: { reading: Reading }): ReactElement {
   const { fontScale, isLargeText } = useDisplay();
   const label = localizer.t(`explainer.readings.${reading.id}`);
   const value = formatReading(reading, localizer);
+  const icon = <Icon {...TOPIC_ICONS[reading.topic]} />;
   return (
     <View
       accessible
@@ -47,7 +48,7 @@ export function ReadingRow({ reading }: { reading: Reading }): ReactElement {
       aria-label={`${label}: ${value}`}
       style={!isLargeText && styles.row}
     >
-      <Icon {...TOPIC_ICONS[reading.topic]} />
+      {!isLargeText && icon}
       <AppText
         variant="detail"
         color="textSecondary"
@@ -56,9 +57,12 @@ export function ReadingRow({ reading }: { reading: Reading }): ReactElement {
       >
         {label}
       </AppText>
-      <AppText weight="bold" maxFontScale={1.45}>
-        {value}
-      </AppText>
+      <View style={styles.valueRow}>
+        {isLargeText && icon}
+        <AppText weight="bold" maxFontScale={1.45} style={styles.value}>
+          {value}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -71,4 +75,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
+  valueRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  value: { flexShrink: 1 },
 });

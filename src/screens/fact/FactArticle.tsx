@@ -41,7 +41,10 @@ export function FactArticle(props: PropsWithChildren<AvailableFact>): ReactEleme
     <ScreenScrollView contentContainerStyle={styles.content}>
       <FactHero artRef={artRef} />
       <View style={styles.pills}>
-        <Pill icon={THEME_ICONS[theme]} text={t(`card.themes.${theme}`)} />
+        <Pill
+          icon={THEME_ICONS[theme]}
+          text={t('fact.theme', { theme: t(`card.themes.${theme}`) })}
+        />
         {fact.liveFormula !== null && (
           <Pill
             tone="success"

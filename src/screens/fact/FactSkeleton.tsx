@@ -20,9 +20,11 @@ export function FactSkeleton(): ReactElement {
       style={[layoutStyles.column, styles.content]}
     >
       <Skeleton height={heroHeight} borderRadius={radii.featured} />
-      <Skeleton height={22} width="30%" />
-      <Skeleton height={26} />
-      <Skeleton height={26} width="65%" />
+      <Skeleton height={22} width="40%" borderRadius={radii.round} />
+      <Skeleton height={26} width="85%" />
+      <Skeleton height={14} />
+      <Skeleton height={14} />
+      <Skeleton height={14} width="60%" />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { DailyFact } from '@/domain/facts/fact';
 import { findFactTag } from '@/domain/facts/factTags';
 import type { Localizer } from '@/translations/localizer';
 
-/** Says why the fact of the day was chosen. An unknown `matchedTag` gets the neutral reason. */
+/** Returns the selection reason of the fact of the day. An unknown `matchedTag` gets the neutral reason. */
 export function describeFactReason(
   { reason, matchedTag }: DailyFact,
   { t, formatContent }: Localizer,
