@@ -6,7 +6,8 @@ import { setAlpha } from '@/art/drawing';
 import { AppText } from '@/components/AppText';
 import { ArtText } from '@/components/card/ArtText';
 import { CardIllustration } from '@/components/card/CardIllustration';
-import { fitFontSize } from '@/components/card/fitFontSize';
+import { allowBreaksAfterHyphens, fitFontSize } from '@/components/card/fitFontSize';
+import { layoutStyles } from '@/components/layoutStyles';
 import type { OwnedCard } from '@/domain/album/album';
 import type { CardTemplate } from '@/domain/cards/cardTemplate';
 import { useDisplay } from '@/hooks/useDisplay';
@@ -24,6 +25,9 @@ import { spacing } from '@/styles/tokens';
 import { RecordList } from './RecordList';
 import { SightingSummary } from './SightingSummary';
 
+/** How far the banner's crop lies above the illustration's center, in card widths. */
+const CROP_OFFSET_RATIO = 0.17;
+
 interface CardBackProps {
   card: CardTemplate;
   ownedCard: OwnedCard;
@@ -35,32 +39,32 @@ interface CardBackProps {
 function BackHeader({ card, ownedCard, width }: CardBackProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale, isLargeText } = useDisplay();
-  const title = useLocalizer().formatContent(card, 'title');
+  const title = allowBreaksAfterHyphens(useLocalizer().formatContent(card, 'title'));
   const titleSize = fitFontSize(title, {
     width: width * (1 - 2 * CARD_FRAME_RATIO) - 2 * spacing.lg,
     lineCount: isLargeText ? 2 : 1,
     maxFontSize: 24 * Math.min(fontScale, 1.4),
   });
   return (
-    <View style={styles.header}>
-      <View style={styles.illustration}>
-        <CardIllustration artRef={card.artRef} />
+    <>
+      <View style={styles.banner}>
+        <View style={styles.illustration}>
+          <View style={[layoutStyles.fill, { marginBottom: -2 * CROP_OFFSET_RATIO * width }]}>
+            <CardIllustration artRef={card.artRef} />
+          </View>
+        </View>
+        <LinearGradient colors={[setAlpha(colors.card, 0), colors.card]} style={styles.fade} />
       </View>
-      <LinearGradient
-        colors={[setAlpha(colors.card, 0), setAlpha(colors.card, 0.75), colors.card]}
-        locations={[0, 0.55, 0.96]}
+      <ArtText
+        role="heading"
+        size={titleSize}
+        color={TIER_STYLES[ownedCard.tier].titleColor}
+        numberOfLines={2}
         style={styles.title}
       >
-        <ArtText
-          role="heading"
-          size={titleSize}
-          color={TIER_STYLES[ownedCard.tier].titleColor}
-          numberOfLines={2}
-        >
-          {title}
-        </ArtText>
-      </LinearGradient>
-    </View>
+        {title}
+      </ArtText>
+    </>
   );
 }
 
@@ -104,8 +108,9 @@ export function CardBack(props: CardBackProps): ReactElement {
 
 const styles = StyleSheet.create({
   face: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
-  header: { flexGrow: 1, justifyContent: 'flex-end' },
-  illustration: { position: 'absolute', top: 0, left: 0, right: 0, bottom: 1 },
-  title: { paddingTop: 44, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  banner: { flexGrow: 1, minHeight: 48, justifyContent: 'flex-end' },
+  illustration: { position: 'absolute', top: 0, left: 0, right: 0, bottom: 1, overflow: 'hidden' },
+  fade: { height: spacing.xxxl },
+  title: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });
