@@ -52,10 +52,26 @@ const failDateFormatting: Step = (app) =>
     () => void Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: null }),
   );
 
+/** Drops the timer that starts the capture, so the image stays mounted, and hides what covers it. */
+const showShareImage: Step = async (app) => {
+  await app.page.evaluate(() => {
+    const CAPTURE_DELAY_MS = 100;
+    const scheduleTimer = window.setTimeout;
+    window.setTimeout = (callback, delayMs, ...args) =>
+      delayMs === CAPTURE_DELAY_MS ? 0 : scheduleTimer(callback, delayMs, ...args);
+  });
+  await app.press('share.action');
+  await app.page.addStyleTag({
+    content: '[data-testid="share-image"] { zoom: 0.88; ~ * { opacity: 0 } }',
+  });
+  await app.page.getByTestId('share-image').waitFor();
+};
+
 const OPEN_PACK = 'pack.sealed.open';
 const TURN_CARD = 'card.turnOver';
 const TURN_NEXT = 'pack.reveal.turnNext';
 const REVEAL_ALL = [OPEN_PACK, TURN_CARD, TURN_NEXT, TURN_NEXT] as const;
+const QUIET_PACK_PATH = '/pack?city=tromso&date=2027-06-03&mode=offline';
 const PERSEIDS_PATH = '/event/2027-08-12/meteorShower-perseids-2027-08-13?days=0&date=2027-08-09';
 
 export const SCREEN_STATES: Record<string, ScreenState> = {
@@ -94,10 +110,13 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
     ...REVEAL_ALL,
     relaunchAt('/pack?date=2028-12-31'),
   ],
+  'pack-quiet': [`${QUIET_PACK_PATH}&days=0`, OPEN_PACK, TURN_CARD, relaunchAt(QUIET_PACK_PATH)],
   'pack-opened-earlier': ['/pack?days=3', relaunchAt('/pack?date=2027-01-06')],
 
   'card-front': ['/card/hoarfrost?days=3&scenario=hoarfrost'],
   'card-back': ['/card/hoarfrost?days=3&scenario=hoarfrost', TURN_CARD],
+  'card-facts': ['/pack?days=0', OPEN_PACK, TURN_CARD, pressNamed(/ frame$/), TURN_CARD],
+  'card-share-image': ['/card/hoarfrost?days=3&scenario=hoarfrost&city=garmisch', showShareImage],
   'card-not-found': ['/card/blue-moon?days=0'],
   'card-unknown': ['/card/unknown?days=0'],
 
@@ -107,6 +126,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'album-filter': ['/album?days=0', 'album.filters.theme.any'],
   'album-jump': ['/album?days=7', 'album.jump'],
   'album-search': ['/album?album=full', 'album.search.open', searchFor('mars')],
+  'album-hyphenated-titles': ['/album?album=full', 'album.search.open', searchFor('alpha')],
   'album-no-results': ['/album?days=0', 'album.search.open', searchFor('Xyzzy')],
   'album-hint': [
     '/album?days=0',
@@ -117,6 +137,10 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
 
   'season-current': ['/season?days=30'],
   'season-countdown': ['/season?days=0&date=2026-11-20'],
+  'season-ended': [
+    '/season?days=30&date=2027-04-10',
+    (app) => app.press('season.names.winter', 'radio'),
+  ],
   'season-complete': ['/season?album=full'],
   'season-editions': ['/season?days=0&date=2028-01-10', 'season.edition.choose'],
 
