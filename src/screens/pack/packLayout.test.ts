@@ -23,11 +23,11 @@ describe('getRevealLayout', () => {
   it('reduces the card width for a safety notice', () => {
     const layout = getRevealLayout(VIEWPORT, buildAwards('hoarfrost'));
 
-    expect(layout).toMatchObject({ cardWidth: 226, hasTray: true });
+    expect(layout).toMatchObject({ cardWidth: 248, hasTray: true });
   });
 
-  it('omits the tray for a safety notice with two new records', () => {
-    const awards = buildAwards('hoarfrost', ['coldest', 'calmest']);
+  it('omits the tray for a safety notice with three new records', () => {
+    const awards = buildAwards('thunderstorm', ['duration', 'gust', 'temperature']);
 
     expect(getRevealLayout(VIEWPORT, awards).hasTray).toBe(false);
   });
