@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { registerBackgroundTask } from '@/adapters/backgroundTask';
+import { syncNativeAppearance } from '@/adapters/nativeAppearance';
 import { widgetHost } from '@/adapters/widgetHost';
 import { getWidgetPresentation } from '@/usecases/publishWidgetSnapshot';
 import { runDailyJob } from '@/usecases/runDailyJob';
@@ -18,6 +19,7 @@ export function registerDeviceApp(
   Root?: ComponentType<{ runtime: Runtime }>,
 ): void {
   registerApp(runtime, Root);
+  syncNativeAppearance(runtime.database.settings);
   registerBackgroundTask(() => runDailyJob(runtime, 'background'));
   widgetHost.registerWidgets(() => createNoticeContent('notSetUp', getWidgetPresentation(runtime)));
 }
