@@ -156,5 +156,7 @@ export const remindersSchema: z.ZodType<Reminder[]> = z.array(
     peak: epochMs,
     visibleHere: z.boolean(),
     cardTemplateId: z.string(),
+    bodies: z.array(z.string()).optional(),
+    measurements: measurements.optional(),
   }),
 );

@@ -1,7 +1,7 @@
 import { findMatchingCards, getCard } from '@/domain/cards/catalogue';
 import type { Interval } from '@/domain/sky/intervals';
 import type { HorizontalPosition } from '@/domain/sky/positions';
-import type { SkyEvent } from '@/domain/sky/skyEvent';
+import type { EventNameFields, SkyEvent } from '@/domain/sky/skyEvent';
 import { getCompassPoint } from '@/domain/skyView/directions';
 import { getEventDate, isCalendarEvent } from '@/domain/skyView/eventList';
 import type { Planet, SkyBody } from '@/domain/skyView/skyBodies';
@@ -21,10 +21,13 @@ export interface LocalCalendar {
 const MAX_DESCRIBED_CONSTELLATIONS = 4;
 
 /** Returns the title of the event's card, or a more specific name if the card covers many events. */
-export function formatEventName({ t, formatContent }: Localizer, event: SkyEvent): string {
-  const { kind, measurements } = event;
+export function formatEventName(
+  { t, formatContent }: Localizer,
+  { cardTemplateId, bodies = [], measurements = {} }: EventNameFields,
+): string {
+  const { kind } = measurements;
   if (kind === 'planetConjunction') {
-    const [first, second] = event.bodies.map((body) => t(`sky.bodies.${body as Planet}`));
+    const [first, second] = bodies.map((body) => t(`sky.bodies.${body as Planet}`));
     return t('sky.names.conjunction', { first, second });
   }
   if (kind === 'daylightChange' && measurements.changeHours !== 1) {
@@ -36,7 +39,7 @@ export function formatEventName({ t, formatContent }: Localizer, event: SkyEvent
     kind === 'meteorShower'
       ? findMatchingCards('sky', { kind, shower: measurements.shower }).at(0)
       : undefined;
-  return formatContent(showerCard ?? getCard(event.cardTemplateId), 'title');
+  return formatContent(showerCard ?? getCard(cardTemplateId), 'title');
 }
 
 function formatRelativeDate(

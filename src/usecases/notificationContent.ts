@@ -4,13 +4,14 @@ import { isSilentAt, type Reminder } from '@/domain/reminders/reminder';
 import { getLocalDate } from '@/domain/time';
 import type { NotificationContent } from '@/services/notifier';
 import type { Localizer } from '@/translations/localizer';
+import { formatEventName } from '@/translations/skyTexts';
 
 export function createReminderContent(
   reminder: Reminder,
   timezone: string,
   localizer: Localizer,
 ): NotificationContent {
-  const { t, formatContent, formatDate, formatTime } = localizer;
+  const { t, formatDate, formatTime } = localizer;
   const card = findCard(reminder.cardTemplateId);
   const isSilent = isSilentAt(reminder.fireAt, timezone);
   const channelId = isSilent ? 'silentSkyEvents' : 'skyEvents';
@@ -19,7 +20,7 @@ export function createReminderContent(
     time: formatTime(reminder.peak, timezone),
   });
   return {
-    title: card ? formatContent(card, 'title') : t('reminders.channels.skyEvents'),
+    title: card ? formatEventName(localizer, reminder) : t('reminders.channels.skyEvents'),
     body: card?.safetyTopic ? `${timing} ${t(`common.safety.${card.safetyTopic}`)}` : timing,
     url: createEventLink(reminder.eventId, reminder.packDate),
     channel: { id: channelId, name: t(`reminders.channels.${channelId}`), isSilent },

@@ -77,6 +77,20 @@ describe('event reminders', () => {
     expect(listScheduled()[0].body).toMatch(/^Der beste Moment ist am Sonntag um 17:5\d\.$/);
   });
 
+  it('have the name of the event as their title after a restart', async () => {
+    const conjunction = findSkyEvents(BERLIN, '2026-06-07', 5).find(
+      ({ kind }) => kind === 'planetConjunction',
+    );
+    const { device, listScheduled } = await launchWithReminder(
+      { time: '2026-06-01T12:00Z' },
+      conjunction,
+    );
+
+    await launchRuntime(device);
+
+    expect(listScheduled()).toMatchObject([{ title: 'Venus meets Jupiter' }]);
+  });
+
   it('are restored after the system drops them', async () => {
     const { device, notifier, listScheduled } = await launchWithReminder();
     notifier.scheduled.clear();

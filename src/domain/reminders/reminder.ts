@@ -1,8 +1,8 @@
 import { REMINDER_LEADS_MIN } from '../settings/settings';
-import type { SkyEvent } from '../sky/skyEvent';
+import type { EventNameFields, SkyEvent } from '../sky/skyEvent';
 import { getLocalHour, MINUTE_MS, type EpochMs, type IsoDate } from '../time';
 
-export interface Reminder {
+export interface Reminder extends EventNameFields {
   eventId: string;
   fireAt: EpochMs;
   /** `null` while no notification is scheduled for the reminder. */
@@ -14,7 +14,6 @@ export interface Reminder {
   packDate: IsoDate;
   peak: EpochMs;
   visibleHere: boolean;
-  cardTemplateId: string;
 }
 
 export const MORNING_NOTICE_HOUR = 7;
@@ -46,7 +45,7 @@ export function createReminder(
   preferredLeadMin: number,
   now: EpochMs,
 ): Reminder {
-  const { id: eventId, packDate, peak, visibleHere, cardTemplateId } = event;
+  const { id: eventId, packDate, peak, visibleHere, cardTemplateId, bodies, measurements } = event;
   return {
     eventId,
     notificationId: null,
@@ -55,6 +54,8 @@ export function createReminder(
     peak,
     visibleHere,
     cardTemplateId,
+    bodies,
+    measurements,
     ...planReminder(peak, preferredLeadMin, now),
   };
 }

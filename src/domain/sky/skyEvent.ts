@@ -41,6 +41,13 @@ type SkyEventSignificance = 'major' | 'ordinary' | 'routine';
 /** An event's `packDate` differs between places by at most this many days. */
 export const MAX_PACK_DATE_SHIFT_DAYS = 2;
 
+/** The fields that determine an event's name. Without the optional ones, it is the card's title. */
+export interface EventNameFields {
+  cardTemplateId: string;
+  bodies?: string[];
+  measurements?: Measurements;
+}
+
 export interface SkyEvent {
   /** Identical for one occurrence, whatever the date range that it was computed for. URL-safe. */
   id: string;
