@@ -46,6 +46,8 @@ export function AppText({
   };
   return (
     <Text
+      // The phone has one heading level; ARIA requires the level to be explicit.
+      aria-level={textProps.role === 'heading' ? 1 : undefined}
       allowFontScaling={false}
       android_hyphenationFrequency={fontScale > 1 ? 'normal' : 'none'}
       style={[variantStyle, style]}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useDisplay } from '@/hooks/useDisplay';
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/styles/themes';
 import { radii, spacing } from '@/styles/tokens';
@@ -19,6 +20,7 @@ const VARIANT_COLORS = {
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   variant?: keyof typeof VARIANT_COLORS;
+  /** Decorative; it is omitted with large text, where the label needs the width. */
   icon?: IconName;
   /** Shows progress in place of the icon and ignores presses. */
   isBusy?: boolean;
@@ -33,6 +35,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const { colors, isStrongContrast } = useTheme();
+  const { isLargeText } = useDisplay();
   const { background, foreground } = VARIANT_COLORS[variant];
   const hasBorder = isStrongContrast && variant === 'secondary';
   return (
@@ -48,7 +51,7 @@ export function Button({
       {...touchableProps}
     >
       {isBusy && <ProgressDots color={colors[foreground]} />}
-      {!isBusy && icon && <Icon name={icon} color={colors[foreground]} />}
+      {!isBusy && !isLargeText && icon && <Icon name={icon} color={colors[foreground]} />}
       <AppText
         weight="bold"
         color={foreground}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 import { Button } from './Button';
@@ -25,6 +26,7 @@ function ConfirmationSteps({ first, second, onConfirm }: ConfirmationSheetProps)
   const closeSheet = useCloseSheet();
   const [isSecondStep, setIsSecondStep] = useState(false);
   const { question, message, confirmLabel } = isSecondStep ? second : first;
+  useAnnouncement(isSecondStep ? `${question} ${message}` : null);
 
   function confirmStep(): void {
     if (!isSecondStep) return setIsSecondStep(true);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Expression } from '@/art/mascot/expressions';
 import { Nimbo } from '@/art/mascot/Nimbo';
+import { useDisplay } from '@/hooks/useDisplay';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing } from '@/styles/tokens';
 
@@ -22,12 +23,19 @@ interface EmptyStateProps extends PropsWithChildren {
 export function EmptyState(props: EmptyStateProps): ReactElement {
   const { expression, badgeIcon, tone = 'warning', title, message, children } = props;
   const { colors } = useTheme();
+  const { isLargeText } = useDisplay();
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View style={styles.container}>
       <View style={styles.illustration}>
-        <Nimbo expression={expression} size={168} />
-        <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+        <Nimbo expression={expression} size={isLargeText ? 112 : 168} />
+        <View
+          style={[
+            styles.badge,
+            isLargeText && styles.outerBadge,
+            { backgroundColor: colors[background] },
+          ]}
+        >
           <Icon name={badgeIcon} size={22} color={colors[foreground]} />
         </View>
       </View>
@@ -61,5 +69,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.round,
   },
+  outerBadge: { top: 0, right: -spacing.xxl },
   actions: { gap: spacing.sm, marginTop: spacing.md },
 });

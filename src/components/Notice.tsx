@@ -10,6 +10,8 @@ import { Icon, type IconName } from './Icon';
 import { TONE_COLORS, type Tone } from './tones';
 import { Touchable } from './Touchable';
 
+const MAX_TEXT_SCALE = 1.75;
+
 interface NoticeProps {
   text: string;
   icon: IconName;
@@ -28,12 +30,18 @@ export function Notice({ text, icon, tone = 'neutral', action }: NoticeProps): R
     >
       <Icon name={icon} color={colors[foreground]} />
       <View style={styles.content}>
-        <AppText variant="detail" color={foreground}>
+        <AppText variant="detail" color={foreground} maxFontScale={MAX_TEXT_SCALE}>
           {text}
         </AppText>
         {action && (
           <Touchable {...action} style={styles.action}>
-            <AppText variant="detail" weight="bold" color={foreground} style={styles.content}>
+            <AppText
+              variant="detail"
+              weight="bold"
+              color={foreground}
+              maxFontScale={MAX_TEXT_SCALE}
+              style={styles.content}
+            >
               {action.label}
             </AppText>
             <Icon name="chevron-forward" size={16} color={colors[foreground]} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDisplay } from '@/hooks/useDisplay';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing } from '@/styles/tokens';
 
@@ -17,10 +18,11 @@ interface PillProps {
 /** A status badge. */
 export function Pill({ text, icon, tone = 'neutral' }: PillProps): ReactElement {
   const { colors } = useTheme();
+  const { isLargeText } = useDisplay();
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View style={[styles.pill, { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} size={14} color={colors[foreground]} />}
+      {icon && <Icon name={icon} size={isLargeText ? 20 : 14} color={colors[foreground]} />}
       <AppText variant="caption" weight="medium" color={foreground} style={styles.text}>
         {text}
       </AppText>

@@ -69,7 +69,7 @@ export function SegmentedControl<Value extends string | number>({
 
 const TRACK_PADDING = 3;
 
-const useStyles = createThemedStyles(({ colors, cardShadow }) =>
+const useStyles = createThemedStyles(({ colors, cardShadow, isDark }) =>
   StyleSheet.create({
     track: { padding: TRACK_PADDING, borderRadius: radii.button, backgroundColor: colors.inset },
     row: { flexDirection: 'row' },
@@ -82,6 +82,11 @@ const useStyles = createThemedStyles(({ colors, cardShadow }) =>
       borderColor: 'transparent',
     },
     equalWidth: { flex: 1 },
-    selected: { borderColor: colors.divider, backgroundColor: colors.card, boxShadow: cardShadow },
+    selected: {
+      // The shadow is not visible on a dark track.
+      borderColor: isDark ? colors.primary : colors.divider,
+      backgroundColor: colors.card,
+      boxShadow: cardShadow,
+    },
   }),
 );

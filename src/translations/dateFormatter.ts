@@ -19,6 +19,8 @@ const DATE_STYLES = {
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export type DateStyle = keyof typeof DATE_STYLES;
 
 export interface DateFormatter {
@@ -50,7 +52,7 @@ export function createDateFormatter({ formatTag, uses24HourClock }: Locale): Dat
     // Hermes on Android maps `hourCycle: 'h23'` to the ICU symbol `k`, which formats 00:30 as 24:30.
     return uses24HourClock
       ? new Date(time).toISOString().slice(11, 16)
-      : formatUtc(time, timeOptions);
+      : formatUtc(time, timeOptions).replace(/\s/g, NO_BREAK_SPACE);
   }
 
   return {
