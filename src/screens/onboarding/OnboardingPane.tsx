@@ -1,27 +1,31 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { use, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { VisibilityContext } from '@/hooks/useLoopProgress';
 import { spacing } from '@/styles/tokens';
 
 interface OnboardingPaneProps extends PropsWithChildren {
+  isCurrent: boolean;
   illustration: ReactNode;
   title: string;
   message: string;
 }
 
 export function OnboardingPane({
+  isCurrent,
   illustration,
   title,
   message,
   children,
 }: OnboardingPaneProps): ReactElement {
   const { width } = useWindowDimensions();
+  const isVisible = use(VisibilityContext) && isCurrent;
   return (
     <View style={[styles.pane, { width }]}>
       <ScreenScrollView contentContainerStyle={styles.content}>
-        {illustration}
+        <VisibilityContext value={isVisible}>{illustration}</VisibilityContext>
         <AppText
           role="heading"
           variant="display"
@@ -31,7 +35,7 @@ export function OnboardingPane({
         >
           {title}
         </AppText>
-        <AppText color="textSecondary" align="center" style={styles.message}>
+        <AppText color="textSecondary" align="center" maxFontScale={1.7} style={styles.message}>
           {message}
         </AppText>
         {children}
@@ -44,5 +48,5 @@ const styles = StyleSheet.create({
   pane: { height: '100%', overflow: 'hidden' },
   content: { justifyContent: 'center' },
   title: { marginTop: spacing.md },
-  message: { paddingHorizontal: spacing.lg },
+  message: { paddingHorizontal: spacing.sm },
 });

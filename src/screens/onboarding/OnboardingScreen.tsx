@@ -13,7 +13,9 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { layoutStyles } from '@/components/layoutStyles';
 import { NightBackdrop } from '@/components/NightBackdrop';
+import { PrivacyIllustration } from '@/components/PrivacyIllustration';
 import { Surface } from '@/components/Surface';
+import { clamp } from '@/domain/numeric';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -22,7 +24,7 @@ import { KidsModeRow } from '@/screens/settings/KidsModeRow';
 import { useDeviceLocation } from '@/state/useDeviceLocation';
 import { spacing } from '@/styles/tokens';
 
-import { CardsIllustration, ForecastIllustration, PrivacyIllustration } from './illustrations';
+import { CardsIllustration, ForecastIllustration } from './illustrations';
 import { OnboardingPane } from './OnboardingPane';
 import { PageIndicator } from './PageIndicator';
 
@@ -32,23 +34,27 @@ const PANES = [
   { id: 'privacy', Illustration: PrivacyIllustration },
 ] as const;
 
-/** The height that a pane's texts, the buttons and the safe area need beside the illustration. */
-const RESERVED_HEIGHT = 440;
-const MIN_ILLUSTRATION_SIZE = 150;
+/** The combined height of the buttons, the padding and the safe area insets. */
+const CONTROLS_HEIGHT = 240;
+/** The height of a pane's texts at the default text size. */
+const TEXT_HEIGHT = 200;
+const MIN_ILLUSTRATION_SIZE = 110;
 const MAX_ILLUSTRATION_SIZE = 460;
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
   const { t } = useLocalizer();
   const { width, height } = useWindowDimensions();
-  const { isReducedMotion } = useDisplay();
+  const { fontScale, isReducedMotion } = useDisplay();
   const { status, followDevice } = useDeviceLocation();
   const pagerRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
   useAnnouncement(t(`onboarding.${PANES[pageIndex].id}.title`));
 
-  const illustrationSize = Math.max(
+  const freeHeight = height - CONTROLS_HEIGHT - TEXT_HEIGHT * fontScale;
+  const illustrationSize = clamp(
+    Math.min(width * 0.82, freeHeight),
     MIN_ILLUSTRATION_SIZE,
-    Math.min(MAX_ILLUSTRATION_SIZE, width * 0.82, height - RESERVED_HEIGHT),
+    MAX_ILLUSTRATION_SIZE,
   );
 
   const showPage = useCallback(
@@ -72,7 +78,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   );
 
   function updatePageIndex(offsetX: number): void {
-    setPageIndex(Math.max(0, Math.min(PANES.length - 1, Math.round(offsetX / width))));
+    setPageIndex(clamp(Math.round(offsetX / width), 0, PANES.length - 1));
   }
 
   async function requestLocation(): Promise<void> {
@@ -93,9 +99,10 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
           scrollEventThrottle={32}
           onScroll={({ nativeEvent }) => updatePageIndex(nativeEvent.contentOffset.x)}
         >
-          {PANES.map(({ id, Illustration }) => (
+          {PANES.map(({ id, Illustration }, index) => (
             <OnboardingPane
               key={id}
+              isCurrent={index === pageIndex}
               illustration={<Illustration size={illustrationSize} />}
               title={t(`onboarding.${id}.title`)}
               message={t(`onboarding.${id}.message`)}

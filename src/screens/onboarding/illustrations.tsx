@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { DrawingView } from '@/art/DrawingView';
 import { Nimbo } from '@/art/mascot/Nimbo';
 import { drawForecastIllustration } from '@/art/onboarding/forecastIllustration';
-import { drawPrivacyIllustration } from '@/art/onboarding/privacyIllustration';
 import { CardFront } from '@/components/card/CardFront';
 import { getCard } from '@/domain/cards/catalogue';
 
@@ -51,15 +50,6 @@ export function CardsIllustration({ size }: IllustrationProps): ReactElement {
           </View>
         );
       })}
-    </View>
-  );
-}
-
-export function PrivacyIllustration({ size }: IllustrationProps): ReactElement {
-  const drawing = useMemo(() => drawPrivacyIllustration(), []);
-  return (
-    <View style={styles.centered}>
-      <DrawingView drawing={drawing} width={size} height={size} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { DetailScreen } from '@/components/DetailScreen';
@@ -13,6 +13,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useDeviceLocation } from '@/state/useDeviceLocation';
 import { useChangePlace } from '@/state/usePlace';
 import { usePlaceSearch } from '@/state/usePlaceSearch';
+import { spacing } from '@/styles/tokens';
 
 import { LocationFailureNotice } from './LocationFailureNotice';
 import { PlaceResults } from './PlaceResults';
@@ -41,7 +42,7 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
     <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
       <DetailScreen title={t('place.title')} onDismiss={closeScreen}>
-        <View style={layoutStyles.column}>
+        <View style={[layoutStyles.column, styles.searchRow]}>
           <SearchBar
             autoFocus
             label={t('place.searchLabel')}
@@ -49,7 +50,7 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
             onChangeText={setSearchText}
           />
         </View>
-        <ScreenScrollView keyboardDismissMode="on-drag">
+        <ScreenScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
           {result.status === 'done' && (
             <PlaceResults places={result.places} onSelect={selectPlace} />
           )}
@@ -87,3 +88,8 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
     </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({
+  searchRow: { paddingBottom: spacing.sm },
+  content: { paddingTop: spacing.sm },
+});

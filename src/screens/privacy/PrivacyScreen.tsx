@@ -1,12 +1,10 @@
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement } from 'react';
 
-import { DrawingView } from '@/art/DrawingView';
-import { drawPrivacyIllustration } from '@/art/onboarding/privacyIllustration';
 import { AppText } from '@/components/AppText';
 import { DetailScreen } from '@/components/DetailScreen';
 import { ListGroup } from '@/components/ListGroup';
 import { InfoRow } from '@/components/ListRow';
+import { PrivacyIllustration } from '@/components/PrivacyIllustration';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
@@ -27,17 +25,11 @@ const ROUNDING_DISTANCE_KM = 1.1;
 
 export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {
   const { t, formatQuantity } = useLocalizer();
-  const illustration = useMemo(() => drawPrivacyIllustration(), []);
   const distance = formatQuantity(ROUNDING_DISTANCE_KM, 'km', 1);
   return (
     <DetailScreen title={t('settings.privacy.title')} onDismiss={navigation.goBack}>
       <ScreenScrollView>
-        <DrawingView
-          drawing={illustration}
-          width={ILLUSTRATION_SIZE}
-          height={ILLUSTRATION_SIZE}
-          style={styles.illustration}
-        />
+        <PrivacyIllustration size={ILLUSTRATION_SIZE} />
         <AppText role="heading" variant="headline" align="center">
           {t('settings.privacy.summary')}
         </AppText>
@@ -55,7 +47,3 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
     </DetailScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  illustration: { alignSelf: 'center', flexShrink: 0 },
-});
