@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildOwnedCard } from '../builders';
 import { createFakeDevice } from '../fakeDevice';
@@ -32,6 +33,27 @@ describe('storage failures', () => {
 
     expect(screen.getByText('Your album can’t be read')).toBeOnTheScreen();
     expect(values).toEqual(expectedValues);
+  });
+
+  it('reports a retry that fails', async () => {
+    const { device } = await createDeviceWithTruncatedAlbum();
+    await launchApp(device);
+
+    await pressButton('Try again');
+
+    expect(screen.getByText(/^That didn’t work either/)).toBeOnTheScreen();
+  });
+
+  it('announces the second question before a new album', async () => {
+    const { device } = await createDeviceWithTruncatedAlbum();
+    await launchApp(device);
+
+    await pressButton('Start a new album');
+    await pressButton('Yes, start again');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Are you quite sure\?/),
+    );
   });
 
   it('archives the unreadable text when the user starts a new album', async () => {

@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useStorageRecovery, type LoadFailure } from '@/state/useStorageStatus';
 
@@ -12,6 +14,16 @@ export function StorageRecoveryScreen({ failure }: { failure: LoadFailure }): Re
   const { t } = useLocalizer();
   const { retryLoad, continueWithoutInvalidValues } = useStorageRecovery();
   const [isConfirming, setIsConfirming] = useState(false);
+  const [hasRetryFailed, setHasRetryFailed] = useState(false);
+  useAnnouncement(hasRetryFailed ? t('recovery.retryFailed') : null);
+
+  async function handleRetry(): Promise<void> {
+    setHasRetryFailed(false);
+    await retryLoad();
+    // A successful load has unmounted this screen.
+    setHasRetryFailed(true);
+  }
+
   return (
     <RecoveryLayout>
       <EmptyState
@@ -20,7 +32,10 @@ export function StorageRecoveryScreen({ failure }: { failure: LoadFailure }): Re
         title={t(`recovery.${failure}.title`)}
         message={t(`recovery.${failure}.message`)}
       >
-        <Button icon="refresh" label={t('common.retry')} onPress={retryLoad} />
+        {hasRetryFailed && (
+          <Notice tone="warning" icon="alert-circle" text={t('recovery.retryFailed')} />
+        )}
+        <Button icon="refresh" label={t('common.retry')} onPress={handleRetry} />
         {failure === 'invalidOther' && (
           <Button
             variant="secondary"
