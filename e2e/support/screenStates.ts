@@ -149,6 +149,9 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'sky-sydney': ['/sky?days=0&city=sydney&date=2027-06-10'],
   'sky-polar-day': ['/sky?days=0&city=tromso&date=2027-06-21&mode=offline'],
   'sky-tonight': ['/tonight?days=0&date=2027-01-20'],
+  'sky-tonight-body': ['/tonight?days=0&date=2027-01-20', pressNamed(/^Moon in/)],
+  'sky-reminder': ['/sky?days=0', (app) => app.pressNamed(/Earthshine/, 'switch')],
+  'event-card-found': ['/event/2027-02-06/solarEclipse-2027-02-06?album=full'],
   'event-shower': [PERSEIDS_PATH],
   'event-reminder': [PERSEIDS_PATH, setReminder],
   'event-denied': [`${PERSEIDS_PATH}&notificationPermission=denied`, setReminder],
@@ -181,6 +184,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'settings-licence': ['/credits?days=0', 'settings.credits.coastlines.title'],
 
   'recovery-storage': ['/today?days=1', truncateAlbum, relaunchAt('/today')],
+  'recovery-retry': ['/today?days=1', truncateAlbum, relaunchAt('/today'), 'common.retry'],
   'recovery-save': ['/pack?days=0', failStorageWrites, OPEN_PACK],
   'recovery-render': [
     '/settings?days=0',

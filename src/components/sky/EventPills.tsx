@@ -11,7 +11,7 @@ import { Pill } from '../Pill';
 
 export type PillContent = ComponentProps<typeof Pill>;
 
-export const OUTLOOK_STYLES = {
+const OUTLOOK_STYLES = {
   good: { icon: 'checkmark-circle', tone: 'success' },
   fair: { icon: 'cloudy-night', tone: 'warning' },
   poor: { icon: 'cloud', tone: 'neutral' },

@@ -24,7 +24,7 @@ export function LabelledValue({ icon, iconColor, label, value }: LabelledValuePr
           {label}
         </AppText>
       </View>
-      <AppText variant="detail" weight="bold">
+      <AppText variant="detail" weight="bold" maxFontScale={1.75}>
         {value}
       </AppText>
     </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { SkyEvent } from '@/domain/sky/skyEvent';
 import { canSetReminder, isCalendarEvent } from '@/domain/skyView/eventList';
+import { useDisplay } from '@/hooks/useDisplay';
 import { useIsAfterFirstFrame } from '@/hooks/useIsAfterFirstFrame';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useNow } from '@/state/useNow';
@@ -27,14 +28,18 @@ export function EventDetails({ event, onBack }: EventDetailsProps): ReactElement
   const localizer = useLocalizer();
   const now = useNow();
   const isAfterFirstFrame = useIsAfterFirstFrame();
+  // With large text, a fixed footer would cover much of the screen.
+  const { isLargeText } = useDisplay();
+  const reminderButton = canSetReminder(event, now) && <ReminderButton event={event} />;
   return (
     <HeroScreen
       title={formatEventName(localizer, event)}
       renderHero={(layout) => isAfterFirstFrame && <EventHero event={event} {...layout} />}
-      footer={canSetReminder(event, now) && <ReminderButton event={event} />}
+      footer={!isLargeText && reminderButton}
       onBack={onBack}
     >
       <EventSummary event={event} />
+      {isLargeText && reminderButton}
       {isAfterFirstFrame && (
         <>
           {event.visibleHere && event.hasDirection && <DirectionDials event={event} />}

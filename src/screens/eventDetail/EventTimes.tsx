@@ -16,7 +16,7 @@ export function EventTimes({ event }: { event: SkyEvent }): ReactElement {
   const { t } = localizer;
   const place = usePlace();
   const { timezone } = place;
-  const { peak, eveningAt, centralPhase, measurements } = event;
+  const { start, peak, end, eveningAt, centralPhase, measurements } = event;
 
   function formatEventTime(time: EpochMs): string {
     return formatNearbyTime(localizer, time, getEventDate(event, timezone), timezone);
@@ -32,7 +32,7 @@ export function EventTimes({ event }: { event: SkyEvent }): ReactElement {
 
   return (
     <ListGroup title={t('sky.detail.timesTitle')}>
-      <ValueRow label={t('sky.detail.times.peak')} value={formatEventTime(peak)} />
+      <ValueRow label={t('sky.detail.times.start')} value={formatEventTime(start)} />
       {eveningAt !== undefined && (
         <ValueRow
           label={t('sky.detail.times.evening')}
@@ -40,12 +40,14 @@ export function EventTimes({ event }: { event: SkyEvent }): ReactElement {
           detail={describePositionAt(eveningAt)}
         />
       )}
+      <ValueRow label={t('sky.detail.times.peak')} value={formatEventTime(peak)} />
       {centralPhase && (
         <ValueRow
           label={t(`sky.detail.times.${measurements.eclipse === 'annular' ? 'ring' : 'totality'}`)}
           value={formatInterval(localizer, centralPhase, timezone)}
         />
       )}
+      <ValueRow label={t('sky.detail.times.end')} value={formatEventTime(end)} />
     </ListGroup>
   );
 }

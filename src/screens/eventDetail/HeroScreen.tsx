@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
-  interpolate,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
+  withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,10 +13,9 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { layoutStyles } from '@/components/layoutStyles';
 import { clamp } from '@/domain/numeric';
-import { useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
+import { durationsMs, MIN_TOUCH_TARGET, spacing } from '@/styles/tokens';
 
 export const TITLE_BAR_HEIGHT = MIN_TOUCH_TARGET + 2 * spacing.sm;
 
@@ -33,7 +32,7 @@ export interface HeroLayout {
 interface HeroScreenProps extends PropsWithChildren {
   title: string;
   renderHero(layout: HeroLayout): ReactNode;
-  /** Fixed above the home indicator or, with large text, at the end of the content. */
+  /** Fixed above the home indicator. */
   footer: ReactNode;
   onBack(): void;
 }
@@ -42,7 +41,6 @@ interface HeroScreenProps extends PropsWithChildren {
 export function HeroScreen(props: HeroScreenProps): ReactElement {
   const { title, renderHero, footer, onBack, children } = props;
   const { t } = useLocalizer();
-  const { isLargeText } = useDisplay();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -51,21 +49,23 @@ export function HeroScreen(props: HeroScreenProps): ReactElement {
     insets.top + clamp(window.height * HERO_HEIGHT_FRACTION, MIN_HERO_HEIGHT, window.width),
   );
 
-  const scrollY = useSharedValue(0);
+  // A threshold, unlike an interpolation, leaves the title opaque or hidden at any resting offset.
+  const collapseOffset = height - topInset - TITLE_BAR_HEIGHT;
+  const isCollapsed = useSharedValue(false);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
-    scrollY.set(contentOffset.y),
+    isCollapsed.set(contentOffset.y > collapseOffset),
   );
-  const fadeEnd = height - topInset;
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollY.get(), [fadeEnd - TITLE_BAR_HEIGHT, fadeEnd], [0, 1], 'clamp'),
+    opacity: withTiming(isCollapsed.get() ? 1 : 0, { duration: durationsMs.fast }),
   }));
+  const bottomInsetStyle = { paddingBottom: insets.bottom + spacing.sm };
 
   return (
     <View
       // A flattened view receives no escape gesture.
       collapsable={false}
       onAccessibilityEscape={onBack}
-      style={[layoutStyles.fill, { paddingBottom: insets.bottom }]}
+      style={layoutStyles.fill}
     >
       <View style={[styles.titleBar, { paddingTop: insets.top }]}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.titleBarFill, fadeStyle]} />
@@ -78,15 +78,16 @@ export function HeroScreen(props: HeroScreenProps): ReactElement {
           </Animated.View>
         </View>
       </View>
-      <Animated.ScrollView onScroll={handleScroll} style={layoutStyles.fill}>
+      <Animated.ScrollView
+        onScroll={handleScroll}
+        style={layoutStyles.fill}
+        contentContainerStyle={!footer && bottomInsetStyle}
+      >
         <View style={{ height }}>{renderHero({ width: window.width, height, topInset })}</View>
-        <View style={[layoutStyles.column, styles.content]}>
-          {children}
-          {isLargeText && footer}
-        </View>
+        <View style={[layoutStyles.column, styles.content]}>{children}</View>
       </Animated.ScrollView>
-      {!isLargeText && footer ? (
-        <View style={styles.footer}>
+      {footer ? (
+        <View style={[styles.footer, bottomInsetStyle]}>
           <View style={layoutStyles.column}>{footer}</View>
         </View>
       ) : null}
@@ -107,7 +108,6 @@ const useStyles = createThemedStyles(({ colors }) =>
     content: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg },
     footer: {
       paddingTop: spacing.md,
-      paddingBottom: spacing.sm,
       borderTopWidth: 1,
       borderColor: colors.divider,
     },

@@ -1,25 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CardThumbnail } from '@/components/card/CardThumbnail';
 import { describeCard } from '@/components/card/describeCard';
-import { Icon } from '@/components/Icon';
-import { layoutStyles } from '@/components/layoutStyles';
+import { LinkSurface } from '@/components/LinkSurface';
 import { Notice } from '@/components/Notice';
-import { TouchableSurface } from '@/components/Surface';
 import type { Tier } from '@/domain/album/tier';
 import { getCard } from '@/domain/cards/catalogue';
 import type { SkyEvent } from '@/domain/sky/skyEvent';
-import { useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useTheme } from '@/hooks/useTheme';
 import { useOwnedCards } from '@/state/useAlbum';
 import { useNewCardDates, useNextPackDate } from '@/state/useNewCardDates';
 import { useToday } from '@/state/useNow';
 import { useUpcomingSkyEvents } from '@/state/useSkyEvents';
-import { spacing } from '@/styles/tokens';
 import type { MessageKey } from '@/translations/translate';
 
 const THUMBNAIL_WIDTH = 72;
@@ -46,8 +40,6 @@ function PackNotice({ event }: { event: SkyEvent }): ReactElement {
 function FoundCard({ event, tier }: { event: SkyEvent; tier: Tier }): ReactElement {
   const localizer = useLocalizer();
   const { t, formatContent, formatDate } = localizer;
-  const { colors } = useTheme();
-  const { isLargeText } = useDisplay();
   const navigation = useNavigation();
   const nextPackDate = useNextPackDate();
   const card = getCard(event.cardTemplateId);
@@ -58,27 +50,23 @@ function FoundCard({ event, tier }: { event: SkyEvent; tier: Tier }): ReactEleme
     t('sky.detail.card.repeatDate', { date: formatDate(event.packDate, 'dayMonth') });
 
   return (
-    <TouchableSurface
+    <LinkSurface
       label={packText ? `${label}. ${packText}` : label}
       onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
-      style={[styles.card, !isLargeText && styles.row]}
+      thumbnail={<CardThumbnail card={card} tier={tier} width={THUMBNAIL_WIDTH} />}
     >
-      <CardThumbnail card={card} tier={tier} width={THUMBNAIL_WIDTH} />
-      <View style={!isLargeText && layoutStyles.fill}>
-        <AppText variant="label" color="primary">
-          {t('sky.detail.card.found')}
+      <AppText variant="label" color="primary">
+        {t('sky.detail.card.found')}
+      </AppText>
+      <AppText weight="bold" maxFontScale={1.75}>
+        {formatContent(card, 'title')}
+      </AppText>
+      {packText !== false && (
+        <AppText variant="detail" color="textMuted">
+          {packText}
         </AppText>
-        <AppText weight="bold" maxFontScale={1.75}>
-          {formatContent(card, 'title')}
-        </AppText>
-        {packText !== false && (
-          <AppText variant="detail" color="textMuted">
-            {packText}
-          </AppText>
-        )}
-      </View>
-      {!isLargeText && <Icon name="chevron-forward" size={18} color={colors.textMuted} />}
-    </TouchableSurface>
+      )}
+    </LinkSurface>
   );
 }
 
@@ -91,8 +79,3 @@ export function RelatedCard({ event }: { event: SkyEvent }): ReactElement {
     <PackNotice event={event} />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
-});

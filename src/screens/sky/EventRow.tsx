@@ -15,7 +15,7 @@ import { findCloudOutlook } from '@/domain/skyView/cloudOutlook';
 import { getEventDate } from '@/domain/skyView/eventList';
 import type { EpochMs } from '@/domain/time';
 import type { ForecastCache } from '@/domain/weather/forecast';
-import { useDisplay } from '@/hooks/useDisplay';
+import { useContentWidth, useDisplay } from '@/hooks/useDisplay';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/styles/tokens';
 import {
@@ -29,6 +29,9 @@ import { NewCardMark } from './NewCardMark';
 import { ReminderBell } from './ReminderBell';
 
 const HIGHLIGHT_COLORS = ['#2B1D73', '#0E1745'] as const;
+
+/** The row width that fits each element beside the thumbnail, at the default text size. */
+const MIN_ROW_WIDTHS = { timing: 265, pills: 340 };
 
 interface EventRowProps extends LocalCalendar {
   event: SkyEvent;
@@ -44,7 +47,10 @@ export const EventRow = memo(function EventRow(props: EventRowProps): ReactEleme
   const { event, forecast, bringsNewCard, hasBell, fireAt, today, timezone } = props;
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { isLargeText } = useDisplay();
+  const { fontScale, isLargeText } = useDisplay();
+  const rowWidth = useContentWidth();
+  const isStacked = isLargeText || rowWidth < MIN_ROW_WIDTHS.timing * fontScale;
+  const arePillsInline = rowWidth >= MIN_ROW_WIDTHS.pills * fontScale;
   const navigation = useNavigation();
 
   const isHighlight = event.significance === 'major' && event.visibleHere;
@@ -79,29 +85,40 @@ export const EventRow = memo(function EventRow(props: EventRowProps): ReactEleme
         onPress={() =>
           navigation.navigate('EventDetail', { eventId: event.id, date: event.packDate })
         }
-        style={[styles.summary, !isLargeText && styles.summaryRow]}
+        style={[styles.button, !isStacked && styles.besideBell]}
       >
-        <View style={styles.picture}>
-          <EventThumbnail event={event} />
-          {bringsNewCard && <NewCardMark style={styles.mark} />}
-        </View>
-        <View style={!isLargeText && layoutStyles.fill}>
-          {isHighlight && (
-            <AppText variant="label" color="warning">
-              {t('sky.highlight')}
+        <View style={[styles.summary, !isStacked && styles.summaryRow]}>
+          <View style={styles.picture}>
+            <EventThumbnail event={event} />
+            {bringsNewCard && <NewCardMark style={styles.mark} />}
+          </View>
+          <View style={!isStacked && layoutStyles.fill}>
+            {isHighlight && (
+              <AppText variant="label" color="warning">
+                {t('sky.highlight')}
+              </AppText>
+            )}
+            <AppText weight="bold" maxFontScale={1.75}>
+              {name}
             </AppText>
-          )}
-          <AppText weight="bold" maxFontScale={1.75}>
-            {name}
-          </AppText>
-          <AppText variant="detail" color={isHighlight ? 'textSecondary' : 'textMuted'}>
-            {timing}
-          </AppText>
-          <EventPills pills={pills} />
+            <AppText
+              variant="detail"
+              color={isHighlight ? 'textSecondary' : 'textMuted'}
+              maxFontScale={1.75}
+            >
+              {timing}
+            </AppText>
+            {arePillsInline && <EventPills pills={pills} />}
+          </View>
         </View>
+        {!arePillsInline && (
+          <View style={styles.pillsBelow}>
+            <EventPills pills={pills} />
+          </View>
+        )}
       </Touchable>
       {hasBell && (
-        <View style={isLargeText ? styles.cornerBell : styles.bell}>
+        <View style={isStacked ? styles.cornerBell : styles.bell}>
           <ReminderBell
             eventName={name}
             isOn={fireAt !== undefined}
@@ -117,8 +134,11 @@ export const EventRow = memo(function EventRow(props: EventRowProps): ReactEleme
 const styles = StyleSheet.create({
   surface: { flexDirection: 'row', alignItems: 'center', padding: 0, marginTop: spacing.sm },
   gradient: { borderRadius: radii.card - 1 },
-  summary: { flex: 1, gap: spacing.md, padding: spacing.md, paddingRight: spacing.xs },
+  button: { flex: 1, padding: spacing.md },
+  besideBell: { paddingRight: spacing.xs },
+  summary: { gap: spacing.md },
   summaryRow: { flexDirection: 'row', alignItems: 'center' },
+  pillsBelow: { marginTop: spacing.xs },
   picture: { width: EVENT_THUMBNAIL_SIZE },
   mark: { position: 'absolute', top: -5, right: -5 },
   bell: { marginRight: spacing.md },

@@ -27,6 +27,8 @@ import { TurnControls } from './TurnControls';
 
 /** The title bar and the three rows of controls, at the default text size. */
 const CONTROLS_HEIGHT = 246;
+/** The additional height of those controls with large text. */
+const LARGE_TEXT_EXTRA_HEIGHT = 16;
 
 /** The height of the notices below the controls. */
 const NOTICE_HEIGHTS = { ordinary: 0, whiteNight: 74, polarNight: 56, polarDay: 186 };
@@ -51,10 +53,12 @@ function usePanoramaSize(reservedHeight: number): { width: number; height: numbe
 /** The panorama with its controls for direction, body and hour. */
 export function SkyExplorer(): ReactElement {
   const { t } = useLocalizer();
-  const { isReducedMotion } = useDisplay();
+  const { isLargeText, isReducedMotion } = useDisplay();
   const place = usePlace();
   const { night, now, featuredHour } = useNight();
-  const size = usePanoramaSize(CONTROLS_HEIGHT + NOTICE_HEIGHTS[night.kind]);
+  const size = usePanoramaSize(
+    CONTROLS_HEIGHT + (isLargeText ? LARGE_TEXT_EXTRA_HEIGHT : 0) + NOTICE_HEIGHTS[night.kind],
+  );
 
   const [requestedHour, setRequestedHour] = useState<HourChoice>(featuredHour ?? 'now');
   const hours: HourChoice[] = ['now', ...listNightHours(night, now, place.timezone)];
@@ -106,6 +110,8 @@ export function SkyExplorer(): ReactElement {
         )}
       </ScrollView>
       <HourPicker
+        // A remount centers the selected hour after a change of width.
+        key={size.width}
         choices={hours}
         selectedChoice={selectedHour}
         timezone={place.timezone}
