@@ -21,17 +21,20 @@ interface ConfirmationSheetProps {
   onClose(): void;
 }
 
-function ConfirmationSteps({ first, second, onConfirm }: ConfirmationSheetProps): ReactElement {
+interface ConfirmationStepProps extends Confirmation {
+  isSecondStep: boolean;
+  onConfirm(): void;
+}
+
+function ConfirmationStep(props: ConfirmationStepProps): ReactElement {
+  const { question, message, confirmLabel, isSecondStep, onConfirm } = props;
   const { t } = useLocalizer();
   const closeSheet = useCloseSheet();
-  const [isSecondStep, setIsSecondStep] = useState(false);
-  const { question, message, confirmLabel } = isSecondStep ? second : first;
   useAnnouncement(isSecondStep ? `${question} ${message}` : null);
 
   function confirmStep(): void {
-    if (!isSecondStep) return setIsSecondStep(true);
     onConfirm();
-    closeSheet();
+    if (isSecondStep) closeSheet();
   }
 
   const buttons = [
@@ -54,9 +57,15 @@ function ConfirmationSteps({ first, second, onConfirm }: ConfirmationSheetProps)
 
 /** Asks twice before a destructive action. */
 export function ConfirmationSheet(props: ConfirmationSheetProps): ReactElement {
+  const { title, first, second, onConfirm, onClose } = props;
+  const [isSecondStep, setIsSecondStep] = useState(false);
   return (
-    <Sheet title={props.title} onClose={props.onClose}>
-      <ConfirmationSteps {...props} />
+    <Sheet title={title} onClose={onClose}>
+      <ConfirmationStep
+        {...(isSecondStep ? second : first)}
+        isSecondStep={isSecondStep}
+        onConfirm={isSecondStep ? onConfirm : () => setIsSecondStep(true)}
+      />
     </Sheet>
   );
 }

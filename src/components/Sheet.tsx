@@ -99,7 +99,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
   const { isReducedMotion } = useDisplay();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const maxTitleScale = getMaxTitleScale(title, useContentWidth());
   const sheetRef = useRef<BottomSheet>(null);
   const closeSheet = (): void => (isReducedMotion ? onClose() : sheetRef.current?.close());
@@ -122,6 +122,8 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
       {/* Takes the initial keyboard focus; focusing a control that is sliding in would scroll the sheet. */}
       <GestureHandlerRootView tabIndex={-1} collapsable={false} onAccessibilityEscape={closeSheet}>
         <BottomSheet
+          // The library can keep its old offset after a resize, which leaves the sheet off screen.
+          key={`${width}x${height}`}
           ref={sheetRef}
           enablePanDownToClose
           // An accessible container would hide its children from VoiceOver.
