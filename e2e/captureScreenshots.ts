@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { createAppDriver, type AppDriver } from './support/appDriver';
 import { test } from './support/fixtures';
 import { SCREEN_STATES, showState, WEATHER_STATES } from './support/screenStates';
-import { VARIANTS } from './support/variants';
+import { DEVICES } from './support/variants';
 
 const MAX_SCREENSHOTS_PER_STATE = 3;
 const OUTPUT_DIRECTORY = 'output/screenshots';
@@ -32,19 +32,21 @@ async function captureWhileScrolling({ page, waitForIdleDom }: AppDriver, pathPr
 }
 
 for (const [stateName, state] of Object.entries(SCREEN_STATES)) {
-  test(`capture ${stateName}`, async ({ page }) => {
-    const app = await createAppDriver(page);
-    await showState(app, state);
-    for (const variant of VARIANTS) {
-      await app.applyVariant(variant);
-      await captureWhileScrolling(app, `${OUTPUT_DIRECTORY}/${variant.name}/${stateName}`);
-    }
-  });
+  for (const [deviceName, device] of Object.entries(DEVICES)) {
+    test(`capture ${stateName} on a ${deviceName}`, async ({ page }) => {
+      const app = await createAppDriver(page, device);
+      await showState(app, state);
+      for (const variant of device.variants) {
+        await app.applyVariant(variant);
+        await captureWhileScrolling(app, `${OUTPUT_DIRECTORY}/${variant.name}/${stateName}`);
+      }
+    });
+  }
 }
 
 for (const [stateName, state] of Object.entries(WEATHER_STATES)) {
   test(`capture ${stateName}`, async ({ page }) => {
-    await showState(await createAppDriver(page), state);
+    await showState(await createAppDriver(page, DEVICES.phone), state);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/weather/${stateName}.png` });
   });
 }

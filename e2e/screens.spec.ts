@@ -5,7 +5,7 @@ import { createAppDriver } from './support/appDriver';
 import { findTextDefects } from './support/findTextDefects';
 import { test } from './support/fixtures';
 import { SCREEN_STATES, showState } from './support/screenStates';
-import { PALETTE_VARIANTS, VARIANTS } from './support/variants';
+import { DEVICES } from './support/variants';
 
 async function findAxeViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -15,20 +15,24 @@ async function findAxeViolations(page: Page) {
 }
 
 for (const [stateName, state] of Object.entries(SCREEN_STATES)) {
-  test(`${stateName} is legible and accessible in every variant`, async ({ page }) => {
-    const app = await createAppDriver(page);
-    await showState(app, state);
+  for (const [deviceName, device] of Object.entries(DEVICES)) {
+    test(`${stateName} on a ${deviceName} is legible and accessible`, async ({ page }) => {
+      const app = await createAppDriver(page, device);
+      await showState(app, state);
 
-    const defects = [];
-    for (const variant of VARIANTS) {
-      await app.applyVariant(variant);
-      const textDefects = await page.evaluate(findTextDefects);
-      const axeViolations = PALETTE_VARIANTS.includes(variant) ? await findAxeViolations(page) : [];
-      defects.push(...[...textDefects, ...axeViolations].map((text) => `${variant.name}: ${text}`));
-    }
+      const defects = [];
+      for (const variant of device.variants) {
+        await app.applyVariant(variant);
+        const textDefects = await page.evaluate(findTextDefects);
+        const axeViolations = await findAxeViolations(page);
+        defects.push(
+          ...[...textDefects, ...axeViolations].map((text) => `${variant.name}: ${text}`),
+        );
+      }
 
-    expect(defects).toEqual([]);
-  });
+      expect(defects).toEqual([]);
+    });
+  }
 }
 
 for (const [expectedDefect, html] of [

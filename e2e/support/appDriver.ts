@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createTranslate, type MessageKey } from '@/translations/translate';
 
 import { launchApp } from './fixtures';
-import type { Variant } from './variants';
+import type { Device, Variant } from './variants';
 
 const IDLE_FRAME_COUNT = 12;
 
@@ -25,9 +25,11 @@ function waitForIdleDom(page: Page) {
 }
 
 /** Drives the app in English with reduced motion. Each step waits until the page has settled. */
-export async function createAppDriver(page: Page) {
+export async function createAppDriver(page: Page, { viewport, insets }: Device) {
   const t = createTranslate('en');
   const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize(viewport);
 
   async function pressNamed(name: string | RegExp, role = 'button') {
     await page.getByRole(role, { name }).first().click();
@@ -43,13 +45,9 @@ export async function createAppDriver(page: Page) {
       await launchApp(page, path, { motion: 'reduced' });
       await waitForIdleDom(page);
     },
-    async applyVariant({ device: { width, height, insets }, colorScheme, settings }: Variant) {
-      await Promise.all([
-        page.setViewportSize({ width, height }),
-        page.emulateMedia({ colorScheme }),
-        session.send('Emulation.setSafeAreaInsetsOverride', { insets }),
-        page.evaluate((changes) => window.devSettings.setState(changes), settings),
-      ]);
+    async applyVariant({ colorScheme, settings }: Variant) {
+      await page.emulateMedia({ colorScheme });
+      await page.evaluate((changes) => window.devSettings.setState(changes), settings);
       await waitForIdleDom(page);
     },
     async search(text: string) {
