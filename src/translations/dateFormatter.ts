@@ -56,7 +56,9 @@ export function createDateFormatter({ formatTag, uses24HourClock }: Locale): Dat
   }
 
   return {
-    formatDate: (date, style) => formatUtc(Date.parse(date), DATE_STYLES[style]),
+    // A line must not end after a German ordinal such as "8.".
+    formatDate: (date, style) =>
+      formatUtc(Date.parse(date), DATE_STYLES[style]).replace(/(\d\.) /, `$1${NO_BREAK_SPACE}`),
     formatTime: (time, timezone) => formatHourOfDay(getLocalHour(time, timezone)),
     formatHour(time, timezone) {
       const hour = Math.floor(getLocalHour(time, timezone));

@@ -97,6 +97,6 @@ describe('dates and times', () => {
   });
 
   it('formats a German date', () => {
-    expect(german.formatDate('2027-01-08', 'weekdayDayMonth')).toBe('Freitag, 8. Januar');
+    expect(german.formatDate('2027-01-08', 'weekdayDayMonth')).toBe('Freitag, 8.\u00A0Januar');
   });
 });
