@@ -30,7 +30,7 @@ import {
 } from '@/styles/tokens';
 
 import { AppText } from './AppText';
-import { fitFontSize } from './card/fitFontSize';
+import { fitFontSize } from './fitFontSize';
 import { IconButton } from './IconButton';
 
 /** The default spring settles long after the sheet is out of view, while `Modal` blocks touches. */

@@ -7,6 +7,7 @@ import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { MIN_TOUCH_TARGET, spacing, textVariants } from '@/styles/tokens';
 
 import { AppText } from './AppText';
+import { fitFontSize } from './fitFontSize';
 import { Icon, type IconName } from './Icon';
 import { layoutStyles } from './layoutStyles';
 import { Touchable } from './Touchable';
@@ -14,7 +15,7 @@ import { Touchable } from './Touchable';
 const ICON_SIZE = 28;
 const CHEVRON_SIZE = 18;
 /** The mean advance of a Roboto Bold glyph as a fraction of the font size, with a margin. */
-const GLYPH_WIDTH_EM = 0.56;
+const TITLE_CHARACTER_WIDTH_EM = 0.56;
 
 interface TabScreenProps extends PropsWithChildren {
   icon: IconName;
@@ -28,9 +29,13 @@ interface TabScreenProps extends PropsWithChildren {
 
 /** Reduces the font size so that a long `title` fits `width`; below the minimum size it wraps. */
 function fitTitleSize(title: string, width: number): number {
-  const fittingSize = width / (title.length * GLYPH_WIDTH_EM);
-  const { display, subheadline } = textVariants;
-  return Math.max(subheadline.fontSize, Math.min(display.fontSize, fittingSize));
+  const fittingSize = fitFontSize(title, {
+    width,
+    lineCount: 1,
+    maxFontSize: textVariants.display.fontSize,
+    characterWidthEm: TITLE_CHARACTER_WIDTH_EM,
+  });
+  return Math.max(textVariants.subheadline.fontSize, fittingSize);
 }
 
 /** The frame of a tab: a fixed header above `children`. */

@@ -14,7 +14,7 @@ import { RARITY_COLORS, TIER_STYLES } from '@/styles/cardStyles';
 import { Icon, type IconName } from '../Icon';
 import { ArtText } from './ArtText';
 import { formatCardNumber } from './describeCard';
-import { fitFontSize } from './fitFontSize';
+import { fitFontSize } from '../fitFontSize';
 import { THEME_ICONS } from './themeIcons';
 
 const LAYOUT: FaceLayout = {

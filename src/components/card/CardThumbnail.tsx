@@ -10,7 +10,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { TIER_STYLES } from '@/styles/cardStyles';
 
 import { ArtText } from './ArtText';
-import { allowBreaksAfterHyphens, fitFontSize } from './fitFontSize';
+import { allowBreaksAfterHyphens, fitFontSize } from '../fitFontSize';
 
 const LAYOUT: FaceLayout = {
   margin: 42,

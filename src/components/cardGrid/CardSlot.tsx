@@ -10,7 +10,7 @@ import { CARD_HEIGHT_RATIO, CARD_RADIUS_RATIO } from '@/styles/cardStyles';
 
 import { ArtText } from '../card/ArtText';
 import { formatCardNumber } from '../card/describeCard';
-import { allowBreaksAfterHyphens, fitFontSize } from '../card/fitFontSize';
+import { allowBreaksAfterHyphens, fitFontSize } from '../fitFontSize';
 
 /** Fractions of the slot's width. */
 const FONT_SIZE_RATIO = 0.108;

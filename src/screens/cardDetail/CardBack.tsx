@@ -6,7 +6,7 @@ import { setAlpha } from '@/art/drawing';
 import { AppText } from '@/components/AppText';
 import { ArtText } from '@/components/card/ArtText';
 import { CardIllustration } from '@/components/card/CardIllustration';
-import { allowBreaksAfterHyphens, fitFontSize } from '@/components/card/fitFontSize';
+import { allowBreaksAfterHyphens, fitFontSize } from '@/components/fitFontSize';
 import { layoutStyles } from '@/components/layoutStyles';
 import type { OwnedCard } from '@/domain/album/album';
 import type { CardTemplate } from '@/domain/cards/cardTemplate';

@@ -5,7 +5,7 @@ import { DrawingView } from '@/art/DrawingView';
 import { drawShareBackdrop } from '@/art/pack/shareBackdrop';
 import { ArtText } from '@/components/card/ArtText';
 import { CardFront } from '@/components/card/CardFront';
-import { fitFontSize } from '@/components/card/fitFontSize';
+import { fitFontSize } from '@/components/fitFontSize';
 import { PackThumbnail } from '@/components/pack/PackThumbnail';
 import type { OwnedCard } from '@/domain/album/album';
 import type { CardTemplate } from '@/domain/cards/cardTemplate';

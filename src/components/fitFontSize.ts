@@ -1,10 +1,12 @@
 /** An upper bound on the mean character width of a card title in Roboto Bold. */
-const CHARACTER_WIDTH_EM = 0.59;
+const DEFAULT_CHARACTER_WIDTH_EM = 0.59;
 
 interface TextBox {
   width: number;
   lineCount: 1 | 2;
   maxFontSize: number;
+  /** The mean character width as a fraction of the font size. */
+  characterWidthEm?: number;
 }
 
 /**
@@ -24,7 +26,10 @@ function getTwoLineLength(text: string): number {
 }
 
 /** Returns the largest font size at which `text` fits the box without a break inside a word. */
-export function fitFontSize(text: string, { width, lineCount, maxFontSize }: TextBox): number {
+export function fitFontSize(
+  text: string,
+  { width, lineCount, maxFontSize, characterWidthEm = DEFAULT_CHARACTER_WIDTH_EM }: TextBox,
+): number {
   const lineLength = lineCount === 1 ? text.length : getTwoLineLength(text);
-  return Math.min(maxFontSize, width / (lineLength * CHARACTER_WIDTH_EM));
+  return Math.min(maxFontSize, width / (lineLength * characterWidthEm));
 }
