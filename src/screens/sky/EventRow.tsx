@@ -25,7 +25,7 @@ import {
   type LocalCalendar,
 } from '@/translations/skyTexts';
 
-import { NewCardMark } from './NewCardMark';
+import { NewCardBadge } from './NewCardBadge';
 import { ReminderBell } from './ReminderBell';
 
 const HIGHLIGHT_COLORS = ['#2B1D73', '#0E1745'] as const;
@@ -90,7 +90,7 @@ export const EventRow = memo(function EventRow(props: EventRowProps): ReactEleme
         <View style={[styles.summary, !isStacked && styles.summaryRow]}>
           <View style={styles.picture}>
             <EventThumbnail event={event} />
-            {bringsNewCard && <NewCardMark style={styles.mark} />}
+            {bringsNewCard && <NewCardBadge style={styles.mark} />}
           </View>
           <View style={!isStacked && layoutStyles.fill}>
             {isHighlight && (

@@ -6,7 +6,7 @@ import type { EventSection } from '@/domain/skyView/eventList';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { spacing } from '@/styles/tokens';
 
-import { NewCardMark } from './NewCardMark';
+import { NewCardBadge } from './NewCardBadge';
 
 interface SectionHeaderProps {
   sectionId: EventSection['id'];
@@ -24,7 +24,7 @@ export function SectionHeader({ sectionId, hasLegend }: SectionHeaderProps): Rea
         </AppText>
         {hasLegend && (
           <View aria-hidden style={styles.legend}>
-            <NewCardMark />
+            <NewCardBadge />
             <AppText variant="caption" color="textMuted">
               {t('sky.newCard')}
             </AppText>

@@ -5,16 +5,16 @@ import { DrawingView } from '@/art/DrawingView';
 import { NEW_CARD_SYMBOL } from '@/art/symbols/newCardSymbol';
 import { radii } from '@/styles/tokens';
 
-export function NewCardMark({ style }: Pick<ViewProps, 'style'>): ReactElement {
+export function NewCardBadge({ style }: Pick<ViewProps, 'style'>): ReactElement {
   return (
-    <View style={[styles.mark, style]}>
+    <View style={[styles.badge, style]}>
       <DrawingView drawing={NEW_CARD_SYMBOL} width={18} height={18} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  mark: {
+  badge: {
     width: 24,
     height: 24,
     alignItems: 'center',
